@@ -1,0 +1,7 @@
+title:
+  zh: 《汉书》
+  en: Book of Han
+credit:
+  zh: 东汉·班固
+  en: Ban Gu, Eastern Han
+licence: publicDomain

@@ -1,0 +1,7 @@
+title:
+  zh: 《二〇二一年全国姓名报告》
+  en: National Name Report, 2021
+credit:
+  zh: 公安部
+  en: Ministry of Public Security
+licence: factsOnly
