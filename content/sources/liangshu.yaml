@@ -1,0 +1,7 @@
+title:
+  zh: 《梁书》
+  en: Liangshu (Book of Liang)
+credit:
+  zh: 唐·姚思廉
+  en: Yao Silian, Tang
+licence: publicDomain

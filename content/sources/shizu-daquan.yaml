@@ -1,0 +1,7 @@
+title:
+  zh: 《氏族大全》
+  en: Shizu Daquan (Compendium of Clans)
+credit:
+  zh: 元·佚名
+  en: Anonymous, Yuan
+licence: publicDomain

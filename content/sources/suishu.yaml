@@ -1,0 +1,7 @@
+title:
+  zh: 《隋书》
+  en: Suishu (Book of Sui)
+credit:
+  zh: 唐·魏徵等
+  en: Wei Zheng and others, Tang
+licence: publicDomain
