@@ -1,0 +1,7 @@
+title:
+  zh: 《三字经》
+  en: Three Character Classic
+credit:
+  zh: 旧题宋·王应麟
+  en: Attributed to Wang Yinglin, Song
+licence: publicDomain

@@ -1,0 +1,7 @@
+title:
+  zh: 《诗经》
+  en: Book of Songs
+credit:
+  zh: 周·佚名
+  en: Anonymous, Zhou
+licence: publicDomain

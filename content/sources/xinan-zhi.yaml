@@ -1,0 +1,7 @@
+title:
+  zh: 《新安志》
+  en: Gazetteer of Xin’an
+credit:
+  zh: 宋·罗愿
+  en: Luo Yuan, Song
+licence: publicDomain
