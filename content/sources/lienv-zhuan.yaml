@@ -1,0 +1,7 @@
+title:
+  zh: 《列女传》
+  en: Biographies of Exemplary Women
+credit:
+  zh: 西汉·刘向
+  en: Liu Xiang, Western Han
+licence: publicDomain
