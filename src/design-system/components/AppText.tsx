@@ -1,0 +1,64 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- This is the only wrapper of Text.
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { getFontFamily, splitFontRuns, type FontRun } from '../theme/fontRuns';
+import { useTheme } from '../theme/ThemeContext';
+import type { ColorName } from '../tokens/colors';
+import { scaleTextVariant, type FontFace, type TextVariant } from '../tokens/typography';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the variant's face. Use `system` for user input, which the subsets do not cover. */
+  face?: FontFace | 'system';
+}
+
+const OVERLINE_STYLE: TextStyle = { letterSpacing: 1.4, textTransform: 'uppercase' };
+
+export function AppText({
+  variant = 'body',
+  color = 'foreground',
+  face: faceOverride,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors, textScale, script } = useTheme();
+  const { face: variantFace, fontSize, lineHeight } = scaleTextVariant(variant, textScale);
+  const face = faceOverride ?? variantFace;
+  const baseStyle: TextStyle = {
+    color: colors[color],
+    fontSize,
+    lineHeight,
+    includeFontPadding: false,
+    ...(variant === 'overline' && OVERLINE_STYLE),
+  };
+
+  let content = children;
+  if (face !== 'system') {
+    const runs = typeof children === 'string' ? splitFontRuns(children, script) : null;
+    const baseSubset = runs?.[0]?.subset ?? 'latin';
+    const renderRun = ({ text, subset }: FontRun, index: number): ReactNode =>
+      subset === baseSubset ? (
+        text
+      ) : (
+        <Text key={index} style={{ fontFamily: getFontFamily(face, subset) }}>
+          {text}
+        </Text>
+      );
+    baseStyle.fontFamily = getFontFamily(face, baseSubset);
+    content =
+      runs?.map(renderRun) ??
+      Children.map(children, (child) =>
+        typeof child === 'string' ? splitFontRuns(child, script).map(renderRun) : child,
+      );
+  }
+
+  // textScale already includes the system font scale, so the platform must not apply it again.
+  return (
+    <Text allowFontScaling={false} style={[baseStyle, style]} {...textProps}>
+      {content}
+    </Text>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Chip } from './Chip';
+import type { RadioGroupProps } from './radioGroup';
+import { useScrollToSelection } from '../hooks/useScrollToSelection';
+
+interface ChipGroupProps<Value> extends RadioGroupProps<Value> {
+  /** Renders one row that scrolls edge to edge, instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable = false,
+}: ChipGroupProps<Value>): ReactElement {
+  const { scrollViewRef, recordItemLayout } = useScrollToSelection(value);
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      face={option.isUserText ? 'system' : undefined}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+      onLayout={(event) => recordItemLayout(option.value, event)}
+    />
+  ));
+
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-2 px-4"
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        <View className="flex-row flex-wrap gap-x-2">{chips}</View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../theme/ThemeContext';
+import type { ColorName } from '../tokens/colors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+const ICON_SIZES = { small: 16, medium: 20, large: 24, extraLarge: 30 } as const;
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof ICON_SIZES;
+  color?: ColorName;
+}
+
+/** Decorative: the control that contains an icon carries the accessibility label. */
+export function Icon({ name, size = 'medium', color = 'foreground' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={ICON_SIZES[size]} color={colors[color]} />;
+}

@@ -1,0 +1,30 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** A `BottomBar`, which covers the bottom safe area itself. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of each screen. It keeps `children` clear of the safe areas and the keyboard. */
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = hasTabBar || footer ? 0 : bottom;
+  return (
+    <View className="flex-1 bg-background">
+      {/* Android is edge to edge and does not resize the window, so both platforms need padding. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {header}
+        <View className="flex-1" style={{ paddingBottom, paddingLeft: left, paddingRight: right }}>
+          {children}
+        </View>
+        {footer}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

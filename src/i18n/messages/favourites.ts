@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const favourites = defineMessages({ en: {}, 'zh-Hans': {}, 'zh-Hant': {} });

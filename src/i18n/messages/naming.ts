@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const naming = defineMessages({ en: {}, 'zh-Hans': {}, 'zh-Hant': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const study = defineMessages({ en: {}, 'zh-Hans': {}, 'zh-Hant': {} });

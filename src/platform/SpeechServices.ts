@@ -1,0 +1,2 @@
+// TODO: implement.
+export type SpeechServices = Record<never, never>;

@@ -1,0 +1,2 @@
+// TODO: implement.
+export type SystemServices = Record<never, never>;

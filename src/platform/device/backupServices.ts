@@ -1,0 +1,3 @@
+import type { BackupServices } from '../BackupServices';
+
+export const backupServices: BackupServices = {};

@@ -1,0 +1,3 @@
+import type { ImageExportServices } from '../ImageExportServices';
+
+export const imageExportServices: ImageExportServices = {};

@@ -1,0 +1,3 @@
+import type { ReminderServices } from '../ReminderServices';
+
+export const reminderServices: ReminderServices = {};

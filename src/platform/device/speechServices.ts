@@ -1,0 +1,3 @@
+import type { SpeechServices } from '../SpeechServices';
+
+export const speechServices: SpeechServices = {};

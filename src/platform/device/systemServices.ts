@@ -1,0 +1,3 @@
+import type { SystemServices } from '../SystemServices';
+
+export const systemServices: SystemServices = {};
