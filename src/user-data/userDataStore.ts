@@ -1,0 +1,87 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/platform/AppServices';
+
+import { loadUserData } from './persistence/loadUserData';
+import { saveUserData } from './persistence/saveUserData';
+import { discardExpiredUndoEntries } from './undo';
+import { createEmptyUserData, type UserData } from './userData';
+
+export type UserDataUpdate = (data: UserData, now: number) => UserData;
+
+export interface UserDataState {
+  data: UserData;
+  hasWriteError: boolean;
+  /** A condition found at start-up that the user has not acknowledged. */
+  loadWarning: 'unreadable' | 'savingDisabled' | null;
+  /** Applies `update` at once and saves the result atomically. Resolves to false if the save fails. */
+  updateData: (update: UserDataUpdate) => Promise<boolean>;
+  /** Saves each unsaved change. Resolves to false if the save fails. */
+  saveChanges: () => Promise<boolean>;
+  dismissLoadWarning: () => void;
+}
+
+export type UserDataStore = StoreApi<UserDataState>;
+
+function createUserDataStore(
+  initialState: Pick<UserDataState, 'data' | 'loadWarning'>,
+  writeData: (data: UserData) => Promise<void>,
+): UserDataStore {
+  let saveQueue = Promise.resolve(true);
+
+  return createStore<UserDataState>((setState, getState) => {
+    async function writeCurrentData(): Promise<boolean> {
+      const isSaved = await writeData(getState().data).then(
+        () => true,
+        () => false,
+      );
+      setState({ hasWriteError: !isSaved });
+      return isSaved;
+    }
+
+    function saveChanges(): Promise<boolean> {
+      saveQueue = saveQueue.then(writeCurrentData);
+      return saveQueue;
+    }
+
+    return {
+      ...initialState,
+      hasWriteError: false,
+      saveChanges,
+      updateData: (update) => {
+        setState({ data: update(getState().data, Date.now()) });
+        return saveChanges();
+      },
+      dismissLoadWarning: () => {
+        setState({ loadWarning: null });
+        void saveChanges();
+      },
+    };
+  });
+}
+
+export async function openUserDataStore(storage: KeyValueStorage): Promise<UserDataStore> {
+  const { data, hasUnreadableData, storedState: loadedState } = await loadUserData(storage);
+  let storedState = loadedState;
+
+  const store = createUserDataStore(
+    {
+      data: discardExpiredUndoEntries(data, Date.now()),
+      loadWarning: hasUnreadableData ? 'unreadable' : null,
+    },
+    async (nextData) => {
+      if (nextData !== storedState.data)
+        storedState = await saveUserData(storage, storedState, nextData);
+    },
+  );
+  if (store.getState().data !== data) void store.getState().saveChanges();
+  return store;
+}
+
+/** Creates an empty store that never writes, for use when the stored data cannot be loaded. */
+export function createUnsavedStore(): UserDataStore {
+  return createUserDataStore(
+    { data: createEmptyUserData(), loadWarning: 'savingDisabled' },
+    async () => {},
+  );
+}
