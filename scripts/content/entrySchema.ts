@@ -8,6 +8,7 @@ import {
   ERAS,
   ORIGIN_TAGS,
   PROVINCE_CODES,
+  SOURCE_LICENCES,
   SPELLING_LANGUAGES,
   SPELLING_REGIONS,
 } from '../../src/catalog/vocabulary';
@@ -107,6 +108,6 @@ export type Entry = z.infer<typeof entrySchema>;
 export const sourceSchema = z.strictObject({
   title: authoredTextSchema,
   credit: authoredTextSchema,
-  licence: z.enum(['publicDomain', 'ccBySa', 'unicode', 'mit', 'factsOnly']),
+  licence: z.enum(SOURCE_LICENCES),
 });
 export type AuthoredSource = z.infer<typeof sourceSchema>;

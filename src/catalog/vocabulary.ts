@@ -102,3 +102,7 @@ export const PROVINCE_CODES = [
   'CN-XJ', 'CN-XZ', 'CN-YN', 'CN-ZJ',
 ] as const;
 export type ProvinceCode = (typeof PROVINCE_CODES)[number];
+
+/** `factsOnly` marks a work from which only facts, and no text, were taken. */
+export const SOURCE_LICENCES = ['publicDomain', 'ccBySa', 'unicode', 'mit', 'factsOnly'] as const;
+export type SourceLicence = (typeof SOURCE_LICENCES)[number];

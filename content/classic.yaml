@@ -1,0 +1,143 @@
+# The Hundred Family Surnames (百家姓), early Song dynasty. A line without surnames gives its own reading.
+- { text: 赵钱孙李, surnameIds: [1, 2, 3, 4] }
+- { text: 周吴郑王, surnameIds: [5, 6, 7, 8] }
+- { text: 冯陈褚卫, surnameIds: [9, 10, 11, 12] }
+- { text: 蒋沈韩杨, surnameIds: [13, 14, 15, 16] }
+- { text: 朱秦尤许, surnameIds: [17, 18, 19, 20] }
+- { text: 何吕施张, surnameIds: [21, 22, 23, 24] }
+- { text: 孔曹严华, surnameIds: [25, 26, 27, 28] }
+- { text: 金魏陶姜, surnameIds: [29, 30, 31, 32] }
+- { text: 戚谢邹喻, surnameIds: [33, 34, 35, 36] }
+- { text: 柏水窦章, surnameIds: [37, 38, 39, 40] }
+- { text: 云苏潘葛, surnameIds: [41, 42, 43, 44] }
+- { text: 奚范彭郎, surnameIds: [45, 46, 47, 48] }
+- { text: 鲁韦昌马, surnameIds: [49, 50, 51, 52] }
+- { text: 苗凤花方, surnameIds: [53, 54, 55, 56] }
+- { text: 俞任袁柳, surnameIds: [57, 58, 59, 60] }
+- { text: 酆鲍史唐, surnameIds: [61, 62, 63, 64] }
+- { text: 费廉岑薛, surnameIds: [65, 66, 67, 68] }
+- { text: 雷贺倪汤, surnameIds: [69, 70, 71, 72] }
+- { text: 滕殷罗毕, surnameIds: [73, 74, 75, 76] }
+- { text: 郝邬安常, surnameIds: [77, 78, 79, 80] }
+- { text: 乐于时傅, surnameIds: [81, 82, 83, 84] }
+- { text: 皮卞齐康, surnameIds: [85, 86, 87, 88] }
+- { text: 伍余元卜, surnameIds: [89, 90, 91, 92] }
+- { text: 顾孟平黄, surnameIds: [93, 94, 95, 96] }
+- { text: 和穆萧尹, surnameIds: [97, 98, 99, 100] }
+- { text: 姚邵湛汪, surnameIds: [101, 102, 103, 104] }
+- { text: 祁毛禹狄, surnameIds: [105, 106, 107, 108] }
+- { text: 米贝明臧, surnameIds: [109, 110, 111, 112] }
+- { text: 计伏成戴, surnameIds: [113, 114, 115, 116] }
+- { text: 谈宋茅庞, surnameIds: [117, 118, 119, 120] }
+- { text: 熊纪舒屈, surnameIds: [121, 122, 123, 124] }
+- { text: 项祝董梁, surnameIds: [125, 126, 127, 128] }
+- { text: 杜阮蓝闵, surnameIds: [129, 130, 131, 132] }
+- { text: 席季麻强, surnameIds: [133, 134, 135, 136] }
+- { text: 贾路娄危, surnameIds: [137, 138, 139, 140] }
+- { text: 江童颜郭, surnameIds: [141, 142, 143, 144] }
+- { text: 梅盛林刁, surnameIds: [145, 146, 147, 148] }
+- { text: 钟徐邱骆, surnameIds: [149, 150, 151, 152] }
+- { text: 高夏蔡田, surnameIds: [153, 154, 155, 156] }
+- { text: 樊胡凌霍, surnameIds: [157, 158, 159, 160] }
+- { text: 虞万支柯, surnameIds: [161, 162, 163, 164] }
+- { text: 昝管卢莫, surnameIds: [165, 166, 167, 168] }
+- { text: 经房裘缪, surnameIds: [169, 170, 171, 172] }
+- { text: 干解应宗, surnameIds: [173, 174, 175, 176] }
+- { text: 丁宣贲邓, surnameIds: [177, 178, 179, 180] }
+- { text: 郁单杭洪, surnameIds: [181, 182, 183, 184] }
+- { text: 包诸左石, surnameIds: [185, 186, 187, 188] }
+- { text: 崔吉钮龚, surnameIds: [189, 190, 191, 192] }
+- { text: 程嵇邢滑, surnameIds: [193, 194, 195, 196] }
+- { text: 裴陆荣翁, surnameIds: [197, 198, 199, 200] }
+- { text: 荀羊於惠, surnameIds: [201, 202, 203, 204] }
+- { text: 甄麴家封, surnameIds: [205, 206, 207, 208] }
+- { text: 芮羿储靳, surnameIds: [209, 210, 211, 212] }
+- { text: 汲邴糜松, surnameIds: [213, 214, 215, 216] }
+- { text: 井段富巫, surnameIds: [217, 218, 219, 220] }
+- { text: 乌焦巴弓, surnameIds: [221, 222, 223, 224] }
+- { text: 牧隗山谷, surnameIds: [225, 226, 227, 228] }
+- { text: 车侯宓蓬, surnameIds: [229, 230, 231, 232] }
+- { text: 全郗班仰, surnameIds: [233, 234, 235, 236] }
+- { text: 秋仲伊宫, surnameIds: [237, 238, 239, 240] }
+- { text: 宁仇栾暴, surnameIds: [241, 242, 243, 244] }
+- { text: 甘钭厉戎, surnameIds: [245, 246, 247, 248] }
+- { text: 祖武符刘, surnameIds: [249, 250, 251, 252] }
+- { text: 景詹束龙, surnameIds: [253, 254, 255, 256] }
+- { text: 叶幸司韶, surnameIds: [257, 258, 259, 260] }
+- { text: 郜黎蓟薄, surnameIds: [261, 262, 263, 264] }
+- { text: 印宿白怀, surnameIds: [265, 266, 267, 268] }
+- { text: 蒲邰从鄂, surnameIds: [269, 270, 271, 272] }
+- { text: 索咸籍赖, surnameIds: [273, 274, 275, 276] }
+- { text: 卓蔺屠蒙, surnameIds: [277, 278, 279, 280] }
+- { text: 池乔阴郁, surnameIds: [281, 282, 283, 284] }
+- { text: 胥能苍双, surnameIds: [285, 286, 287, 288] }
+- { text: 闻莘党翟, surnameIds: [289, 290, 291, 292] }
+- { text: 谭贡劳逄, surnameIds: [293, 294, 295, 296] }
+- { text: 姬申扶堵, surnameIds: [297, 298, 299, 300] }
+- { text: 冉宰郦雍, surnameIds: [301, 302, 303, 304] }
+- { text: 郤璩桑桂, surnameIds: [305, 306, 307, 308] }
+- { text: 濮牛寿通, surnameIds: [309, 310, 311, 312] }
+- { text: 边扈燕冀, surnameIds: [313, 314, 315, 316] }
+- { text: 郏浦尚农, surnameIds: [317, 318, 319, 320] }
+- { text: 温别庄晏, surnameIds: [321, 322, 323, 324] }
+- { text: 柴瞿阎充, surnameIds: [325, 326, 327, 328] }
+- { text: 慕连茹习, surnameIds: [329, 330, 331, 332] }
+- { text: 宦艾鱼容, surnameIds: [333, 334, 335, 336] }
+- { text: 向古易慎, surnameIds: [337, 338, 339, 340] }
+- { text: 戈廖庾终, surnameIds: [341, 342, 343, 344] }
+- { text: 暨居衡步, surnameIds: [345, 346, 347, 348] }
+- { text: 都耿满弘, surnameIds: [349, 350, 351, 352] }
+- { text: 匡国文寇, surnameIds: [353, 354, 355, 356] }
+- { text: 广禄阙东, surnameIds: [357, 358, 359, 360] }
+- { text: 欧殳沃利, surnameIds: [361, 362, 363, 364] }
+- { text: 蔚越夔隆, surnameIds: [365, 366, 367, 368] }
+- { text: 师巩厍聂, surnameIds: [369, 370, 371, 372] }
+- { text: 晁勾敖融, surnameIds: [373, 374, 375, 376] }
+- { text: 冷訾辛阚, surnameIds: [377, 378, 379, 380] }
+- { text: 那简饶空, surnameIds: [381, 382, 383, 384] }
+- { text: 曾毋沙乜, surnameIds: [385, 386, 387, 388] }
+- { text: 养鞠须丰, surnameIds: [389, 390, 391, 392] }
+- { text: 巢关蒯相, surnameIds: [393, 394, 395, 396] }
+- { text: 查后荆红, surnameIds: [397, 398, 399, 400] }
+- { text: 游竺权逯, surnameIds: [401, 402, 403, 404] }
+- { text: 盖益桓公, surnameIds: [405, 406, 407, 408] }
+- { text: 万俟司马, surnameIds: [409, 410] }
+- { text: 上官欧阳, surnameIds: [411, 412] }
+- { text: 夏侯诸葛, surnameIds: [413, 414] }
+- { text: 闻人东方, surnameIds: [415, 416] }
+- { text: 赫连皇甫, surnameIds: [417, 418] }
+- { text: 尉迟公羊, surnameIds: [419, 420] }
+- { text: 澹台公冶, surnameIds: [421, 422] }
+- { text: 宗政濮阳, surnameIds: [423, 424] }
+- { text: 淳于单于, surnameIds: [425, 426] }
+- { text: 太叔申屠, surnameIds: [427, 428] }
+- { text: 公孙仲孙, surnameIds: [429, 430] }
+- { text: 轩辕令狐, surnameIds: [431, 432] }
+- { text: 钟离宇文, surnameIds: [433, 434] }
+- { text: 长孙慕容, surnameIds: [435, 436] }
+- { text: 鲜于闾丘, surnameIds: [437, 438] }
+- { text: 司徒司空, surnameIds: [439, 440] }
+- { text: 亓官司寇, surnameIds: [441, 442] }
+- { text: 仉督子车, surnameIds: [443, 444, 445] }
+- { text: 颛孙端木, surnameIds: [446, 447] }
+- { text: 巫马公西, surnameIds: [448, 449] }
+- { text: 漆雕乐正, surnameIds: [450, 451] }
+- { text: 壤驷公良, surnameIds: [452, 453] }
+- { text: 拓跋夹谷, surnameIds: [454, 455] }
+- { text: 宰父谷梁, surnameIds: [456, 457] }
+- { text: 晋楚闫法, surnameIds: [458, 459, 460, 461] }
+- { text: 汝鄢涂钦, surnameIds: [462, 463, 464, 465] }
+- { text: 段干百里, surnameIds: [466, 467] }
+- { text: 东郭南门, surnameIds: [468, 469] }
+- { text: 呼延归海, surnameIds: [470, 471, 472] }
+- { text: 羊舌微生, surnameIds: [473, 474] }
+- { text: 岳帅缑亢, surnameIds: [475, 476, 477, 478] }
+- { text: 况后有琴, surnameIds: [479, 480, 481, 482] }
+- { text: 梁丘左丘, surnameIds: [483, 484] }
+- { text: 东门西门, surnameIds: [485, 486] }
+- { text: 商牟佘佴, surnameIds: [487, 488, 489, 490] }
+- { text: 伯赏南宫, surnameIds: [491, 492, 493] }
+- { text: 墨哈谯笪, surnameIds: [494, 495, 496, 497] }
+- { text: 年爱阳佟, surnameIds: [498, 499, 500, 501] }
+- { text: 第五言福, surnameIds: [502, 503, 504] }
+- { text: 百家姓终, surnameIds: [], pinyin: bǎi jiā xìng zhōng }

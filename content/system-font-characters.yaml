@@ -1,0 +1,2 @@
+# Characters that no bundled font has. They render in the system font.
+[]

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/design-system/components/AppText';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { getLocalizedText } from '../localizedText';
+import type { LocalizedText } from '../types';
+
+export interface BilingualTextProps {
+  text: LocalizedText;
+  /** `note` is smaller sans-serif text, for captions and cards. */
+  size?: 'body' | 'note';
+}
+
+/** A paragraph in the languages of the reading mode. */
+export function BilingualText({ text, size = 'body' }: BilingualTextProps): ReactElement {
+  const { mode, script } = useReadingPreferences();
+  const isBilingual = mode === 'bilingual';
+  const variants =
+    size === 'body'
+      ? ({ zh: 'readingChinese', en: isBilingual ? 'readingSecondary' : 'readingEnglish' } as const)
+      : ({ zh: 'body', en: isBilingual ? 'label' : 'body' } as const);
+  return (
+    <View className={size === 'body' ? 'gap-1.5' : 'gap-0.5'}>
+      {mode !== 'en' && (
+        <AppText variant={variants.zh} accessibilityLanguage="zh">
+          {getLocalizedText(text, 'zh', script)}
+        </AppText>
+      )}
+      {mode !== 'zh' && (
+        <AppText
+          variant={variants.en}
+          color={isBilingual ? 'foregroundMuted' : 'foreground'}
+          accessibilityLanguage="en"
+        >
+          {getLocalizedText(text, 'en', script)}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,154 @@
+import fs from 'node:fs';
+
+import * as fc from 'fast-check';
+
+import { searchIndexAsset } from '@generated/searchIndexAsset';
+
+import { SURNAMES } from '../surnames';
+import { searchSurnames } from './searchSurnames';
+
+const index = JSON.parse(fs.readFileSync(searchIndexAsset, 'utf8'));
+
+function listResultNames(query) {
+  const { exactMatches, prefixMatches } = searchSurnames(index, query);
+  return [...exactMatches, ...prefixMatches].map(({ surname }) => surname.hanzi);
+}
+
+test.each([
+  ['陈', '陈', 1],
+  ['陳', '陈', 1],
+  ['歐陽', '欧阳', 1],
+  ['欧陽', '欧阳', 1],
+  ['欧', '欧', 1],
+  ['陈姓', '陈', 1],
+  ['陳氏', '陈', 1],
+  ['鍾', '钟', 1],
+  ['锺', '钟', 1],
+  ['於', '於', 1],
+  ['于', '于', 1],
+  ['zhang', '张', 1],
+  ['ZHANG', '张', 1],
+  ['zhāng', '张', 1],
+  ['zhang1', '张', 1],
+  ['zhàng', '张', 1],
+  ['ｚｈａｎｇ', '张', 1],
+  [' zhang ', '张', 1],
+  ['li', '李', 1],
+  ['ouyang', '欧阳', 1],
+  ['ou yang', '欧阳', 1],
+  ['Ou-Yang', '欧阳', 1],
+  ['lv', '吕', 1],
+  ['lü', '吕', 1],
+  ['lǚ', '吕', 1],
+  ['lu:', '吕', 1],
+  ['lyu', '吕', 1],
+  ['lu', '吕', 5],
+  ['zeng', '曾', 1],
+  ['shan', '单', 2],
+  ['qiu', '仇', 3],
+  ['yuchi', '尉迟', 1],
+  ['moqi', '万俟', 1],
+  ['wan', '万', 3],
+  ['ㄔㄣˊ', '陈', 1],
+  ['ㄗㄥ', '曾', 1],
+  ['Ng', '吴', 3],
+  ['Ng', '黄', 3],
+  ['Ng', '伍', 5],
+  ['Wong', '王', 2],
+  ['Wong', '黄', 2],
+  ['Lee', '李', 1],
+  ['Chan', '陈', 3],
+  ['Tan', '陈', 5],
+  ['Teoh', '张', 2],
+  ['Hsieh', '谢', 1],
+  ["Ch'en", '陈', 1],
+  ['Tsai', '蔡', 1],
+  ['Cheung', '张', 1],
+  ['Lim', '林', 1],
+  ['Nguyen', '阮', 1],
+  ['Trần', '陈', 1],
+  ['Kim', '金', 1],
+  ['Szeto', '司徒', 1],
+  ['plum', '李', 3],
+  ['forest', '林', 2],
+  ['horse', '马', 1],
+  ['颍川堂', '陈', 3],
+  ['隴西', '李', 2],
+  ['姓陈', '陈', 1],
+  ['堂川潁', '陈', 1],
+  ['xv', '徐', 1],
+  ['Hsü', '徐', 1],
+  ['ou1yang2', '欧阳', 1],
+  ['Ch’en', '陈', 1],
+  ['陈。', '陈', 1],
+  ['Đặng', '邓', 1],
+  ['家', '家', 1],
+])('%j finds %s within the first %i results', (query, expectedName, maxRank) => {
+  expect(listResultNames(query).slice(0, maxRank)).toContain(expectedName);
+});
+
+test.each(['hanzi', 'traditional', 'pinyin', 'zhuyin'])(
+  'each surname is an exact match of its own %s',
+  (field) => {
+    const missedSurnames = SURNAMES.filter(
+      (surname) =>
+        !searchSurnames(index, surname[field]).exactMatches.some(
+          (match) => match.surname === surname,
+        ),
+    );
+    expect(missedSurnames).toEqual([]);
+  },
+);
+
+test('a query does not match the end of a spelling', () => {
+  expect(listResultNames('Ng')).not.toContain('张');
+});
+
+test('exact matches are ordered by population', () => {
+  expect(listResultNames('Ng').slice(0, 3)).toEqual(['黄', '吴', '伍']);
+});
+
+test.each([
+  ['欧阳', ['欧阳']],
+  ['欧', ['欧']],
+  ['阳', ['阳']],
+])('in characters, %s matches only the whole surname', (query, expectedNames) => {
+  expect(listResultNames(query)).toEqual(expectedNames);
+});
+
+test('compounds that start with the query are suggested', () => {
+  expect(searchSurnames(index, '歐').compoundSuggestions.map(({ hanzi }) => hanzi)).toEqual([
+    '欧阳',
+  ]);
+});
+
+test('a simplified form that two entries share finds both', () => {
+  expect(searchSurnames(index, '后').exactMatches.map(({ surname }) => surname.id)).toEqual([
+    398, 480,
+  ]);
+});
+
+test.each([
+  ['blank', '   '],
+  ['10,000-character', 'zhang'.repeat(2000)],
+  ['emoji', '😀🐉'],
+  ['regular expression', '.*'],
+  ['unbalanced bracket', '([a-z'],
+  ['prototype key', '__proto__'],
+])('a %s query has no results', (_name, query) => {
+  expect(listResultNames(query)).toEqual([]);
+});
+
+test('no query lists a surname twice', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.stringMatching(/^[a-z]{1,3}$/), fc.string({ unit: 'binary' })),
+      (query) => {
+        const { exactMatches, prefixMatches } = searchSurnames(index, query);
+        const ids = [...exactMatches, ...prefixMatches].map(({ surname }) => surname.id);
+        expect(new Set(ids).size).toBe(ids.length);
+      },
+    ),
+    { seed: 967 },
+  );
+});
