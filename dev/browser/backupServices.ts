@@ -1,0 +1,3 @@
+import type { BackupServices } from '@/platform/BackupServices';
+
+export const backupServices: BackupServices = {};

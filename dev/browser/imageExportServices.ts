@@ -1,0 +1,3 @@
+import type { ImageExportServices } from '@/platform/ImageExportServices';
+
+export const imageExportServices: ImageExportServices = {};

@@ -1,0 +1,3 @@
+import type { ReminderServices } from '@/platform/ReminderServices';
+
+export const reminderServices: ReminderServices = {};

@@ -1,0 +1,3 @@
+import type { SpeechServices } from '@/platform/SpeechServices';
+
+export const speechServices: SpeechServices = {};

@@ -1,0 +1,3 @@
+import type { SystemServices } from '@/platform/SystemServices';
+
+export const systemServices: SystemServices = {};

@@ -1,0 +1,14 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { App } from '@/App';
+
+import { devServices } from './devServices';
+
+function DevApp(): ReactElement {
+  return <App services={devServices} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,104 @@
+import { recordRead } from '@/user-data/reads';
+import { putRecords } from '@/user-data/userData';
+import { getSurnameId } from '@dev/getSurnameId';
+
+import { defineScenes } from '../support/defineScenes';
+
+const CHEN_ID = getSurnameId('陈');
+const CHEN_PATH = `surname/${CHEN_ID}`;
+
+function addActivity(data, now) {
+  const progress = Array.from({ length: 128 }, (_, index) => ({
+    surnameId: index + 1,
+    state: 'known',
+    review: null,
+  }));
+  return ['何', '曾', '吴', '欧阳', '黄', '林'].reduce(
+    (result, characters, index) =>
+      recordRead(result, `read-${index}`, getSurnameId(characters), now + index),
+    putRecords(data, 'progress', progress, now),
+  );
+}
+
+function createSectionScene(path, section) {
+  return {
+    path,
+    prepare: (page, t) => page.getByRole('tab', { name: t(`detail:section.${section}`) }).click(),
+  };
+}
+
+function createOnboardingScene(pageIndex) {
+  return {
+    settings: { hasCompletedOnboarding: false },
+    prepare: async (page, t) => {
+      for (let index = 0; index < pageIndex; index += 1)
+        await page.getByRole('button', { name: t('common:next') }).click();
+    },
+  };
+}
+
+function createStorageScene(manifestText) {
+  return {
+    prepare: async (page) => {
+      await page.evaluate((text) => localStorage.setItem('xingyuan/manifest', text), manifestText);
+      await page.reload();
+      await page.getByRole('button').first().waitFor();
+    },
+  };
+}
+
+function createDetailFailureScene(handleRoute) {
+  return {
+    path: CHEN_PATH,
+    prepare: async (page, t) => {
+      await page.route(/detail.*\.dat/, handleRoute);
+      await page.getByRole('button', { name: `${t('detail:next')},` }).click();
+    },
+  };
+}
+
+defineScenes({
+  'onboarding-language': createOnboardingScene(0),
+  'onboarding-reading': createOnboardingScene(1),
+  'onboarding-surname': createOnboardingScene(2),
+  'home-new': {},
+  home: {
+    now: '2027-01-05T09:00',
+    addRecords: addActivity,
+    settings: {
+      mySurnameId: CHEN_ID,
+      streak: { count: 12, lastDate: '2027-01-05' },
+      browsePosition: { dimension: 'strokes', surnameId: getSurnameId('林') },
+    },
+  },
+  browse: { path: 'browse', settings: { browseDimension: 'strokes' } },
+  'browse-compound': { path: 'browse', settings: { browseDimension: 'compound' } },
+  'bucket-grid': { path: 'browse/classicOrder/121' },
+  'bucket-card': { path: 'browse/classicOrder/121', settings: { browseLayout: 'card' } },
+  'bucket-list': { path: 'browse/element/wood', settings: { browseLayout: 'list' } },
+  'search-start': { path: 'search' },
+  'search-spelling': { path: 'search?q=Ng' },
+  'search-character': { path: 'search?q=歐' },
+  'search-empty': { path: 'search?q=xyzzy' },
+  detail: { path: CHEN_PATH, settings: { mySurnameId: CHEN_ID } },
+  'detail-compound': { path: `surname/${getSurnameId('欧阳')}` },
+  'detail-sparse': { path: `surname/${getSurnameId('妥')}` },
+  'detail-sparse-end': createSectionScene(`surname/${getSurnameId('妥')}`, 'sources'),
+  'detail-halls': createSectionScene(CHEN_PATH, 'clanNames'),
+  'detail-figures': createSectionScene(CHEN_PATH, 'figures'),
+  'detail-map': createSectionScene(`surname/${getSurnameId('王')}`, 'distribution'),
+  'detail-couplets': createSectionScene(CHEN_PATH, 'couplets'),
+  'detail-hall-sheet': {
+    path: CHEN_PATH,
+    prepare: (page) => page.getByRole('button', { name: /川堂/ }).click(),
+  },
+  'detail-text-options': {
+    path: CHEN_PATH,
+    prepare: (page, t) => page.getByRole('button', { name: t('detail:textOptions') }).click(),
+  },
+  'detail-unavailable': createDetailFailureScene((route) => route.abort()),
+  'storage-unreadable': createStorageScene('{'),
+  'storage-newer': createStorageScene(
+    '{"version":99,"revision":1,"rowKeys":[],"unreadableKeys":[]}',
+  ),
+});

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { App } from '@/App';
+import { deviceServices } from '@/platform/device/deviceServices';
+
+function ReleaseApp(): ReactElement {
+  return <App services={deviceServices} />;
+}
+
+registerRootComponent(ReleaseApp);

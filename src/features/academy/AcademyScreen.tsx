@@ -1,0 +1,4 @@
+// TODO: implement.
+export function AcademyScreen(): null {
+  return null;
+}

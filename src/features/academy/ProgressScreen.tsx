@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ProgressScreen(): null {
+  return null;
+}

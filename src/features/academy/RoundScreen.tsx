@@ -1,0 +1,4 @@
+// TODO: implement.
+export function RoundScreen(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@dev/testing/renderApp';
+
+test('a bucket lists its surnames', async () => {
+  const { user } = await renderApp({ path: 'browse', settings: { browseDimension: 'population' } });
+
+  await user.press(screen.getByRole('button', { name: 'Top 10, 10 surnames' }));
+
+  const tiles = screen.getAllByLabelText(/^\p{Script=Han} /u);
+  expect(tiles.map((tile) => tile.props.accessibilityLabel[0]).join('')).toBe(
+    '王李张刘陈杨黄吴赵周',
+  );
+});
+
+test.each([
+  ['List', /1st by population · king/],
+  ['Cards', /4 strokes/],
+])('the %s layout describes each surname', async (layout, description) => {
+  const { user } = await renderApp({ path: 'browse/population/top10' });
+
+  await user.press(screen.getByRole('button', { name: 'Layout' }));
+  await user.press(screen.getByRole('radio', { name: layout }));
+
+  expect(await screen.findByRole('button', { name: '王 Wáng' })).toHaveTextContent(description);
+});
+
+test('an empty bucket offers a way back to Browse', async () => {
+  const { user } = await renderApp({ path: 'browse/strokes/64' });
+
+  await user.press(screen.getByRole('button', { name: 'Browse all groups' }));
+
+  expect(screen.getByRole('heading', { name: 'Browse' })).toBeVisible();
+});

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function CreditsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function DataHubScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function HistoryScreen(): null {
+  return null;
+}

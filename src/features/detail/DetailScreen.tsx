@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getSurname } from '@/catalog/surnames';
+import { formatCollection, getTitle } from '@/catalog/surnameText';
+import type { Surname } from '@/catalog/types';
+import { Screen } from '@/design-system/components/Screen';
+import { ScreenHeader } from '@/design-system/components/ScreenHeader';
+import type { ScreenProps } from '@/routes/params';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { ActionBar } from './components/ActionBar';
+import { EntryView } from './components/EntryView';
+import { FavouriteButton } from './components/FavouriteButton';
+import { TextOptionsButton } from './components/TextOptionsButton';
+import { findNeighbours } from './domain/findNeighbours';
+import { useRecordRead } from './hooks/useRecordRead';
+
+export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): ReactElement {
+  const { i18n } = useTranslation();
+  const preferences = useReadingPreferences();
+  const { surnameId, dimension } = route.params;
+  const surname = getSurname(surnameId);
+  useRecordRead(surnameId, dimension);
+
+  function showSurname({ id }: Surname): void {
+    navigation.setParams({ surnameId: id });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={getTitle(surname, preferences)}
+          subtitle={formatCollection(i18n, surname)}
+          actions={
+            <>
+              <TextOptionsButton />
+              <FavouriteButton surnameId={surnameId} />
+            </>
+          }
+        />
+      }
+      footer={<ActionBar surnameId={surnameId} />}
+    >
+      <EntryView
+        key={surnameId}
+        surname={surname}
+        neighbours={findNeighbours(surname, dimension, preferences.script)}
+        onShowSurname={showSurname}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function AddToListButton(_props: { surnameId: number }): null {
+  return null;
+}

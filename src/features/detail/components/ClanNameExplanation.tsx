@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BilingualText } from '@/catalog/components/BilingualText';
+import { SurnameTiles } from '@/catalog/components/SurnameTiles';
+import { getSurname } from '@/catalog/surnames';
+import type { ClanName, Surname } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { Overline } from '@/design-system/components/Overline';
+
+interface ClanNameExplanationProps {
+  clanName: ClanName;
+  onOpenSurname: (surname: Surname) => void;
+}
+
+export function ClanNameExplanation({
+  clanName,
+  onOpenSurname,
+}: ClanNameExplanationProps): ReactElement {
+  const { t } = useTranslation(['detail', 'provinces']);
+  const { kind, note, isNamedAfterCommandery, province, sharedSurnameIds } = clanName;
+  const explanationKey = kind === 'hall' && isNamedAfterCommandery ? 'commanderyHall' : kind;
+
+  return (
+    <>
+      <View className="gap-2 px-1 pb-2">
+        {note ? <BilingualText text={note} /> : <AppText>{t(`clan.${explanationKey}`)}</AppText>}
+        {province && (
+          <AppText variant="label" color="foregroundMuted">
+            {t('clan.seat', { province: t(`provinces:${province}`) })}
+          </AppText>
+        )}
+        {sharedSurnameIds.length === 0 && (
+          <AppText variant="label" color="foregroundSubtle">
+            {t('clan.notShared')}
+          </AppText>
+        )}
+      </View>
+      {sharedSurnameIds.length > 0 && (
+        <>
+          <Overline title={t('clan.sharedWith')} />
+          <SurnameTiles surnames={sharedSurnameIds.map(getSurname)} onPress={onOpenSurname} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getChineseText } from '@/catalog/localizedText';
+import type { ClanName, Surname } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { Chip } from '@/design-system/components/Chip';
+import { Sheet } from '@/design-system/components/Sheet';
+import { useOpenDetail } from '@/routes/useOpenDetail';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { ClanNameExplanation } from './ClanNameExplanation';
+
+const KINDS = ['hall', 'commandery'] as const;
+
+export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): ReactElement {
+  const { t } = useTranslation('detail');
+  const { mode, primaryLanguage, script } = useReadingPreferences();
+  const openDetail = useOpenDetail();
+  // The selection outlives isOpen, so that the sheet keeps its content while it closes.
+  const [selection, setSelection] = useState<ClanName | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function formatName({ name }: ClanName, includeReading: boolean): string {
+    return includeReading
+      ? `${getChineseText(name, script)} ${name.en}`
+      : getChineseText(name, script);
+  }
+
+  function explainClanName(clanName: ClanName): void {
+    setSelection(clanName);
+    setIsOpen(true);
+  }
+
+  function openSharedSurname(surname: Surname): void {
+    setIsOpen(false);
+    openDetail(surname);
+  }
+
+  return (
+    <>
+      {KINDS.filter((kind) => clanNames.some((clanName) => clanName.kind === kind)).map((kind) => (
+        <View key={kind} className="gap-1">
+          <AppText variant="caption" color="foregroundSubtle">
+            {t(`clan.${kind}Hint`)}
+          </AppText>
+          <View className="flex-row flex-wrap gap-x-2">
+            {clanNames
+              .filter((clanName) => clanName.kind === kind)
+              .map((clanName) => (
+                <Chip
+                  key={clanName.name.hans}
+                  label={formatName(clanName, mode === 'en')}
+                  face="serif"
+                  onPress={() => explainClanName(clanName)}
+                />
+              ))}
+          </View>
+        </View>
+      ))}
+      {selection && (
+        <Sheet
+          title={formatName(selection, primaryLanguage === 'en')}
+          isOpen={isOpen}
+          onClose={() => setIsOpen(false)}
+        >
+          <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
+        </Sheet>
+      )}
+    </>
+  );
+}

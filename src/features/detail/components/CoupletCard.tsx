@@ -1,0 +1,45 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getChineseText } from '@/catalog/localizedText';
+import type { Couplet } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { Card } from '@/design-system/components/Card';
+import { Tag } from '@/design-system/components/Tag';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { CoupletLine } from './CoupletLine';
+
+export function CoupletCard({ couplet }: { couplet: Couplet }): ReactElement {
+  const { t } = useTranslation('detail');
+  const { mode, script } = useReadingPreferences();
+  const isCompact = useIsCompact();
+
+  const caption = (
+    <View className={clsx('items-center gap-2', !isCompact && 'flex-1')}>
+      {mode !== 'zh' && (
+        <AppText variant="readingSecondary" color="foregroundMuted" className="text-center">
+          {couplet.en}
+        </AppText>
+      )}
+      <AppText variant="caption" color="foregroundSubtle" className="text-center">
+        {t('couplet.readingOrder')}
+      </AppText>
+      <Tag label={t(`couplet.${couplet.provenance}`)} />
+    </View>
+  );
+
+  return (
+    <Card className="gap-4 p-4">
+      <View className="flex-row-reverse items-center justify-evenly gap-4">
+        <CoupletLine text={getChineseText(couplet.firstLine, script)} />
+        {!isCompact && caption}
+        <CoupletLine text={getChineseText(couplet.secondLine, script)} />
+      </View>
+      {isCompact && caption}
+    </Card>
+  );
+}

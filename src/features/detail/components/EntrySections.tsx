@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BilingualText } from '@/catalog/components/BilingualText';
+import type { SurnameDetail } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { Callout } from '@/design-system/components/Callout';
+
+import { ClanNames } from './ClanNames';
+import { CoupletCard } from './CoupletCard';
+import { DistributionCard } from './DistributionCard';
+import { FigureTimeline } from './FigureTimeline';
+import { SectionHeading } from './SectionHeading';
+import { SourceList } from './SourceList';
+import { listMissingSections, listSections, type SectionName } from '../domain/sections';
+import type { SectionScroll } from '../hooks/useSectionScroll';
+
+interface EntrySectionsProps {
+  detail: SurnameDetail;
+  registerSection: SectionScroll['registerSection'];
+}
+
+export function EntrySections({ detail, registerSection }: EntrySectionsProps): ReactElement {
+  const { t } = useTranslation(['detail', 'common']);
+  const missingTopics = listMissingSections(detail).map((name) => t(`missingTopic.${name}`));
+
+  const contents: Record<SectionName, ReactNode> = {
+    origins: (
+      <>
+        {detail.origins.map((text, index) => (
+          <BilingualText key={index} text={text} />
+        ))}
+        <View className="border-l-2 border-goldOutline pl-3">
+          <BilingualText text={detail.trivia} size="note" />
+        </View>
+      </>
+    ),
+    clanNames: <ClanNames clanNames={detail.clanNames} />,
+    migration: detail.migration.map((text, index) => <BilingualText key={index} text={text} />),
+    figures: <FigureTimeline figures={detail.figures} />,
+    distribution: <DistributionCard detail={detail} />,
+    couplets: (
+      <>
+        {detail.couplets.map((couplet, index) => (
+          <CoupletCard key={index} couplet={couplet} />
+        ))}
+        <Callout title={t('culturalNote')} tag={t('referenceOnly')}>
+          <BilingualText text={detail.culturalNote} size="note" />
+        </Callout>
+      </>
+    ),
+    sources: (
+      <>
+        {missingTopics.length > 0 && (
+          <AppText variant="label" color="foregroundMuted">
+            {t('nothingRecorded', { topics: missingTopics.join(t('common:listSeparator')) })}
+          </AppText>
+        )}
+        <SourceList sourceIds={detail.sources} />
+      </>
+    ),
+  };
+
+  return (
+    <>
+      {listSections(detail).map((name) => (
+        <View
+          key={name}
+          ref={(view) => registerSection(name, view)}
+          collapsable={false}
+          className="gap-4 pt-1"
+        >
+          <SectionHeading name={name} />
+          {contents[name]}
+        </View>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDetail } from '@/catalog/queries';
+import type { Surname } from '@/catalog/types';
+import { QueryContent } from '@/design-system/components/QueryContent';
+import { ScrollContent } from '@/design-system/components/ScrollContent';
+
+import { EntrySections } from './EntrySections';
+import { KeyFacts } from './KeyFacts';
+import { NeighbourLinks } from './NeighbourLinks';
+import { NoteCard } from './NoteCard';
+import { SectionLinks } from './SectionLinks';
+import { SpellingList } from './SpellingList';
+import { SurnameSummary } from './SurnameSummary';
+import type { Neighbours } from '../domain/findNeighbours';
+import { listSections } from '../domain/sections';
+import { useSectionScroll } from '../hooks/useSectionScroll';
+
+const SCROLL_EVENT_INTERVAL_MS = 64;
+
+interface EntryViewProps {
+  surname: Surname;
+  neighbours: Neighbours;
+  onShowSurname: (surname: Surname) => void;
+}
+
+export function EntryView({ surname, neighbours, onShowSurname }: EntryViewProps): ReactElement {
+  const { t } = useTranslation('detail');
+  const detailQuery = useDetail(surname.id);
+  const sections = detailQuery.data ? listSections(detailQuery.data) : [];
+  const {
+    scrollViewRef,
+    activeSection,
+    registerSection,
+    measureSections,
+    updateActiveSection,
+    scrollToSection,
+  } = useSectionScroll(sections);
+
+  return (
+    <>
+      {!detailQuery.isError && (
+        <SectionLinks
+          sections={sections}
+          activeSection={activeSection}
+          onSelect={scrollToSection}
+        />
+      )}
+      <ScrollContent
+        ref={scrollViewRef}
+        onContentSizeChange={measureSections}
+        onScroll={updateActiveSection}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      >
+        <View className="gap-3">
+          <SurnameSummary surname={surname} />
+          <KeyFacts surname={surname} />
+          {detailQuery.data && <SpellingList detail={detailQuery.data} />}
+        </View>
+        <NoteCard surnameId={surname.id} />
+        <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
+          {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
+        </QueryContent>
+        <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function FavouriteButton(_props: { surnameId: number }): null {
+  return null;
+}

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getUniqueName } from '@/catalog/surnameText';
+import type { Surname } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { Icon } from '@/design-system/components/Icon';
+import { Touchable } from '@/design-system/components/Touchable';
+import { useTheme } from '@/design-system/theme/ThemeContext';
+import { useShowToast } from '@/design-system/toast/ToastContext';
+import { useSettingControl } from '@/user-data/hooks';
+
+export function MySurnameButton({ surname }: { surname: Surname }): ReactElement {
+  const { t } = useTranslation(['detail', 'common']);
+  const { script } = useTheme();
+  const showToast = useShowToast();
+  const { value: mySurnameId, onChange: setMySurnameId } = useSettingControl('mySurnameId');
+  const isMine = mySurnameId === surname.id;
+  const color = isMine ? 'accent' : 'foregroundMuted';
+
+  function toggleMySurname(): void {
+    setMySurnameId(isMine ? null : surname.id);
+    showToast({
+      message: isMine
+        ? t('mySurnameCleared')
+        : t('mySurnameSet', { name: getUniqueName(surname, script) }),
+      action: { label: t('common:undo.action'), onPress: () => setMySurnameId(mySurnameId) },
+    });
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isMine}
+      aria-label={t('mySurname')}
+      onPress={toggleMySurname}
+      className="max-w-full justify-end"
+    >
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1 rounded-full border bg-card px-3',
+          isMine ? 'border-accent' : 'border-outlineStrong',
+        )}
+      >
+        <Icon name={isMine ? 'checkmark' : 'add'} size="small" color={color} />
+        <AppText variant="label" color={color} className="shrink">
+          {t(isMine ? 'mySurname' : 'setMySurname')}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function NoteCard(_props: { surnameId: number }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function FavouritesScreen(): null {
+  return null;
+}

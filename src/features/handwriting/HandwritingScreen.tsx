@@ -1,0 +1,4 @@
+// TODO: implement.
+export function HandwritingScreen(): null {
+  return null;
+}

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectDailyPick } from '@/catalog/dailyPick';
+import { recordRead } from '@/user-data/reads';
+import { getSurnameId } from '@dev/getSurnameId';
+import { advanceTime, changeAppState, renderApp } from '@dev/testing/renderApp';
+
+function getDailyCard(date) {
+  return screen.getByRole('button', {
+    name: new RegExp(`^Daily Surname, ${selectDailyPick(date).surname.hanzi}`),
+  });
+}
+
+test('start-up reads only the detail file of the daily surname', async () => {
+  const { services } = await renderApp({ now: '2027-03-01T09:00' });
+
+  const detailFiles = services.assets.readText.mock.calls
+    .flat()
+    .filter((file) => file.includes('/detail/'));
+
+  expect(detailFiles).toEqual([
+    expect.stringContaining(`/${selectDailyPick('2027-03-01').surname.id - 1}.dat`),
+  ]);
+});
+
+test('the daily surname changes at midnight', async () => {
+  await renderApp({ now: '2027-03-01T23:59' });
+
+  await advanceTime(60_000);
+
+  expect(getDailyCard('2027-03-02')).toBeVisible();
+});
+
+test('the daily surname changes on return to the foreground', async () => {
+  await renderApp({ now: '2027-03-01T09:00' });
+  await changeAppState('background');
+
+  jest.setSystemTime(new Date('2027-03-03T09:00'));
+  await changeAppState('active');
+
+  expect(getDailyCard('2027-03-03')).toBeVisible();
+});
+
+test('the daily card shows the note of the current solar term', async () => {
+  await renderApp({ now: '2027-01-08T09:00' });
+
+  expect(screen.getByText(/flower winds begin in Minor Cold/)).toBeVisible();
+});
+
+test('the streak shows 0 after a missed day', async () => {
+  await renderApp({
+    now: '2027-03-04T09:00',
+    settings: { streak: { count: 9, lastDate: '2027-03-02' } },
+  });
+
+  expect(screen.getByText('0-day streak')).toBeVisible();
+});
+
+test('My surname opens its entry', async () => {
+  const { user } = await renderApp({ settings: { mySurnameId: getSurnameId('陈') } });
+
+  await user.press(screen.getByRole('button', { name: 'My surname, 陈 Chén' }));
+
+  expect(await screen.findByRole('heading', { name: '陈 Chén' })).toBeVisible();
+});
+
+test('My surname can be chosen from Home', async () => {
+  const { user } = await renderApp();
+
+  await user.press(screen.getByRole('button', { name: 'My surname, Choose yours' }));
+  await user.press(screen.getByRole('button', { name: '林 Lín' }));
+
+  expect(screen.getByRole('button', { name: 'My surname, 林 Lín' })).toBeVisible();
+});
+
+test('recent reads list the last 10 surnames, newest first', async () => {
+  const surnameIds = Array.from({ length: 11 }, (_, index) => index + 1);
+  await renderApp({
+    addRecords: (data, now) =>
+      surnameIds.reduce((result, id) => recordRead(result, `read-${id}`, id, now + id), data),
+  });
+
+  const tiles = screen.getAllByLabelText(/^\p{Script=Han} /u);
+
+  expect(tiles.map((tile) => tile.props.accessibilityLabel[0]).join('')).toBe(
+    '褚陈冯王郑吴周李孙钱',
+  );
+});
+
+test('Continue browsing opens the bucket of the last browsed surname', async () => {
+  const { user } = await renderApp({ settings: { browseDimension: 'strokes' } });
+  await user.press(screen.getByRole('tab', { name: 'Browse' }));
+  await user.press(screen.getByRole('button', { name: '王 Wáng' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+
+  await user.press(screen.getByRole('button', { name: 'Continue browsing, 4 strokes · 王' }));
+
+  expect(screen.getByRole('heading', { name: '4 strokes' })).toBeVisible();
+});
+
+test('the shortcut section is absent when there are no shortcuts', async () => {
+  await renderApp({ settings: { shortcuts: [] } });
+
+  expect(screen.queryByRole('heading', { name: 'Shortcuts' })).toBeNull();
+});

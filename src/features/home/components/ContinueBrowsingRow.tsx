@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatBucketLabel, getBucketKey } from '@/catalog/buckets';
+import { getSurname } from '@/catalog/surnames';
+import { getUniqueName } from '@/catalog/surnameText';
+import { ActionRow } from '@/design-system/components/ActionRow';
+import { useSetting } from '@/user-data/hooks';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+export function ContinueBrowsingRow(): ReactElement {
+  const { t, i18n } = useTranslation('home');
+  const { script } = useReadingPreferences();
+  const navigation = useNavigation();
+  const position = useSetting('browsePosition');
+
+  if (position === null) {
+    return (
+      <ActionRow
+        icon="book-outline"
+        label={t('startBrowsing')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
+      />
+    );
+  }
+
+  const surname = getSurname(position.surnameId);
+  const params = {
+    ...position,
+    bucketKey: getBucketKey(position.dimension, surname, script) ?? '',
+  };
+  return (
+    <ActionRow
+      icon="book-outline"
+      label={t('continueBrowsing')}
+      valueText={`${formatBucketLabel(i18n, params)} · ${getUniqueName(surname, script)}`}
+      onPress={() => navigation.navigate('Bucket', params)}
+    />
+  );
+}

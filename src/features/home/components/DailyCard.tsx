@@ -1,0 +1,89 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SurnameGrid } from '@/catalog/components/SurnameGrid';
+import { selectDailyPick } from '@/catalog/dailyPick';
+import { getChineseText, getLocalizedText } from '@/catalog/localizedText';
+import { useDetail } from '@/catalog/queries';
+import { formatRank, getNameReading, getSurnameLabel, getUniqueName } from '@/catalog/surnameText';
+import { AppText } from '@/design-system/components/AppText';
+import { Icon } from '@/design-system/components/Icon';
+import { Tag } from '@/design-system/components/Tag';
+import { Touchable } from '@/design-system/components/Touchable';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import type { LocalDate } from '@/platform/localDate';
+import { useOpenDetail } from '@/routes/useOpenDetail';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+const GRID_SIZES = { phone: 108, wide: 156 };
+/** Below this window width, the trivia does not fit beside the glyph. */
+const SIDE_BY_SIDE_MIN_WIDTH = 360;
+
+export function DailyCard({ date }: { date: LocalDate }): ReactElement {
+  const { t, i18n } = useTranslation('home');
+  const preferences = useReadingPreferences();
+  const { primaryLanguage, script } = preferences;
+  const { width, isWide } = useWindowLayout();
+  const openDetail = useOpenDetail();
+  const { surname, occasion, solarTerm } = selectDailyPick(date);
+  const detailQuery = useDetail(surname.id);
+  const isTriviaBelow = useIsCompact() || surname.isCompound || width < SIDE_BY_SIDE_MIN_WIDTH;
+
+  const trivia = occasion?.trivia ?? detailQuery.data?.trivia;
+  const triviaText = trivia
+    ? getLocalizedText(trivia, primaryLanguage, script)
+    : formatRank(i18n, surname, script);
+  const seasonNote = getLocalizedText(solarTerm.note, primaryLanguage, script);
+  const termName = getChineseText(solarTerm.name, script);
+  const termLabel = primaryLanguage === 'en' ? `${termName} ${solarTerm.name.en}` : termName;
+  const tagLabel = occasion ? getLocalizedText(occasion.name, primaryLanguage, script) : termLabel;
+  const triviaElement = (
+    <AppText variant={isWide ? 'body' : 'label'} color="onFeatureMuted">
+      {triviaText}
+    </AppText>
+  );
+
+  return (
+    <Touchable
+      aria-label={`${t('dailySurname')}, ${getSurnameLabel(surname, script)}`}
+      accessibilityHint={`${triviaText} ${tagLabel}. ${seasonNote}`}
+      onPress={() => openDetail(surname)}
+      className={clsx('grow justify-between gap-3 rounded-lg bg-feature', isWide ? 'p-6' : 'p-4')}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="overline" color="onFeatureAccent">
+          {t('dailySurname')}
+        </AppText>
+        <Tag label={tagLabel} color="onFeatureMuted" outlineColor="featureOutline" />
+      </View>
+      <View className="flex-row items-center gap-4">
+        <SurnameGrid
+          surname={surname}
+          size={isWide ? GRID_SIZES.wide : GRID_SIZES.phone}
+          variant="feature"
+        />
+        <View className="flex-1">
+          <AppText
+            variant={surname.isCompound ? 'barTitle' : 'display'}
+            color="onFeature"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {getNameReading(surname, preferences) ?? getUniqueName(surname, script)}
+          </AppText>
+          {!isTriviaBelow && triviaElement}
+        </View>
+      </View>
+      {isTriviaBelow && triviaElement}
+      <View className="flex-row items-center gap-3 border-t border-featureOutline pt-3">
+        <AppText variant="label" color="onFeatureMuted" className="flex-1">
+          {seasonNote}
+        </AppText>
+        <Icon name="arrow-forward" size="small" color="onFeatureMuted" />
+      </View>
+    </Touchable>
+  );
+}

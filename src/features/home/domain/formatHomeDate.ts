@@ -1,0 +1,31 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import { getLunarDate, type LunarDate } from '@/catalog/calendar';
+import type { Script, UiLanguage } from '@/i18n/languages';
+import type { LocalDate } from '@/platform/localDate';
+
+const NUMERALS = '一二三四五六七八九十';
+const MONTH_NAMES: Record<Script, string> = {
+  simplified: '正二三四五六七八九十冬腊',
+  traditional: '正二三四五六七八九十冬臘',
+};
+const LEAP_PREFIXES: Record<Script, string> = { simplified: '闰', traditional: '閏' };
+const TENS_PREFIXES = '初十廿';
+const ROUND_DAY_NAMES: Record<number, string> = { 20: '二十', 30: '三十' };
+
+export function formatLunarDate({ month, isLeapMonth, day }: LunarDate, script: Script): string {
+  const dayName =
+    ROUND_DAY_NAMES[day] ??
+    `${TENS_PREFIXES[Math.floor((day - 1) / 10)]}${NUMERALS[(day - 1) % 10]}`;
+  return `${isLeapMonth ? LEAP_PREFIXES[script] : ''}${MONTH_NAMES[script][month - 1]}月${dayName}`;
+}
+
+export function formatHomeDate(date: LocalDate, uiLanguage: UiLanguage, script: Script): string {
+  const solarText = parseISO(date).toLocaleDateString(uiLanguage, {
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+  });
+  const lunarDate = getLunarDate(date);
+  return lunarDate ? `${solarText} · ${formatLunarDate(lunarDate, script)}` : solarText;
+}

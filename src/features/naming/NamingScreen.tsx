@@ -1,0 +1,4 @@
+// TODO: implement.
+export function NamingScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ShortlistScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function NoteEditorScreen(): null {
+  return null;
+}

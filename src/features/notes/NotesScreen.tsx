@@ -1,0 +1,4 @@
+// TODO: implement.
+export function NotesScreen(): null {
+  return null;
+}

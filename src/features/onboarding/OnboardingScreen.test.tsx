@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@dev/testing/createTestServices';
+import { renderApp } from '@dev/testing/renderApp';
+
+const settings = { hasCompletedOnboarding: false };
+
+test('the first launch uses the language of the device', async () => {
+  const services = createTestServices();
+  services.getLanguageTags.mockReturnValue(['zh-HK']);
+
+  await renderApp({ services, settings });
+
+  expect(screen.getByRole('radio', { name: '繁體中文' })).toBeChecked();
+});
+
+test('selecting a language translates the page at once', async () => {
+  const { user } = await renderApp({ settings });
+
+  await user.press(screen.getByRole('radio', { name: '简体中文' }));
+
+  expect(screen.getByRole('button', { name: '下一步' })).toBeVisible();
+});
+
+test('the surname found on the last page becomes My surname', async () => {
+  const { user } = await renderApp({ settings });
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+
+  await user.type(screen.getByRole('searchbox'), 'Teoh');
+  await user.press(await screen.findByRole('button', { name: '张 Zhāng' }));
+
+  expect(await screen.findByRole('button', { name: 'My surname, 张 Zhāng' })).toBeVisible();
+});
+
+test('skipped onboarding does not return after a relaunch', async () => {
+  const { user, relaunchApp } = await renderApp({ settings });
+  await user.press(screen.getByRole('button', { name: 'Skip' }));
+
+  await relaunchApp();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ReadingSample } from '@/catalog/components/ReadingSample';
+import { useReadingModeControl } from '@/catalog/useReadingModeControl';
+import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { OptionList } from '@/design-system/components/OptionList';
+import { Overline } from '@/design-system/components/Overline';
+import { ScrollContent } from '@/design-system/components/ScrollContent';
+import { SCRIPTS, type Script } from '@/i18n/languages';
+import { useSettingControl } from '@/user-data/hooks';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { PageHeading } from './PageHeading';
+
+const SCRIPT_EXAMPLES: Record<Script, string> = { simplified: '陈', traditional: '陳' };
+
+export function ReadingModePage(): ReactElement {
+  const { t } = useTranslation(['onboarding', 'catalog']);
+  const { uiLanguage } = useReadingPreferences();
+  const readingModeControl = useReadingModeControl();
+  const scriptControl = useSettingControl('englishScript');
+
+  return (
+    <ScrollContent>
+      <PageHeading title={t('readingTitle')} message={t('readingMessage')} />
+      <View className="min-h-40 justify-center rounded-md border border-goldOutline bg-goldSoft p-4">
+        <ReadingSample />
+      </View>
+      <OptionList {...readingModeControl} />
+      {uiLanguage === 'en' && (
+        <View className="gap-1">
+          <Overline title={t('catalog:script.label')} />
+          <ChipGroup
+            label={t('catalog:script.label')}
+            options={SCRIPTS.map((value) => ({
+              value,
+              label: `${t(`catalog:script.${value}`)} ${SCRIPT_EXAMPLES[value]}`,
+            }))}
+            {...scriptControl}
+          />
+        </View>
+      )}
+    </ScrollContent>
+  );
+}

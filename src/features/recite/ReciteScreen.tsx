@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ReciteScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function HomeShortcutsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function PrivacyScreen(): null {
+  return null;
+}

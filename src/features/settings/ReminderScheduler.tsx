@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ReminderScheduler(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function SettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function UsageGuideScreen(): null {
+  return null;
+}

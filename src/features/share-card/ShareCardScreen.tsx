@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ShareCardScreen(): null {
+  return null;
+}

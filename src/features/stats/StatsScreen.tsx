@@ -1,0 +1,4 @@
+// TODO: implement.
+export function StatsScreen(): null {
+  return null;
+}

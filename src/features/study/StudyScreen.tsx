@@ -1,0 +1,4 @@
+// TODO: implement.
+export function StudyScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function AppIconScreen(): null {
+  return null;
+}

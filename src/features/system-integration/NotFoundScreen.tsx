@@ -1,0 +1,4 @@
+// TODO: implement.
+export function NotFoundScreen(): null {
+  return null;
+}

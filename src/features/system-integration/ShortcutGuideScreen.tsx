@@ -1,0 +1,4 @@
+// TODO: implement.
+export function ShortcutGuideScreen(): null {
+  return null;
+}

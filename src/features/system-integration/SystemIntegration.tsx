@@ -1,0 +1,4 @@
+// TODO: implement.
+export function SystemIntegration(): null {
+  return null;
+}

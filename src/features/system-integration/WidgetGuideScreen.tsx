@@ -1,0 +1,4 @@
+// TODO: implement.
+export function WidgetGuideScreen(): null {
+  return null;
+}

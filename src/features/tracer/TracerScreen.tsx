@@ -1,0 +1,4 @@
+// TODO: implement.
+export function TracerScreen(): null {
+  return null;
+}
