@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// TODO: implement.
+export function SpeechProvider({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
