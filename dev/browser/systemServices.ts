@@ -1,3 +1,3 @@
 import type { SystemServices } from '@/platform/SystemServices';
 
-export const systemServices: SystemServices = {};
+export const systemServices: SystemServices = { liveActivity: null, searchIndex: null };

@@ -1,3 +1,9 @@
 export function createSystemServices() {
-  return {};
+  return {
+    liveActivity: { end: jest.fn(async () => {}) },
+    searchIndex: {
+      replaceItems: jest.fn(async () => {}),
+      removeAllItems: jest.fn(async () => {}),
+    },
+  };
 }
