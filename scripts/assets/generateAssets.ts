@@ -10,6 +10,7 @@ import { buildSurnames } from './buildSurnames';
 import { collectFontText } from './collectFontText';
 import { writeAsset, writeAssetList, writeBundledJson, writeFonts } from './outputFiles';
 import { validateFontCoverage } from './validateFontCoverage';
+import { writeSpeechAssets } from './writeSpeechAssets';
 import { createLocalizer } from '../content/createLocalizer';
 import { ContentError, type Content } from '../content/loadContent';
 
@@ -35,6 +36,7 @@ export async function generateAssets(content: Content): Promise<void> {
   for (const [name, value] of Object.entries(assetData)) writeAsset(name, value);
   writeAssetList('detail', details);
   writeAssetList('glyphShard', splitGlyphShards(glyphs));
+  writeSpeechAssets(surnames, details);
 
   const fonts = await buildFonts(
     collectFontText([bundledData, assetData, details], assetData.searchIndex.terms),
