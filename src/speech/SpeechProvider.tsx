@@ -1,6 +1,45 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-// TODO: implement.
-export function SpeechProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useServices } from '@/platform/ServicesContext';
+import { useSetting, useUserDataStore } from '@/user-data/hooks';
+import { getSetting, type UserData } from '@/user-data/userData';
+
+import { createSpeechEngine } from './createSpeechEngine';
+import type { SpeechSettings } from './playbackTypes';
+import { SpeechContext } from './SpeechContext';
+import { VOICE_SETTING_KEYS } from './voices';
+
+function getSpeechSettings(data: UserData): SpeechSettings {
+  return {
+    rate: getSetting(data, 'speechRate'),
+    voiceIds: {
+      zh: getSetting(data, VOICE_SETTING_KEYS.zh),
+      en: getSetting(data, VOICE_SETTING_KEYS.en),
+    },
+  };
+}
+
+export function SpeechProvider({ children }: { children: ReactNode }): ReactElement {
+  const services = useServices();
+  const userDataStore = useUserDataStore();
+  const [engine] = useState(() =>
+    createSpeechEngine(services, () => getSpeechSettings(userDataStore.getState().data)),
+  );
+  const rate = useSetting('speechRate');
+  const chineseVoiceId = useSetting(VOICE_SETTING_KEYS.zh);
+  const englishVoiceId = useSetting(VOICE_SETTING_KEYS.en);
+
+  useEffect(() => engine.applySettings(), [engine, rate, chineseVoiceId, englishVoiceId]);
+
+  useEffect(() => {
+    const unsubscribe = services.audioSession.subscribe((command) =>
+      command === 'play' ? engine.resume() : engine.pause(),
+    );
+    return () => {
+      unsubscribe();
+      engine.stop();
+    };
+  }, [engine, services]);
+
+  return <SpeechContext value={engine}>{children}</SpeechContext>;
 }
