@@ -43,7 +43,6 @@ export function buildSurnames(
   return entries.map((entry) => {
     const { id, hanzi, traditional, pinyin, popRank } = entry;
     const rankedEntry = entries.find((other) => other.id === entry.countedWithId) ?? entry;
-    const rankedPopulation = popRank === null ? undefined : entry.population;
     return {
       id,
       hanzi,
@@ -61,8 +60,8 @@ export function buildSurnames(
       classicIndex: classicIds.includes(id) ? classicIds.indexOf(id) + 1 : null,
       popRank,
       popBand: getPopulationBand(rankedEntry.popRank),
-      popCount: rankedPopulation?.count ?? null,
-      topProvince: rankedPopulation?.topProvince ?? null,
+      popCount: entry.population?.count ?? null,
+      topProvince: popRank === null ? null : (entry.population?.topProvince ?? null),
       countedWithId: entry.countedWithId ?? null,
       originTag: entry.originTag,
       otherOriginTags: entry.otherOriginTags,

@@ -3,11 +3,12 @@ import { POPULATION_BANDS } from './vocabulary';
 
 const UNRANKED = Number.MAX_SAFE_INTEGER;
 
-/** Most populous first. An unranked surname follows the ranked ones of its band, in order of id. */
+/** Most populous first. Surnames without a rank or a count come last in their band, by id. */
 export function compareByPopulation(first: Surname, second: Surname): number {
   return (
     POPULATION_BANDS.indexOf(first.popBand) - POPULATION_BANDS.indexOf(second.popBand) ||
     (first.popRank ?? UNRANKED) - (second.popRank ?? UNRANKED) ||
+    (second.popCount ?? 0) - (first.popCount ?? 0) ||
     first.id - second.id
   );
 }

@@ -48,8 +48,9 @@ export interface Surname {
   classicIndex: number | null;
   popRank: number | null;
   popBand: PopulationBand;
-  /** The count and the largest province in the table that gives `popRank`. */
+  /** From the table that gives `popRank`, or for an unranked compound from a later report. */
   popCount: number | null;
+  /** The largest province in the table that gives `popRank`. */
   topProvince: ProvinceCode | null;
   /** The surname whose population figure includes this one. */
   countedWithId: number | null;

@@ -50,7 +50,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && <Icon name={icon} color={color} />}
-      <AppText variant="bodyStrong" color={color} className="shrink text-center">
+      <AppText variant="button" color={color} className="shrink text-center">
         {label}
       </AppText>
     </Touchable>

@@ -21,7 +21,7 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('common');
-  const themedProps = useTextInputProps();
+  const themedProps = useTextInputProps('button');
   const inputRef = useRef<TextInput>(null);
 
   function clearText(): void {

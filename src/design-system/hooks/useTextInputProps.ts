@@ -1,10 +1,10 @@
 import type { TextInputProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeContext';
-import { scaleTextVariant } from '../tokens/typography';
+import { scaleTextVariant, type TextVariant } from '../tokens/typography';
 
 /** Theme props for a TextInput. It keeps the system font, which covers any typed character. */
-export function useTextInputProps(): TextInputProps {
+export function useTextInputProps(variant: TextVariant = 'readingEnglish'): TextInputProps {
   const { colors, scheme, textScale } = useTheme();
   return {
     allowFontScaling: false,
@@ -13,7 +13,7 @@ export function useTextInputProps(): TextInputProps {
     cursorColor: colors.accent,
     style: {
       color: colors.foreground,
-      fontSize: scaleTextVariant('readingEnglish', textScale).fontSize,
+      fontSize: scaleTextVariant(variant, textScale).fontSize,
       outlineStyle: 'solid',
       outlineWidth: 0,
     },

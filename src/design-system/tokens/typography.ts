@@ -22,6 +22,7 @@ const TEXT_VARIANTS = {
   readingSecondary: { face: 'serif', fontSize: 15, lineHeight: 24 },
   body: { face: 'sans', fontSize: 15, lineHeight: 23 },
   bodyStrong: { face: 'sansBold', fontSize: 15, lineHeight: 23 },
+  button: { face: 'sansBold', fontSize: 15, lineHeight: 23, maxScale: 1.3 },
   label: { face: 'sans', fontSize: 14, lineHeight: 21 },
   labelStrong: { face: 'sansBold', fontSize: 14, lineHeight: 21 },
   caption: { face: 'sans', fontSize: 12, lineHeight: 18 },

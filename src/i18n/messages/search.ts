@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const search = defineMessages({
   en: {
     fieldLabel: 'Search surnames',
-    placeholder: 'Chan, 陈, chén, plum…',
+    placeholder: 'Chan, 陈, plum…',
     unavailable: 'Search unavailable',
     exactCount_one: '{{count}} surname matches “{{query}}”',
     exactCount_other: '{{count}} surnames match “{{query}}”',
@@ -43,7 +43,7 @@ export const search = defineMessages({
   },
   'zh-Hans': {
     fieldLabel: '搜索姓氏',
-    placeholder: '汉字、拼音、堂号或英文',
+    placeholder: '汉字、拼音、堂号',
     unavailable: '暂时无法搜索',
     exactCount_other: '{{count}} 个姓氏符合“{{query}}”',
     prefixHeading: '以“{{query}}”开头',
@@ -55,7 +55,7 @@ export const search = defineMessages({
       character: '简体或繁体字',
       reading: '拼音或注音',
       meaning: '英文字义',
-      hall: '匾额、墓碑上的堂号',
+      hall: '匾额上的堂号',
     },
     reason: {
       character: '· 字形',
@@ -80,7 +80,7 @@ export const search = defineMessages({
   },
   'zh-Hant': {
     fieldLabel: '搜尋姓氏',
-    placeholder: '國字、注音、堂號或英文',
+    placeholder: '國字、注音、堂號',
     unavailable: '暫時無法搜尋',
     exactCount_other: '{{count}} 個姓氏符合「{{query}}」',
     prefixHeading: '以「{{query}}」開頭',
@@ -92,7 +92,7 @@ export const search = defineMessages({
       character: '繁體或簡體字',
       reading: '拼音或注音',
       meaning: '英文字義',
-      hall: '匾額、墓碑上的堂號',
+      hall: '匾額上的堂號',
     },
     reason: {
       character: '· 字形',

@@ -9,6 +9,7 @@ import { Card } from '@/design-system/components/Card';
 import { Columns } from '@/design-system/components/Columns';
 import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 
 const HORIZONTAL_PADDING = 56;
@@ -31,6 +32,7 @@ export function BucketCard({
 }: BucketCardProps): ReactElement {
   const { t, i18n } = useTranslation('catalog');
   const { textScale } = useTheme();
+  const isCompact = useIsCompact();
   const label = formatBucketLabel(i18n, bucket);
   const countText = t('surnameCount', { count: bucket.surnames.length });
   const firstSurname = bucket.surnames[0];
@@ -54,7 +56,7 @@ export function BucketCard({
           {label}
         </AppText>
         <AppText variant="barCaption" color="foregroundSubtle">
-          {countText}
+          {isCompact ? bucket.surnames.length : countText}
         </AppText>
         <Icon name="chevron-forward" size="small" color="foregroundMuted" />
       </Touchable>

@@ -16,5 +16,5 @@ test('a leap month has its prefix', () => {
 });
 
 test('a date outside the calendar has no lunar part', () => {
-  expect(formatHomeDate('2070-01-01', 'en', 'simplified')).toBe('Wednesday, January 1');
+  expect(formatHomeDate('2070-01-01', 'en', 'simplified')).toBe('Wed, Jan 1');
 });

@@ -22,8 +22,8 @@ export function formatLunarDate({ month, isLeapMonth, day }: LunarDate, script: 
 
 export function formatHomeDate(date: LocalDate, uiLanguage: UiLanguage, script: Script): string {
   const solarText = parseISO(date).toLocaleDateString(uiLanguage, {
-    weekday: 'long',
-    month: 'long',
+    weekday: 'short',
+    month: 'short',
     day: 'numeric',
   });
   const lunarDate = getLunarDate(date);
