@@ -1,0 +1,70 @@
+import { alignTemplate } from './alignTemplate';
+import type { Point, Polyline } from './geometry';
+import { estimateInkProbabilities } from './ligatures';
+import { matchSpans, type Drawing } from './matchSpans';
+import { getCharacter, getPinyin, getTemplate, type RecognizerModel } from './model';
+import { normalizeStrokes } from './normalizeStrokes';
+import { segmentStrokes } from './segmentation';
+import { buildShortlist, selectBest, type Hypothesis } from './shortlist';
+import { simplifyStrokes } from './simplifyStrokes';
+import { createSpanLookup } from './spanLookup';
+
+export interface Candidate {
+  readonly character: string;
+  /** The everyday reading with tone marks; empty for a component that has no reading. */
+  readonly pinyin: string;
+}
+
+const CANDIDATE_COUNT = 5;
+const ALIGNED_TEMPLATE_COUNT = 7;
+
+/** A drawing with more segments is a scribble, on which span matching would be slow. */
+const MAX_MATCHED_SEGMENT_COUNT = 80;
+
+function createDrawing(strokes: readonly Polyline[], inkProbabilities: readonly number[]): Drawing {
+  const { segments, spans } = segmentStrokes(strokes);
+  return { segments, inkProbabilities, findNearbySpans: createSpanLookup(spans) };
+}
+
+/** Matches `drawing` with every shortlisted template, then aligns and rematches the best ones. */
+function rerankShortlist(
+  model: RecognizerModel,
+  drawing: Drawing,
+  shortlist: readonly Hypothesis[],
+): Hypothesis[] {
+  const matches = shortlist.map(({ characterIndex, cost: shortlistCost }) => {
+    const template = segmentStrokes(getTemplate(model, characterIndex));
+    const { pairs, cost } = matchSpans(drawing, template);
+    return { characterIndex, template, pairs, shortlistCost, cost: shortlistCost + cost };
+  });
+  return selectBest(matches, ALIGNED_TEMPLATE_COUNT).map(
+    ({ characterIndex, template, pairs, shortlistCost }) => ({
+      characterIndex,
+      cost: shortlistCost + matchSpans(drawing, alignTemplate(template, pairs)).cost,
+    }),
+  );
+}
+
+/**
+ * Returns the five characters most like `strokes`, best first, or none for an empty drawing.
+ * The strokes may have any order, direction, scale and offset.
+ */
+export function recognizeCharacter(
+  model: RecognizerModel,
+  strokes: readonly (readonly Point[])[],
+): Candidate[] {
+  const simplifiedStrokes = simplifyStrokes(strokes);
+  if (simplifiedStrokes.length === 0) return [];
+
+  const normalizedStrokes = normalizeStrokes(simplifiedStrokes);
+  const inkProbabilities = estimateInkProbabilities(model.inkTable, normalizedStrokes);
+  const shortlist = buildShortlist(model, normalizedStrokes, inkProbabilities);
+  const isScribble = inkProbabilities.length > MAX_MATCHED_SEGMENT_COUNT;
+  const hypotheses = isScribble
+    ? shortlist
+    : rerankShortlist(model, createDrawing(normalizedStrokes, inkProbabilities), shortlist);
+  return selectBest(hypotheses, CANDIDATE_COUNT).map(({ characterIndex }) => ({
+    character: getCharacter(model, characterIndex),
+    pinyin: getPinyin(model, characterIndex),
+  }));
+}
