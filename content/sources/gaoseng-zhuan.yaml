@@ -1,0 +1,7 @@
+title:
+  zh: 《高僧传》
+  en: Biographies of Eminent Monks
+credit:
+  zh: 南朝梁·慧皎
+  en: Huijiao, Liang
+licence: publicDomain

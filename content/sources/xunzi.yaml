@@ -1,0 +1,7 @@
+title:
+  zh: 《荀子》
+  en: Xunzi
+credit:
+  zh: 战国·荀况
+  en: Xun Kuang, Warring States
+licence: publicDomain
