@@ -1,0 +1,7 @@
+title:
+  zh: 《月令七十二候集解》
+  en: Yueling Qishier Hou Jijie (Collected Notes on the Seventy-Two Pentads)
+credit:
+  zh: 旧题元代吴澄撰
+  en: Attributed to Wu Cheng, Yuan dynasty
+licence: publicDomain
