@@ -2,10 +2,18 @@ import type { PathConfigMap } from '@react-navigation/native';
 
 import type { RootParamList } from './params';
 
-export const LINK_PREFIX = 'xingyuan://';
+export const LINK_SCHEME = 'xingyuan';
+export const LINK_PREFIX = `${LINK_SCHEME}://`;
 
-const parse = { surnameId: Number, line: Number };
+export function createLink(path: string): string {
+  return LINK_PREFIX + path;
+}
 
+export function createSurnameLink(surnameId: number): string {
+  return createLink(`surname/${surnameId}`);
+}
+
+/** `navigation/linkParams.ts` validates and converts the parameters. */
 export const SCREEN_PATHS: Required<PathConfigMap<RootParamList>> = {
   Tabs: {
     screens: {
@@ -18,29 +26,29 @@ export const SCREEN_PATHS: Required<PathConfigMap<RootParamList>> = {
   },
   Academy: 'academy',
   AppIcon: 'settings/icon',
-  Bucket: { path: 'browse/:dimension/:bucketKey', parse },
+  Bucket: 'browse/:dimension/:bucketKey',
   Credits: 'credits',
   DataHub: 'data',
-  Detail: { path: 'surname/:surnameId', parse },
+  Detail: 'surname/:surnameId',
   Handwriting: 'handwriting',
   History: 'history',
   HomeShortcuts: 'settings/shortcuts',
-  Naming: { path: 'naming', parse },
-  NoteEditor: { path: 'surname/:surnameId/note', parse },
+  Naming: 'naming',
+  NoteEditor: 'surname/:surnameId/note',
   Notes: 'notes',
   NotFound: 'not-found',
   Onboarding: 'onboarding',
   Privacy: 'privacy',
   Progress: 'progress',
-  Recite: { path: 'recite', parse },
+  Recite: 'recite',
   Round: 'academy/:mode',
   Search: 'search',
-  ShareCard: { path: 'surname/:surnameId/share', parse },
+  ShareCard: 'surname/:surnameId/share',
   ShortcutGuide: 'guide/shortcuts',
   Shortlist: 'naming/shortlist',
   Stats: 'stats',
   SurnamePicker: 'picker/:purpose',
-  Tracer: { path: 'surname/:surnameId/trace', parse },
+  Tracer: 'surname/:surnameId/trace',
   UsageGuide: 'guide/usage',
   WidgetGuide: 'guide/widgets',
 };
