@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';
+import { registerWidgetTask } from '@/features/system-integration/registerWidgetTask';
 import { deviceServices } from '@/platform/device/deviceServices';
 
 function ReleaseApp(): ReactElement {
@@ -9,3 +10,4 @@ function ReleaseApp(): ReactElement {
 }
 
 registerRootComponent(ReleaseApp);
+registerWidgetTask(deviceServices);

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';
+import { registerWidgetTask } from '@/features/system-integration/registerWidgetTask';
 
 import { devServices } from './devServices';
 
@@ -12,3 +13,4 @@ function DevApp(): ReactElement {
 }
 
 registerRootComponent(DevApp);
+registerWidgetTask(devServices);

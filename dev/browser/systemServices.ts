@@ -1,3 +1,3 @@
-import type { SystemServices } from '@/platform/SystemServices';
+import { UNAVAILABLE_SYSTEM_SERVICES, type SystemServices } from '@/platform/SystemServices';
 
-export const systemServices: SystemServices = { liveActivity: null, searchIndex: null };
+export const systemServices: SystemServices = UNAVAILABLE_SYSTEM_SERVICES;

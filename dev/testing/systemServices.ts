@@ -1,9 +1,33 @@
+import { DEFAULT_APP_ICON } from '@/platform/SystemServices';
+
+function createAppIconSwitcher() {
+  let currentIcon = DEFAULT_APP_ICON;
+  return {
+    getIcon: () => currentIcon,
+    setIcon: jest.fn(async (name) => {
+      currentIcon = name;
+    }),
+  };
+}
+
 export function createSystemServices() {
   return {
-    liveActivity: { end: jest.fn(async () => {}) },
+    appIcon: createAppIconSwitcher(),
+    liveActivity: {
+      start: jest.fn(async () => {}),
+      update: jest.fn(async () => {}),
+      end: jest.fn(async () => {}),
+    },
     searchIndex: {
       replaceItems: jest.fn(async () => {}),
       removeAllItems: jest.fn(async () => {}),
+    },
+    shortcutSupport: { hasLauncherMenu: true, hasControls: true, hasVoiceAssistant: true },
+    systemLinks: { subscribe: jest.fn(() => () => {}) },
+    widgets: {
+      update: jest.fn(async () => {}),
+      registerBackgroundSource: jest.fn(),
+      requestPin: jest.fn(async () => true),
     },
   };
 }

@@ -18,6 +18,7 @@ import { shareCard } from './messages/shareCard';
 import { speech } from './messages/speech';
 import { stats } from './messages/stats';
 import { study } from './messages/study';
+import { systemGuides } from './messages/systemGuides';
 import { systemIntegration } from './messages/systemIntegration';
 import { tracer } from './messages/tracer';
 import { usageGuide } from './messages/usageGuide';
@@ -45,6 +46,7 @@ export const NAMESPACES = {
   speech,
   stats,
   study,
+  systemGuides,
   systemIntegration,
   tracer,
   usageGuide,

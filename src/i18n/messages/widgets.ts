@@ -1,3 +1,46 @@
 import { defineMessages } from '../defineMessages';
 
-export const widgets = defineMessages({ en: {}, 'zh-Hans': {}, 'zh-Hant': {} });
+export const widgets = defineMessages({
+  en: {
+    DailyWidget: {
+      title: 'Daily Surname',
+      description: 'A new surname each day, with the season.',
+    },
+    MineWidget: { title: 'My surname', description: 'Your family name, one tap from its story.' },
+    TriviaWidget: { title: 'Did you know?', description: 'A short story about today’s surname.' },
+    ProgressWidget: { title: 'Progress', description: 'The surnames you know, and your streak.' },
+    chooseSurnameHint: 'Tap to find your family name and keep it here.',
+    knownTotal: 'of {{total}} known',
+    knownSummary: '{{knownCount}} of {{total}} known',
+    expiredHeadline: 'Open Xingyuan',
+    expiredHint: 'Tap to see today’s surname.',
+    linePosition: 'Line {{lineNumber}} of {{total}}',
+    staleLine: 'Tap to see the current line',
+  },
+  'zh-Hans': {
+    DailyWidget: { title: '每日一姓', description: '每天一个姓氏，附当令节气。' },
+    MineWidget: { title: '我的姓氏', description: '自家的姓，轻点即读源流。' },
+    TriviaWidget: { title: '姓氏趣闻', description: '今日姓氏的一则小故事。' },
+    ProgressWidget: { title: '学习进度', description: '已认识的姓氏和连续阅读天数。' },
+    chooseSurnameHint: '轻点找到你的姓氏，把它留在这里。',
+    knownTotal: '已认识，共 {{total}} 个',
+    knownSummary: '已认识 {{knownCount}} / {{total}}',
+    expiredHeadline: '打开姓苑',
+    expiredHint: '轻点查看今天的姓氏。',
+    linePosition: '第 {{lineNumber}} 句，共 {{total}} 句',
+    staleLine: '轻点查看当前句',
+  },
+  'zh-Hant': {
+    DailyWidget: { title: '每日一姓', description: '每天一個姓氏，附當令節氣。' },
+    MineWidget: { title: '我的姓氏', description: '自家的姓，點一下就能讀源流。' },
+    TriviaWidget: { title: '姓氏趣聞', description: '今日姓氏的一則小故事。' },
+    ProgressWidget: { title: '學習進度', description: '已認識的姓氏和連續閱讀天數。' },
+    chooseSurnameHint: '點一下找到你的姓氏，把它留在這裡。',
+    knownTotal: '已認識，共 {{total}} 個',
+    knownSummary: '已認識 {{knownCount}} / {{total}}',
+    expiredHeadline: '開啟姓苑',
+    expiredHint: '點一下查看今天的姓氏。',
+    linePosition: '第 {{lineNumber}} 句，共 {{total}} 句',
+    staleLine: '點一下查看目前的句子',
+  },
+});

@@ -1,0 +1,40 @@
+import type { i18n as I18n } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowContent } from '@/design-system/components/RowContent';
+import { RowGroup } from '@/design-system/components/RowGroup';
+import { useServices } from '@/platform/ServicesContext';
+import { SYSTEM_ACTIONS, type SystemActionName } from '@/routes/systemActions';
+
+import { GUIDE_PLATFORM } from '../guidePlatform';
+import { UnavailableNotice } from './UnavailableNotice';
+
+function formatPhrase({ t }: I18n, name: SystemActionName): string {
+  if (GUIDE_PLATFORM === 'ios') {
+    return t(`systemIntegration:phrase.${name}`, { appName: t('common:appName') });
+  }
+  // Google's App Actions have no Chinese locale.
+  const english = { lng: 'en' };
+  return t('systemIntegration:phrase.open', {
+    ...english,
+    action: t(`systemIntegration:action.${name}`, english),
+    appName: t('common:appName', english),
+  });
+}
+
+export function VoiceSection(): ReactElement {
+  const { t, i18n } = useTranslation('systemGuides');
+  const { hasVoiceAssistant } = useServices().shortcutSupport;
+  return (
+    <RowGroup
+      title={t(`${GUIDE_PLATFORM}.voice.title`)}
+      footnote={t(`${GUIDE_PLATFORM}.voice.note`)}
+    >
+      {!hasVoiceAssistant && <UnavailableNotice />}
+      {SYSTEM_ACTIONS.map(({ name, icon }) => (
+        <RowContent key={name} icon={icon} tint="indigo" label={formatPhrase(i18n, name)} />
+      ))}
+    </RowGroup>
+  );
+}
