@@ -8,7 +8,7 @@ test('the homophone is the most frequent one in the corpus', () => {
   expect(getSpokenText('仇', 'qiú', '球求求')).toBe('求');
 });
 
-test('a character with several readings is never a homophone', () => {
+test('a character with one reading is preferred to a more frequent polyphone', () => {
   expect(getSpokenText('单', 'shàn', '扇扇善')).toBe('善');
 });
 

@@ -33,7 +33,14 @@ function listReadings(character: string): string[] {
   return [...new Set(polyphonic(character, { type: 'array' })[0])];
 }
 
-/** Maps each syllable to a character with no other reading: level 1, then most frequent in `corpus`. */
+function isPolyphonic(character: string): boolean {
+  return listReadings(character).length > 1;
+}
+
+/**
+ * Maps each syllable to a character with that everyday reading. It prefers a character with no other
+ * reading, then one of level 1, then the most frequent in `corpus`.
+ */
 function indexHomophones(corpus: string): Map<string, string> {
   const counts = new Map<string, number>();
   for (const character of corpus) counts.set(character, (counts.get(character) ?? 0) + 1);
@@ -45,12 +52,12 @@ function indexHomophones(corpus: string): Map<string, string> {
         Number(COMMON_CHARACTERS.has(second)) - Number(COMMON_CHARACTERS.has(first)) ||
         (counts.get(second) ?? 0) - (counts.get(first) ?? 0),
     );
+  const unambiguousCandidates = candidates.filter((character) => !isPolyphonic(character));
 
   const homophones = new Map<string, string>();
-  for (const character of candidates) {
-    const [reading, ...otherReadings] = listReadings(character);
-    if (reading && otherReadings.length === 0 && !homophones.has(reading))
-      homophones.set(reading, character);
+  for (const character of [...unambiguousCandidates, ...candidates]) {
+    const [reading] = listReadings(character);
+    if (reading && !homophones.has(reading)) homophones.set(reading, character);
   }
   return homophones;
 }
@@ -71,8 +78,8 @@ export function buildHomophones(
     if (homophone === undefined) return character;
     if (isIrregular(character, syllable)) return homophone;
     // A neighbouring character can select another reading, but a rare homophone is the greater risk.
-    const isPolyphonic = listReadings(character).length > 1;
-    return isPolyphonic && COMMON_CHARACTERS.has(homophone) ? homophone : character;
+    const isReliable = COMMON_CHARACTERS.has(homophone) && !isPolyphonic(homophone);
+    return isPolyphonic(character) && isReliable ? homophone : character;
   }
 
   const result: Homophones = { bySurname: {}, irregularSurnames: [], bySyllable: {} };

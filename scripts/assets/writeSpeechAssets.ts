@@ -1,6 +1,7 @@
-import type { Surname, SurnameDetail } from '@/catalog/types';
+import type { LocalizedText, Surname, SurnameDetail } from '@/catalog/types';
 
 import { buildHomophones } from './buildHomophones';
+import { findNamePrefixes } from './findNamePrefixes';
 import { writeBundledJson, writeOutputFile } from './outputFiles';
 
 const SILENCE_DURATION_S = 5;
@@ -27,12 +28,21 @@ function buildSilentTrack(): Buffer {
   return file;
 }
 
+function listProse(detail: SurnameDetail): LocalizedText[] {
+  const notes = [...detail.clanNames, ...detail.figures].flatMap(({ note }) => note ?? []);
+  return [detail.trivia, ...detail.origins, ...detail.migration, detail.culturalNote, ...notes];
+}
+
 /** The homophones are never displayed, so the font subsets exclude them. */
 export function writeSpeechAssets(
   surnames: readonly Surname[],
   details: readonly SurnameDetail[],
 ): void {
-  writeBundledJson('homophones', buildHomophones(surnames, JSON.stringify(details)));
+  const homophones = buildHomophones(surnames, JSON.stringify(details));
+  const namePrefixes = surnames
+    .filter(({ hanzi, isCompound }) => !isCompound && homophones.irregularSurnames.includes(hanzi))
+    .flatMap((surname) => findNamePrefixes(surname, listProse(details[surname.id - 1]!)));
+  writeBundledJson('homophones', { ...homophones, namePrefixes });
   writeOutputFile('silence.wav', buildSilentTrack());
   writeOutputFile(
     'silenceAsset.ts',
