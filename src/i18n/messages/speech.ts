@@ -1,3 +1,77 @@
 import { defineMessages } from '../defineMessages';
 
-export const speech = defineMessages({ en: {}, 'zh-Hans': {}, 'zh-Hant': {} });
+export const speech = defineMessages({
+  en: {
+    play: 'Play',
+    pause: 'Pause',
+    previous: { line: 'Previous line', paragraph: 'Previous paragraph' },
+    next: { line: 'Next line', paragraph: 'Next paragraph' },
+    options: 'Voice and speed',
+    speed: 'Speed',
+    slower: 'Slower',
+    faster: 'Faster',
+    language: { zh: 'Mandarin', en: 'English' },
+    voice: '{{language}} voice',
+    unnamedVoice: 'Voice {{number}}',
+    enhanced: 'High quality',
+    notInstalled: 'None installed',
+    error: { noVoice: 'Install a voice in system settings', failed: 'Reading aloud stopped' },
+    errorHint: {
+      noVoice: 'No {{language}} voice was found. Tap for help.',
+      failed: 'Try again, or tap to choose another voice.',
+    },
+    installSteps: {
+      ios: 'In Settings, go to Accessibility, then Read & Speak (or Spoken Content), then Voices. A downloaded voice works offline.',
+      android:
+        'In Text-to-speech output, open the engine’s settings and choose Install voice data. A downloaded voice works offline.',
+    },
+  },
+  'zh-Hans': {
+    play: '播放',
+    pause: '暂停',
+    previous: { line: '上一句', paragraph: '上一段' },
+    next: { line: '下一句', paragraph: '下一段' },
+    options: '语音与语速',
+    speed: '语速',
+    slower: '慢一些',
+    faster: '快一些',
+    language: { zh: '普通话', en: '英语' },
+    voice: '{{language}}语音',
+    unnamedVoice: '语音 {{number}}',
+    enhanced: '高音质',
+    notInstalled: '尚未安装',
+    error: { noVoice: '请在系统设置中安装语音', failed: '朗读中断了' },
+    errorHint: {
+      noVoice: '没有找到{{language}}语音，点这里查看方法。',
+      failed: '请再试一次，或点这里换一个语音。',
+    },
+    installSteps: {
+      ios: '在“设置”中依次打开“辅助功能”“阅读与朗读”（或“朗读内容”）“声音”。下载后即可离线使用。',
+      android: '在“文字转语音输出”中打开引擎设置，选择“安装语音数据”。下载后即可离线使用。',
+    },
+  },
+  'zh-Hant': {
+    play: '播放',
+    pause: '暫停',
+    previous: { line: '上一句', paragraph: '上一段' },
+    next: { line: '下一句', paragraph: '下一段' },
+    options: '語音與語速',
+    speed: '語速',
+    slower: '慢一點',
+    faster: '快一點',
+    language: { zh: '華語', en: '英語' },
+    voice: '{{language}}語音',
+    unnamedVoice: '語音 {{number}}',
+    enhanced: '高音質',
+    notInstalled: '尚未安裝',
+    error: { noVoice: '請在系統設定中安裝語音', failed: '朗讀中斷了' },
+    errorHint: {
+      noVoice: '找不到{{language}}語音，點這裡查看方法。',
+      failed: '請再試一次，或點這裡換一個語音。',
+    },
+    installSteps: {
+      ios: '在「設定」中依序開啟「輔助使用」「閱讀與朗讀」（或「語音內容」）「聲音」。下載後即可離線使用。',
+      android: '在「文字轉語音輸出」中開啟引擎設定，選擇「安裝語音資料」。下載後即可離線使用。',
+    },
+  },
+});

@@ -1,0 +1,137 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+
+import { createAudioSession } from './audioSession';
+
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+
+const METADATA = { title: 'Line 1', subtitle: 'Hundred Family Surnames' };
+
+function setUpSession() {
+  jest.useFakeTimers();
+  const player = {
+    isLoaded: true,
+    paused: true,
+    play: () => (player.paused = false),
+    pause: () => (player.paused = true),
+    addListener: jest.fn(),
+    setActiveForLockScreen: jest.fn(),
+    updateLockScreenMetadata: jest.fn(),
+    clearLockScreenControls: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  };
+  createAudioPlayer.mockReset().mockReturnValue(player);
+  const session = createAudioSession();
+  const commands = [];
+  session.subscribe((command) => commands.push(command));
+  const emitStatus = (playing = !player.paused) => player.addListener.mock.calls[0][1]({ playing });
+  return { session, player, commands, emitStatus };
+}
+
+test('playback is audible in silent mode and in the background', async () => {
+  await setUpSession().session.play(METADATA);
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+});
+
+test('a looping player owns the lock-screen controls', async () => {
+  const { session, player } = setUpSession();
+
+  await session.play(METADATA);
+
+  expect(player).toMatchObject({ loop: true, paused: false });
+  expect(player.setActiveForLockScreen).toHaveBeenCalledWith(
+    true,
+    { title: METADATA.title, artist: METADATA.subtitle },
+    { isLiveStream: true },
+  );
+});
+
+test('concurrent calls to play share one player', async () => {
+  const { session } = setUpSession();
+
+  await Promise.all([session.play(METADATA), session.play(METADATA)]);
+
+  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+});
+
+test('a release during activation leaves no player', async () => {
+  const { session } = setUpSession();
+
+  const activation = session.play(METADATA);
+  session.release();
+  await activation;
+
+  expect(createAudioPlayer).not.toHaveBeenCalled();
+});
+
+test('a release removes the lock-screen controls', async () => {
+  const { session, player } = setUpSession();
+  await session.play(METADATA);
+
+  session.release();
+
+  expect(player.clearLockScreenControls).toHaveBeenCalled();
+});
+
+test('an interruption and its end are reported as commands', async () => {
+  const { session, player, commands, emitStatus } = setUpSession();
+  await session.play(METADATA);
+
+  player.pause();
+  emitStatus();
+  player.play();
+  emitStatus();
+
+  expect(commands).toEqual(['pause', 'play']);
+});
+
+test('a stale status event is not a command', async () => {
+  const { session, commands, emitStatus } = setUpSession();
+  await session.play(METADATA);
+
+  emitStatus(false);
+
+  expect(commands).toEqual([]);
+});
+
+test('a player that is still loading is not reported as paused', async () => {
+  const { session, player, commands, emitStatus } = setUpSession();
+  await session.play(METADATA);
+
+  Object.assign(player, { isLoaded: false, paused: true });
+  emitStatus();
+
+  expect(commands).toEqual([]);
+});
+
+test('a status event fires a timer once while setTimeout is suspended', async () => {
+  const { session, emitStatus } = setUpSession();
+  await session.play(METADATA);
+  const callback = jest.fn();
+  jest.spyOn(globalThis, 'setTimeout').mockReturnValueOnce(undefined);
+  session.startTimer(callback, 2000);
+
+  jest.advanceTimersByTime(2000);
+  emitStatus();
+  emitStatus();
+
+  expect(callback).toHaveBeenCalledTimes(1);
+});
+
+test('a cancelled timer never fires', async () => {
+  const { session, emitStatus } = setUpSession();
+  await session.play(METADATA);
+  const callback = jest.fn();
+  const cancelTimer = session.startTimer(callback, 2000);
+
+  cancelTimer();
+  jest.advanceTimersByTime(2000);
+  emitStatus();
+
+  expect(callback).not.toHaveBeenCalled();
+});

@@ -1,0 +1,3 @@
+export function formatRate(rate: number): string {
+  return `${rate.toFixed(1)}×`;
+}
