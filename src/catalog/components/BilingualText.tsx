@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
-import { useReadingPreferences } from '@/user-data/readingPreferences';
+import { useReadingPreferences, type ContentLanguage } from '@/user-data/readingPreferences';
 
 import { getLocalizedText } from '../localizedText';
 import type { LocalizedText } from '../types';
@@ -11,10 +11,16 @@ export interface BilingualTextProps {
   text: LocalizedText;
   /** `note` is smaller sans-serif text, for captions and cards. */
   size?: 'body' | 'note';
+  /** Adds behaviour, such as a gesture, to the paragraph of each language. */
+  wrapParagraph?: (paragraph: ReactElement, language: ContentLanguage) => ReactElement;
 }
 
 /** A paragraph in the languages of the reading mode. */
-export function BilingualText({ text, size = 'body' }: BilingualTextProps): ReactElement {
+export function BilingualText({
+  text,
+  size = 'body',
+  wrapParagraph = (paragraph) => paragraph,
+}: BilingualTextProps): ReactElement {
   const { mode, script } = useReadingPreferences();
   const isBilingual = mode === 'bilingual';
   const variants =
@@ -23,20 +29,24 @@ export function BilingualText({ text, size = 'body' }: BilingualTextProps): Reac
       : ({ zh: 'body', en: isBilingual ? 'label' : 'body' } as const);
   return (
     <View className={size === 'body' ? 'gap-1.5' : 'gap-0.5'}>
-      {mode !== 'en' && (
-        <AppText variant={variants.zh} accessibilityLanguage="zh">
-          {getLocalizedText(text, 'zh', script)}
-        </AppText>
-      )}
-      {mode !== 'zh' && (
-        <AppText
-          variant={variants.en}
-          color={isBilingual ? 'foregroundMuted' : 'foreground'}
-          accessibilityLanguage="en"
-        >
-          {getLocalizedText(text, 'en', script)}
-        </AppText>
-      )}
+      {mode !== 'en' &&
+        wrapParagraph(
+          <AppText variant={variants.zh} accessibilityLanguage="zh">
+            {getLocalizedText(text, 'zh', script)}
+          </AppText>,
+          'zh',
+        )}
+      {mode !== 'zh' &&
+        wrapParagraph(
+          <AppText
+            variant={variants.en}
+            color={isBilingual ? 'foregroundMuted' : 'foreground'}
+            accessibilityLanguage="en"
+          >
+            {getLocalizedText(text, 'en', script)}
+          </AppText>,
+          'en',
+        )}
     </View>
   );
 }

@@ -1,14 +1,8 @@
-import fs from 'node:fs';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSurnameId } from '@dev/getSurnameId';
+import { readDetail } from '@dev/testing/readDetail';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
-import { detailAssets } from '@generated/detailAssets';
-
-function readDetail(characters) {
-  return JSON.parse(fs.readFileSync(detailAssets[getSurnameId(characters) - 1](), 'utf8'));
-}
 
 async function renderDetail(characters, settings = {}) {
   const app = await renderApp({ path: `surname/${getSurnameId(characters)}`, settings });

@@ -14,6 +14,7 @@ import { EntryView } from './components/EntryView';
 import { FavouriteButton } from './components/FavouriteButton';
 import { TextOptionsButton } from './components/TextOptionsButton';
 import { findNeighbours } from './domain/findNeighbours';
+import { useReadAloud } from './hooks/useReadAloud';
 import { useRecordRead } from './hooks/useRecordRead';
 
 export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): ReactElement {
@@ -21,6 +22,7 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
   const preferences = useReadingPreferences();
   const { surnameId, dimension } = route.params;
   const surname = getSurname(surnameId);
+  const readAloud = useReadAloud({ route, navigation });
   useRecordRead(surnameId, dimension);
 
   function showSurname({ id }: Surname): void {
@@ -41,12 +43,13 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
           }
         />
       }
-      footer={<ActionBar surnameId={surnameId} />}
+      footer={<ActionBar surnameId={surnameId} readAloud={readAloud} />}
     >
       <EntryView
         key={surnameId}
         surname={surname}
         neighbours={findNeighbours(surname, dimension, preferences.script)}
+        readAloud={readAloud}
         onShowSurname={showSurname}
       />
     </Screen>

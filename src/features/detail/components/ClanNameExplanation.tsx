@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BilingualText } from '@/catalog/components/BilingualText';
 import { SurnameTiles } from '@/catalog/components/SurnameTiles';
 import { getSurname } from '@/catalog/surnames';
 import type { ClanName, Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Overline } from '@/design-system/components/Overline';
+
+import { EntryText } from './EntryText';
 
 interface ClanNameExplanationProps {
   clanName: ClanName;
@@ -25,7 +26,7 @@ export function ClanNameExplanation({
   return (
     <>
       <View className="gap-2 px-1 pb-2">
-        {note ? <BilingualText text={note} /> : <AppText>{t(`clan.${explanationKey}`)}</AppText>}
+        {note ? <EntryText text={note} /> : <AppText>{t(`clan.${explanationKey}`)}</AppText>}
         {province && (
           <AppText variant="label" color="foregroundMuted">
             {t('clan.seat', { province: t(`provinces:${province}`) })}

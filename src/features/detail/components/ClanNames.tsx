@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { getChineseText } from '@/catalog/localizedText';
 import type { ClanName, Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
-import { Chip } from '@/design-system/components/Chip';
 import { Sheet } from '@/design-system/components/Sheet';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { ClanNameChip } from './ClanNameChip';
 import { ClanNameExplanation } from './ClanNameExplanation';
+import { ParagraphContext, useParagraphContext } from '../ParagraphContext';
 
 const KINDS = ['hall', 'commandery'] as const;
 
@@ -18,6 +19,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
   const { t } = useTranslation('detail');
   const { mode, primaryLanguage, script } = useReadingPreferences();
   const openDetail = useOpenDetail();
+  const { ownerId, openTextActions } = useParagraphContext();
   // The selection outlives isOpen, so that the sheet keeps its content while it closes.
   const [selection, setSelection] = useState<ClanName | null>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -49,10 +51,10 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
             {clanNames
               .filter((clanName) => clanName.kind === kind)
               .map((clanName) => (
-                <Chip
+                <ClanNameChip
                   key={clanName.name.hans}
                   label={formatName(clanName, mode === 'en')}
-                  face="serif"
+                  clanName={clanName}
                   onPress={() => explainClanName(clanName)}
                 />
               ))}
@@ -65,7 +67,9 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}
         >
-          <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
+          <ParagraphContext value={{ ownerId, openTextActions }}>
+            <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
+          </ParagraphContext>
         </Sheet>
       )}
     </>

@@ -12,18 +12,23 @@ import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { CoupletLine } from './CoupletLine';
+import { ParagraphView } from './ParagraphView';
+import { createCoupletText } from '../domain/paragraphs';
 
 export function CoupletCard({ couplet }: { couplet: Couplet }): ReactElement {
   const { t } = useTranslation('detail');
   const { mode, script } = useReadingPreferences();
   const isCompact = useIsCompact();
+  const text = createCoupletText(couplet);
 
   const caption = (
     <View className={clsx('items-center gap-2', !isCompact && 'flex-1')}>
       {mode !== 'zh' && (
-        <AppText variant="readingSecondary" color="foregroundMuted" className="text-center">
-          {couplet.en}
-        </AppText>
+        <ParagraphView text={text} language="en">
+          <AppText variant="readingSecondary" color="foregroundMuted" className="text-center">
+            {couplet.en}
+          </AppText>
+        </ParagraphView>
       )}
       <AppText variant="caption" color="foregroundSubtle" className="text-center">
         {t('couplet.readingOrder')}
@@ -35,9 +40,13 @@ export function CoupletCard({ couplet }: { couplet: Couplet }): ReactElement {
   return (
     <Card className="gap-4 p-4">
       <View className="flex-row-reverse items-center justify-evenly gap-4">
-        <CoupletLine text={getChineseText(couplet.firstLine, script)} />
+        <ParagraphView text={text} language="zh">
+          <CoupletLine text={getChineseText(couplet.firstLine, script)} />
+        </ParagraphView>
         {!isCompact && caption}
-        <CoupletLine text={getChineseText(couplet.secondLine, script)} />
+        <ParagraphView text={text} language="zh">
+          <CoupletLine text={getChineseText(couplet.secondLine, script)} />
+        </ParagraphView>
       </View>
       {isCompact && caption}
     </Card>

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BilingualText } from '@/catalog/components/BilingualText';
 import type { SurnameDetail } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Callout } from '@/design-system/components/Callout';
@@ -10,6 +9,7 @@ import { Callout } from '@/design-system/components/Callout';
 import { ClanNames } from './ClanNames';
 import { CoupletCard } from './CoupletCard';
 import { DistributionCard } from './DistributionCard';
+import { EntryText } from './EntryText';
 import { FigureTimeline } from './FigureTimeline';
 import { SectionHeading } from './SectionHeading';
 import { SourceList } from './SourceList';
@@ -29,15 +29,15 @@ export function EntrySections({ detail, registerSection }: EntrySectionsProps): 
     origins: (
       <>
         {detail.origins.map((text, index) => (
-          <BilingualText key={index} text={text} />
+          <EntryText key={index} text={text} />
         ))}
         <View className="border-l-2 border-goldOutline pl-3">
-          <BilingualText text={detail.trivia} size="note" />
+          <EntryText text={detail.trivia} size="note" />
         </View>
       </>
     ),
     clanNames: <ClanNames clanNames={detail.clanNames} />,
-    migration: detail.migration.map((text, index) => <BilingualText key={index} text={text} />),
+    migration: detail.migration.map((text, index) => <EntryText key={index} text={text} />),
     figures: <FigureTimeline figures={detail.figures} />,
     distribution: <DistributionCard detail={detail} />,
     couplets: (
@@ -46,7 +46,7 @@ export function EntrySections({ detail, registerSection }: EntrySectionsProps): 
           <CoupletCard key={index} couplet={couplet} />
         ))}
         <Callout title={t('culturalNote')} tag={t('referenceOnly')}>
-          <BilingualText text={detail.culturalNote} size="note" />
+          <EntryText text={detail.culturalNote} size="note" />
         </Callout>
       </>
     ),

@@ -11,11 +11,14 @@ import { EntrySections } from './EntrySections';
 import { KeyFacts } from './KeyFacts';
 import { NeighbourLinks } from './NeighbourLinks';
 import { NoteCard } from './NoteCard';
+import { ParagraphProvider } from './ParagraphProvider';
 import { SectionLinks } from './SectionLinks';
 import { SpellingList } from './SpellingList';
 import { SurnameSummary } from './SurnameSummary';
 import type { Neighbours } from '../domain/findNeighbours';
 import { listSections } from '../domain/sections';
+import { useHighlightScroll } from '../hooks/useHighlightScroll';
+import type { ReadAloud } from '../hooks/useReadAloud';
 import { useSectionScroll } from '../hooks/useSectionScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 64;
@@ -23,10 +26,16 @@ const SCROLL_EVENT_INTERVAL_MS = 64;
 interface EntryViewProps {
   surname: Surname;
   neighbours: Neighbours;
+  readAloud: ReadAloud;
   onShowSurname: (surname: Surname) => void;
 }
 
-export function EntryView({ surname, neighbours, onShowSurname }: EntryViewProps): ReactElement {
+export function EntryView({
+  surname,
+  neighbours,
+  readAloud,
+  onShowSurname,
+}: EntryViewProps): ReactElement {
   const { t } = useTranslation('detail');
   const detailQuery = useDetail(surname.id);
   const sections = detailQuery.data ? listSections(detailQuery.data) : [];
@@ -38,9 +47,11 @@ export function EntryView({ surname, neighbours, onShowSurname }: EntryViewProps
     updateActiveSection,
     scrollToSection,
   } = useSectionScroll(sections);
+  const { viewportRef, contentStartRef, handleDragStart, handleDragEnd, scrollIntoView } =
+    useHighlightScroll(scrollViewRef);
 
   return (
-    <>
+    <ParagraphProvider readAloud={readAloud} scrollIntoView={scrollIntoView}>
       {!detailQuery.isError && (
         <SectionLinks
           sections={sections}
@@ -48,23 +59,27 @@ export function EntryView({ surname, neighbours, onShowSurname }: EntryViewProps
           onSelect={scrollToSection}
         />
       )}
-      <ScrollContent
-        ref={scrollViewRef}
-        onContentSizeChange={measureSections}
-        onScroll={updateActiveSection}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      >
-        <View className="gap-3">
-          <SurnameSummary surname={surname} />
-          <KeyFacts surname={surname} />
-          {detailQuery.data && <SpellingList detail={detailQuery.data} />}
-        </View>
-        <NoteCard surnameId={surname.id} />
-        <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
-          {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
-        </QueryContent>
-        <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
-      </ScrollContent>
-    </>
+      <View ref={viewportRef} collapsable={false} className="flex-1">
+        <ScrollContent
+          ref={scrollViewRef}
+          onContentSizeChange={measureSections}
+          onScroll={updateActiveSection}
+          onScrollBeginDrag={handleDragStart}
+          onScrollEndDrag={handleDragEnd}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        >
+          <View ref={contentStartRef} collapsable={false} className="gap-3">
+            <SurnameSummary surname={surname} />
+            <KeyFacts surname={surname} />
+            {detailQuery.data && <SpellingList detail={detailQuery.data} />}
+          </View>
+          <NoteCard surnameId={surname.id} />
+          <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
+            {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
+          </QueryContent>
+          <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
+        </ScrollContent>
+      </View>
+    </ParagraphProvider>
   );
 }

@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BilingualText } from '@/catalog/components/BilingualText';
 import { getChineseText } from '@/catalog/localizedText';
 import type { Figure } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
@@ -10,7 +9,10 @@ import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { EntryText } from './EntryText';
 import { EraLabel } from './EraLabel';
+import { ParagraphView } from './ParagraphView';
+import { createNamedText } from '../domain/paragraphs';
 
 const ERA_COLUMN_WIDTH = 64;
 
@@ -23,6 +25,7 @@ export function FigureTimeline({ figures }: { figures: readonly Figure[] }): Rea
     <View>
       {figures.map(({ name, era, note }, index) => {
         const chineseName = getChineseText(name, script);
+        const fullText = createNamedText({ name, note });
         const eraLabel = era !== figures[index - 1]?.era && (
           <EraLabel era={era} isInline={isCompact} />
         );
@@ -35,16 +38,18 @@ export function FigureTimeline({ figures }: { figures: readonly Figure[] }): Rea
             </View>
             <View className={clsx('flex-1 gap-0.5', index < figures.length - 1 && 'pb-5')}>
               {isCompact && eraLabel}
-              <AppText variant="heading">
-                {mode === 'en' ? name.en : chineseName}
-                {mode !== 'zh' && (
-                  <AppText
-                    variant="label"
-                    color="foregroundMuted"
-                  >{`  ${mode === 'en' ? chineseName : name.en}`}</AppText>
-                )}
-              </AppText>
-              <BilingualText text={note} size="note" />
+              <ParagraphView text={fullText} language={mode === 'en' ? 'en' : 'zh'}>
+                <AppText variant="heading">
+                  {mode === 'en' ? name.en : chineseName}
+                  {mode !== 'zh' && (
+                    <AppText
+                      variant="label"
+                      color="foregroundMuted"
+                    >{`  ${mode === 'en' ? chineseName : name.en}`}</AppText>
+                  )}
+                </AppText>
+              </ParagraphView>
+              <EntryText text={note} fullText={fullText} size="note" />
             </View>
           </View>
         );

@@ -2,31 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { SurnameDetail } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-import { formatPopulation } from '../domain/formatPopulation';
+import { ParagraphView } from './ParagraphView';
+import { formatPopulationNote, type Population } from '../domain/formatDistribution';
+import { createPopulationText } from '../domain/paragraphs';
 import { useFormatSource } from '../hooks/useFormatSource';
 
-interface PopulationNoteProps {
-  population: NonNullable<SurnameDetail['population']>;
-}
-
-export function PopulationNote({
-  population: { count, year, topProvince, source },
-}: PopulationNoteProps): ReactElement {
-  const { t } = useTranslation(['detail', 'provinces']);
+export function PopulationNote({ population }: { population: Population }): ReactElement {
+  const { t, i18n } = useTranslation('detail');
   const { uiLanguage } = useReadingPreferences();
   const formatSource = useFormatSource();
   return (
     <View className="gap-0.5 border-t border-outline pt-3">
-      <AppText variant="label">
-        {t('map.population', { population: formatPopulation(count, uiLanguage), year }) +
-          (topProvince ? t('map.topProvince', { province: t(`provinces:${topProvince}`) }) : '')}
-      </AppText>
+      <ParagraphView text={createPopulationText(i18n, population)}>
+        <AppText variant="label">{formatPopulationNote(i18n, population, uiLanguage)}</AppText>
+      </ParagraphView>
       <AppText variant="caption" color="foregroundSubtle">
-        {t('map.source', { source: formatSource(source) }).trim()}
+        {t('map.source', { source: formatSource(population.source) }).trim()}
       </AppText>
     </View>
   );

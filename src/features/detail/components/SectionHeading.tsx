@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getChineseText } from '@/catalog/localizedText';
 import { AppText } from '@/design-system/components/AppText';
-import { CHINESE_LANGUAGES } from '@/i18n/languages';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { SpokenHighlight } from './SpokenHighlight';
+import { createSectionText } from '../domain/paragraphs';
 import type { SectionName } from '../domain/sections';
 
 /** The heading is part of the entry, so it follows the reading mode and not the interface language. */
 export function SectionHeading({ name }: { name: SectionName }): ReactElement {
-  const { t } = useTranslation('detail');
+  const { i18n } = useTranslation();
   const { mode, script, primaryLanguage } = useReadingPreferences();
-  const titles = {
-    zh: t(`section.${name}`, { lng: CHINESE_LANGUAGES[script] }),
-    en: t(`section.${name}`, { lng: 'en' }),
-  };
+  const text = createSectionText(i18n, name);
+  const titles = { zh: getChineseText(text, script), en: text.en };
 
   return (
     <View
@@ -25,6 +25,7 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
       aria-label={titles[primaryLanguage]}
       className="flex-row items-center gap-2"
     >
+      <SpokenHighlight text={text} />
       <View className="h-4 w-[3px] rounded-full bg-accent" />
       <AppText variant="heading">{mode === 'en' ? titles.en : titles.zh}</AppText>
       {mode === 'bilingual' && (

@@ -12,6 +12,8 @@ import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { MySurnameButton } from './MySurnameButton';
+import { ParagraphView } from './ParagraphView';
+import { createTitleText } from '../domain/paragraphs';
 
 const GRID_WIDTH_RATIOS = { beside: 0.39, stacked: 0.5 };
 const MAX_GRID_SIZE = 220;
@@ -44,27 +46,32 @@ export function SurnameSummary({ surname }: { surname: Surname }): ReactElement 
     <View className={clsx('items-center', isStacked ? 'gap-2' : 'flex-row gap-4')}>
       <SurnameGrid surname={surname} size={gridSize} variant="accent" />
       <View className={clsx('gap-0.5', isStacked ? 'items-center' : 'flex-1 items-start')}>
-        <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {getNameReading(surname, preferences) ?? getUniqueName(surname, script)}
-        </AppText>
-        {showGlosses && surname.englishMeaning !== null && (
-          <AppText
-            variant="label"
-            color="foregroundMuted"
-            className={clsx(isStacked && 'text-center')}
-          >
-            {surname.englishMeaning}
+        <ParagraphView
+          text={createTitleText(surname)}
+          className={clsx('max-w-full gap-0.5', isStacked && 'items-center')}
+        >
+          <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {getNameReading(surname, preferences) ?? getUniqueName(surname, script)}
           </AppText>
-        )}
-        {caption !== '' && (
-          <AppText
-            variant="label"
-            color="foregroundSubtle"
-            className={clsx(isStacked && 'text-center')}
-          >
-            {caption}
-          </AppText>
-        )}
+          {showGlosses && surname.englishMeaning !== null && (
+            <AppText
+              variant="label"
+              color="foregroundMuted"
+              className={clsx(isStacked && 'text-center')}
+            >
+              {surname.englishMeaning}
+            </AppText>
+          )}
+          {caption !== '' && (
+            <AppText
+              variant="label"
+              color="foregroundSubtle"
+              className={clsx(isStacked && 'text-center')}
+            >
+              {caption}
+            </AppText>
+          )}
+        </ParagraphView>
         <MySurnameButton surname={surname} />
       </View>
     </View>

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { getLocalizedText } from '@/catalog/localizedText';
-import { getSource } from '@/catalog/sources';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { createSourceText, getContentLanguage } from '../domain/paragraphs';
 
 /** Returns a function that cites a source in the interface language. */
 export function useFormatSource(): (sourceId: string) => string {
-  const { t } = useTranslation('detail');
+  const { i18n } = useTranslation();
   const { uiLanguage, script } = useReadingPreferences();
-  const language = uiLanguage === 'en' ? 'en' : 'zh';
-  return (sourceId) => {
-    const { title, credit } = getSource(sourceId);
-    return t('sourceCitation', {
-      title: getLocalizedText(title, language, script),
-      credit: getLocalizedText(credit, language, script),
-    });
-  };
+  return (sourceId) =>
+    getLocalizedText(createSourceText(i18n, sourceId), getContentLanguage(uiLanguage), script);
 }

@@ -1,0 +1,135 @@
+import { putRecords } from '@/user-data/userData';
+import { getSurnameId } from '@dev/getSurnameId';
+
+import { defineScenes } from '../support/defineScenes';
+import { installFakeVoices } from '../support/installFakeVoices';
+
+const SHEET_OPENING_MS = 700;
+const LONG_PRESS = { delay: 800 };
+const DETAIL = { path: `surname/${getSurnameId('曾')}` };
+const RECITE = {
+  path: 'recite?line=4',
+  addRecords: (data, now) =>
+    putRecords(
+      data,
+      'marks',
+      [3, 8, 104].map((lineNumber) => ({ lineNumber })),
+      now,
+    ),
+};
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function startRecitation(page, t) {
+  await installFakeVoices(page);
+  await pressButton(page, t('speech:play'));
+}
+
+async function enableMemorising(page, t) {
+  await pressButton(page, t('recite:memorise.title'));
+  await page.waitForTimeout(SHEET_OPENING_MS);
+  await page.getByRole('radio', { name: t('recite:memorise.visibility.first') }).click();
+  await page.getByRole('switch', { name: t('recite:memorise.repeatPause') }).click();
+  await page.getByRole('switch', { name: t('recite:memorise.range') }).click();
+}
+
+async function startListening(page, t, skipCount) {
+  await installFakeVoices(page);
+  await pressButton(page, t('detail:action.listen'));
+  for (let index = 0; index < skipCount; index += 1)
+    await pressButton(page, t('speech:next.paragraph'));
+}
+
+function openTextActions(page) {
+  return page
+    .getByText(/^(曾姓出自|The Zeng come)/)
+    .first()
+    .click(LONG_PRESS);
+}
+
+defineScenes({
+  recite: { ...RECITE, prepare: startRecitation },
+  'recite-compounds': {
+    ...RECITE,
+    path: 'recite?line=103',
+    settings: { phoneticSystem: 'zhuyin' },
+  },
+  'recite-end': { path: 'recite?line=142' },
+  'recite-scrolled': {
+    ...RECITE,
+    prepare: async (page, t) => {
+      await page
+        .getByRole('checkbox', { name: t('recite:marks.toggle', { lineNumber: 4 }), exact: true })
+        .hover();
+      await page.waitForLoadState('networkidle');
+      await page.mouse.wheel(0, 9000);
+    },
+  },
+  'recite-memorise': { ...RECITE, prepare: enableMemorising },
+  'recite-hidden': {
+    ...RECITE,
+    prepare: async (page, t) => {
+      await enableMemorising(page, t);
+      await pressButton(page, t('common:close'));
+      await installFakeVoices(page, 100);
+      await pressButton(page, t('speech:play'));
+    },
+  },
+  'recite-marks': { ...RECITE, prepare: (page, t) => pressButton(page, t('recite:marks.title')) },
+  'recite-marks-empty': {
+    path: 'recite',
+    prepare: (page, t) => pressButton(page, t('recite:marks.title')),
+  },
+  'recite-line': {
+    ...RECITE,
+    prepare: (page, t) => pressButton(page, t('recite:row.options', { lineNumber: 4 })),
+  },
+  'recite-voice': {
+    ...RECITE,
+    prepare: async (page, t) => {
+      await installFakeVoices(page);
+      await pressButton(page, t('recite:voice'));
+    },
+  },
+  'recite-no-voice': { path: 'recite', prepare: (page, t) => pressButton(page, t('speech:play')) },
+  'recite-no-voice-help': {
+    ...RECITE,
+    prepare: async (page, t) => {
+      await pressButton(page, t('recite:voice'));
+      await page.getByText(t('speech:error.noVoice')).waitFor();
+    },
+  },
+  listen: { ...DETAIL, prepare: (page, t) => startListening(page, t, 4) },
+  'listen-hall': { ...DETAIL, prepare: (page, t) => startListening(page, t, 14) },
+  'listen-options': {
+    ...DETAIL,
+    prepare: async (page, t) => {
+      await startListening(page, t, 0);
+      await page.getByRole('button', { name: t('speech:options') }).click();
+    },
+  },
+  'listen-no-voice': {
+    ...DETAIL,
+    prepare: (page, t) => pressButton(page, t('detail:action.listen')),
+  },
+  'listen-failed': {
+    ...DETAIL,
+    prepare: async (page, t) => {
+      await installFakeVoices(page);
+      await page.evaluate(() => {
+        speechSynthesis.speak = (utterance) => utterance.onerror();
+      });
+      await pressButton(page, t('detail:action.listen'));
+    },
+  },
+  'text-actions': { ...DETAIL, prepare: openTextActions },
+  'text-translation': {
+    ...DETAIL,
+    prepare: async (page, t) => {
+      await openTextActions(page);
+      await pressButton(page, t('detail:textActions.translate'));
+    },
+  },
+});

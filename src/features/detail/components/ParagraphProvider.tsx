@@ -1,0 +1,58 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/design-system/components/Sheet';
+import { useServices } from '@/platform/ServicesContext';
+
+import { TextActions } from './TextActions';
+import type { TextSelection } from '../domain/playbackItems';
+import type { ReadAloud } from '../hooks/useReadAloud';
+import { ParagraphContext, type ParagraphContextValue } from '../ParagraphContext';
+
+interface ParagraphProviderProps extends Pick<ParagraphContextValue, 'scrollIntoView'> {
+  readAloud: ReadAloud;
+  children: ReactNode;
+}
+
+/** Connects the paragraphs in `children` to read-aloud and to one sheet of text actions. */
+export function ParagraphProvider({
+  readAloud: { ownerId, speakSelection },
+  scrollIntoView,
+  children,
+}: ParagraphProviderProps): ReactElement {
+  const { t } = useTranslation('detail');
+  const { playHaptic } = useServices();
+  // The selection outlives isOpen, so that the sheet keeps its content while it closes.
+  const [selection, setSelection] = useState<TextSelection | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
+  const context = useMemo<ParagraphContextValue>(
+    () => ({
+      ownerId,
+      scrollIntoView,
+      openTextActions: (paragraph) => {
+        playHaptic('selection');
+        setSelection(paragraph);
+        setIsOpen(true);
+      },
+    }),
+    [ownerId, scrollIntoView, playHaptic],
+  );
+
+  return (
+    <>
+      <ParagraphContext value={context}>{children}</ParagraphContext>
+      {selection && (
+        <Sheet title={t('textActions.title')} isOpen={isOpen} onClose={closeSheet}>
+          <TextActions
+            selection={selection}
+            onSelect={setSelection}
+            onSpeak={speakSelection}
+            onClose={closeSheet}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

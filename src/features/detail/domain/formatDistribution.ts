@@ -1,0 +1,60 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { Distribution, ProvinceGroup, SurnameDetail } from '@/catalog/types';
+import type { UiLanguage } from '@/i18n/languages';
+
+import { formatPopulation } from './formatPopulation';
+
+export type Population = NonNullable<SurnameDetail['population']>;
+
+interface ProvinceGroupLabels {
+  title: string;
+  share: string | null;
+  provinces: string;
+}
+
+export function formatProvinceGroup(
+  { t }: I18n,
+  { tier, provinces, share }: ProvinceGroup,
+  period: Distribution['period'],
+  lng: UiLanguage,
+): ProvinceGroupLabels {
+  const shareKey = provinces.length > 1 ? 'detail:map.groupShare' : 'detail:map.share';
+  return {
+    title: t(`detail:map.${period === 'origin' ? 'originTier' : 'tier'}.${tier}`, { lng }),
+    share: share === null ? null : t(shareKey, { lng, percent: Number((share * 100).toFixed(2)) }),
+    provinces: provinces
+      .map((code) => t(`provinces:${code}`, { lng }))
+      .join(t('common:listSeparator', { lng })),
+  };
+}
+
+/** Returns the legend of the map as sentences. */
+export function formatDistribution(
+  i18n: I18n,
+  { period, provinceGroups }: Distribution,
+  lng: UiLanguage,
+): string {
+  return provinceGroups
+    .map((group) => formatProvinceGroup(i18n, group, period, lng))
+    .map((labels) =>
+      i18n.t(labels.share ? 'detail:map.shareSentence' : 'detail:map.sentence', { lng, ...labels }),
+    )
+    .join('')
+    .trim();
+}
+
+export function formatPopulationNote(
+  { t }: I18n,
+  { count, year, topProvince }: Population,
+  lng: UiLanguage,
+): string {
+  const countSentence = t('detail:map.population', {
+    lng,
+    population: formatPopulation(count, lng),
+    year,
+  });
+  if (!topProvince) return countSentence;
+  const province = t(`provinces:${topProvince}`, { lng });
+  return countSentence + t('detail:map.topProvince', { lng, province });
+}

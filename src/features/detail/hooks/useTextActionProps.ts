@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { PressableProps } from 'react-native';
+
+import type { LocalizedText } from '@/catalog/types';
+import { useReadingPreferences, type ContentLanguage } from '@/user-data/readingPreferences';
+
+import { getContentLanguage } from '../domain/paragraphs';
+import { useParagraphContext } from '../ParagraphContext';
+
+type TextActionProps = Pick<
+  PressableProps,
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+/** Returns the props that open the text actions. `language` defaults to the interface language. */
+export function useTextActionProps(
+  text: LocalizedText,
+  language?: ContentLanguage,
+): TextActionProps {
+  const { t } = useTranslation('detail');
+  const { uiLanguage } = useReadingPreferences();
+  const { openTextActions } = useParagraphContext();
+  const openActions = (): void =>
+    openTextActions({ text, language: language ?? getContentLanguage(uiLanguage) });
+  return {
+    onLongPress: openActions,
+    accessibilityActions: [{ name: 'longpress', label: t('textActions.open') }],
+    onAccessibilityAction: openActions,
+  };
+}
