@@ -69,8 +69,12 @@ function measureSquaredDistanceToSegment(point: Vector, start: Vector, end: Vect
   return deltaX * deltaX + deltaY * deltaY;
 }
 
+/** Bounds the otherwise quadratic time of `findCorners` on a zigzag scribble. */
+const MAX_SPLIT_DEPTH = 20;
+
 /** Returns the interior vertices that the Ramer-Douglas-Peucker algorithm keeps. */
-function findCorners(polyline: Polyline, tolerance: number): Vector[] {
+function findCorners(polyline: Polyline, tolerance: number, depth = 0): Vector[] {
+  if (depth === MAX_SPLIT_DEPTH) return [];
   const start = polyline[0]!;
   const end = polyline[polyline.length - 1]!;
   let cornerIndex = -1;
@@ -84,9 +88,9 @@ function findCorners(polyline: Polyline, tolerance: number): Vector[] {
   }
   if (cornerIndex < 0) return [];
   return [
-    ...findCorners(polyline.slice(0, cornerIndex + 1), tolerance),
+    ...findCorners(polyline.slice(0, cornerIndex + 1), tolerance, depth + 1),
     polyline[cornerIndex]!,
-    ...findCorners(polyline.slice(cornerIndex), tolerance),
+    ...findCorners(polyline.slice(cornerIndex), tolerance, depth + 1),
   ];
 }
 
