@@ -33,13 +33,12 @@ export function AppIconScreen(): ReactElement {
         </View>
         <View role="radiogroup" aria-label={t('icon.title')}>
           <RowGroup footnote={Platform.OS === 'android' ? t('icon.androidNote') : undefined}>
-            {!isAvailable && <UnavailableNotice />}
+            {!isAvailable && <UnavailableNotice message={t('icon.previewOnly')} />}
             {APP_ICONS.map((name) => (
               <AppIconOption
                 key={name}
                 name={name}
                 isSelected={name === currentIcon}
-                disabled={!isAvailable}
                 onPress={() => selectIcon(name)}
               />
             ))}

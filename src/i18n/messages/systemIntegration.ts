@@ -40,6 +40,7 @@ export const systemIntegration = defineMessages({
       Porcelain: { name: 'Porcelain', description: 'A blue-and-white plate' },
       androidNote:
         'Android may close Xingyuan when the icon changes. If the icon leaves your Home Screen, add it again from the app list.',
+      previewOnly: 'This device cannot change its icon. You can still preview each one.',
       changeFailed: 'The icon could not be changed.',
     },
     notFound: {
@@ -91,6 +92,7 @@ export const systemIntegration = defineMessages({
       Porcelain: { name: '青花', description: '白地青花盘' },
       androidNote:
         '更换图标时，Android 可能会关闭姓苑。如果图标从主屏幕消失，请从应用列表重新添加。',
+      previewOnly: '此设备不支持更换图标，只能预览。',
       changeFailed: '未能更换图标。',
     },
     notFound: {
@@ -142,6 +144,7 @@ export const systemIntegration = defineMessages({
       Porcelain: { name: '青花', description: '白地青花盤' },
       androidNote:
         '更換圖示時，Android 可能會關閉姓苑。如果圖示從主畫面消失，請從應用程式清單重新加入。',
+      previewOnly: '此裝置不支援更換圖示，只能預覽。',
       changeFailed: '無法更換圖示。',
     },
     notFound: {

@@ -32,7 +32,7 @@ export const widgets = defineMessages({
   },
   'zh-Hant': {
     DailyWidget: { title: '每日一姓', description: '每天一個姓氏，附當令節氣。' },
-    MineWidget: { title: '我的姓氏', description: '自家的姓，點一下就能讀源流。' },
+    MineWidget: { title: '我的姓氏', description: '自家的姓，一點就讀源流。' },
     TriviaWidget: { title: '姓氏趣聞', description: '今日姓氏的一則小故事。' },
     ProgressWidget: { title: '學習進度', description: '已認識的姓氏和連續閱讀天數。' },
     chooseSurnameHint: '點一下找到你的姓氏，把它留在這裡。',

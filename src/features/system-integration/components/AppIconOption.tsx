@@ -14,14 +14,13 @@ const IMAGE_SIZE = 56;
 interface AppIconOptionProps {
   name: AppIconName;
   isSelected: boolean;
-  disabled: boolean;
   onPress: () => void;
 }
 
 export function AppIconOption({
   name,
   isSelected,
-  ...pressableProps
+  onPress
 }: AppIconOptionProps): ReactElement {
   const { t } = useTranslation('systemIntegration');
   return (
@@ -31,7 +30,7 @@ export function AppIconOption({
       aria-label={t(`icon.${name}.name`)}
       accessibilityHint={t(`icon.${name}.description`)}
       className="flex-row items-center gap-4 px-4 py-3"
-      {...pressableProps}
+      onPress={onPress}
     >
       <AppIconImage name={name} size={IMAGE_SIZE} />
       <View className="flex-1">

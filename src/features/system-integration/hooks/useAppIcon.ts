@@ -9,6 +9,7 @@ import { DEFAULT_APP_ICON, type AppIconName } from '@/platform/SystemServices';
 interface AppIconControl {
   currentIcon: AppIconName;
   isAvailable: boolean;
+  /** Changes only `currentIcon` when `isAvailable` is false. */
   selectIcon: (name: AppIconName) => void;
 }
 
