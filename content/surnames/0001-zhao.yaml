@@ -47,8 +47,8 @@ halls:
       en: “Zither and Crane”, all that Zhao Bian of the Northern Song took with him when he went to govern Sichuan.
   - name: 孝思堂
 migration:
-  - zh: 战国时赵姓已遍布山西、河北。秦灭赵后，王族一支西迁甘肃，赵王迁被流放到湖北房县；真定人赵佗则在岭南建立南越国。南北朝时，天水赵氏分迁江南和洛阳。宋室南渡，大批宗室落籍浙江、福建，福建漳浦至今留有赵家堡，当地赵氏又有分支迁往台湾。
-    en: By the Warring States the Zhao were spread through Shanxi and Hebei. Qin sent one royal branch west to Gansu and exiled King Qian to Fang County in Hubei, while Zhao Tuo of Hebei founded the kingdom of Nanyue in the far south. Branches from Tianshui later moved to Luoyang and the Yangtze valley. When the Song court fled south many imperial kinsmen settled in Zhejiang and Fujian. A walled Zhao family village still stands at Zhangpu, and a branch from that county went on to Taiwan.
+  - zh: 战国时赵姓已遍布山西、河北。秦灭赵后，王族一支西迁甘肃，赵王迁被流放到湖北房县；真定人赵佗则在岭南建立南越国。南北朝时，天水赵氏分迁江南和洛阳。宋室南渡，大批宗室落籍浙江、福建，福建漳浦至今留有赵家堡，当地赵氏又有分支迁往台湾。今天赵姓在山东、河南、河北最为集中。
+    en: By the Warring States the Zhao were spread through Shanxi and Hebei. Qin sent one royal branch west to Gansu and exiled King Qian to Fang County in Hubei, while Zhao Tuo of Hebei founded the kingdom of Nanyue in the far south. Branches from Tianshui later moved to Luoyang and the Yangtze valley. When the Song court fled south many imperial kinsmen settled in Zhejiang and Fujian. A walled Zhao family village still stands at Zhangpu, and a branch from that county went on to Taiwan. Today the name is concentrated in Shandong, Henan and Hebei.
 figures:
   - name: { zh: 赵武灵王, en: King Wuling of Zhao }
     era: warringStates
@@ -99,7 +99,9 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: top, provinces: [CN-SD], share: 0.12 }
+      - { tier: main, provinces: [CN-SD, CN-HA, CN-HE], share: 0.36 }
+      - { tier: secondary, provinces: [CN-HL, CN-JS, CN-YN, CN-SC, CN-SN, CN-SX, CN-AH, CN-LN], share: 0.38 }
 couplets:
   - firstLine: 一琴世泽
     secondLine: 半部家声

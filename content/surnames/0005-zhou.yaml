@@ -16,14 +16,15 @@ spellings:
   - { text: Chau, languages: [cantonese], regions: [hongKong] }
   - { text: Chew, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Chao, languages: [cantonese], regions: [macau] }
+  - { text: Chu, languages: [vietnamese], regions: [vietnam] }
   - { text: Châu, languages: [vietnamese], regions: [vietnam] }
   - { text: Ju, languages: [korean], regions: [korea] }
 trivia:
   zh: 周瑜精通音乐，酒过三巡也听得出弹错的音，时人说“曲有误，周郎顾”。
   en: The general Zhou Yu could catch a wrong note even after three cups of wine. People said, “Play it wrong and young Zhou will turn his head.”
 origins:
-  - zh: 周姓出自姬姓，以周朝的国号为氏。相传周人的始祖后稷善于耕种，被尧举为农师；传到古公亶父，率族人迁到岐山下的周原，在今陕西境内，从此以周为号。公元前256年秦灭周，赧王被废为庶人，百姓仍称其家为“周家”，子孙便姓了周。
-    en: The Zhou take their name from the Zhou dynasty, whose kings were of the Ji clan. Its legendary ancestor was Houji, Lord Millet, master of farming to the sage-king Yao. His descendant Danfu led the people to the plain of Zhou below Mount Qi in Shaanxi. When Qin ended the dynasty in 256 BC, people went on calling the deposed king’s household “the Zhou family”, and the name stayed.
+  - zh: 周姓出自姬姓，以周朝的国号为氏。相传周人的始祖后稷善于耕种，被尧举为农师；传到古公亶父，率族人迁到岐山下的周原，在今陕西境内，从此以周为号。公元前256年秦灭周，相传赧王被废为庶人，百姓仍称其家为“周家”，子孙便姓了周。
+    en: The Zhou take their name from the Zhou dynasty, whose kings were of the Ji clan. Its legendary ancestor was Houji, Lord Millet, master of farming to the sage-king Yao. His descendant Danfu led the people to the plain of Zhou below Mount Qi in Shaanxi. When Qin ended the dynasty in 256 BC, people are said to have gone on calling the deposed king’s household “the Zhou family”, and the name stayed.
   - zh: 最兴盛的一支在汝南。周平王的小儿子烈食采于汝坟，后代在秦灭周后以周为姓；汉初，周仁被封为汝坟侯，迁居安城，各地周氏多奉他为祖。
     en: The most flourishing branch was that of Runan in Henan. Lie, youngest son of King Ping, held a fief on the Ru River, and his heirs also took the name Zhou when the dynasty fell. Early in the Han one of them, Zhou Ren, was made a marquis and settled at Ancheng; many later families claim him as their ancestor.
   - zh: 北魏时，鲜卑普氏改为周氏。唐玄宗名隆基，长安的姬氏因“姬”“基”同音，为避讳也改姓周。

@@ -19,6 +19,7 @@ spellings:
   - { text: Chang, languages: [hakka], regions: [malaysia] }
   - { text: Trịnh, languages: [vietnamese], regions: [vietnam] }
   - { text: Jung, languages: [korean], regions: [korea] }
+  - { text: Chung, languages: [korean], regions: [korea] }
   - { text: Jeong, languages: [korean], regions: [korea] }
 trivia:
   zh: 郑成功被赐姓朱，人称“国姓爷”。西方人叫他 Koxinga，就来自这三个字的闽南话读音。
@@ -34,12 +35,12 @@ halls:
   - name: 荥阳堂
   - name: 博经堂
     note:
-      zh: 纪念博通群经的东汉学者郑玄。
-      en: “Master of the Classics”, in honour of the Han scholar Zheng Xuan.
+      zh: 意为博通经书，让人想到遍注群经的东汉学者郑玄。
+      en: “Master of the Classics” recalls the Han scholar Zheng Xuan.
   - name: 通德堂
     note:
-      zh: 孔融敬重郑玄，让人把他家乡的里门拓宽到能过高车，称为“通德门”。
-      en: From the “Gate of Pervading Virtue”, built at Zheng Xuan’s home on the orders of his admirer Kong Rong, wide enough for a great carriage.
+      zh: 堂名与“通德门”的故事相应。孔融敬重郑玄，让人把他家乡的里门拓宽到能过高车，并题了这个名字。
+      en: The name recalls the “Gate of Pervading Virtue”, built at Zheng Xuan’s home on the orders of his admirer Kong Rong, wide enough for a great carriage.
   - name: 安远堂
     note:
       zh: 西汉郑吉是第一任西域都护，封安远侯。

@@ -43,8 +43,8 @@ halls:
       en: “West of the Pass”. Scholars called the learned Yang Zhen “the Confucius west of the pass”.
   - name: 清白堂
     note:
-      zh: 杨震不肯置办产业，说让后代被称为“清白吏子孙”，就是丰厚的遗产。
-      en: “Spotless”. Yang Zhen would buy no estates, saying that to be known as an honest official’s descendants was inheritance enough.
+      zh: 堂名让人想到杨震的话。他不肯置办产业，说让后代被称为“清白吏子孙”，就是丰厚的遗产。
+      en: “Spotless” recalls Yang Zhen, who would buy no estates, saying that to be known as an honest official’s descendants was inheritance enough.
 migration:
   - zh: 杨姓起于山西，西迁华阴后成为关中望族，春秋战国时也有人到了江苏、安徽。宋代约四分之一的杨姓住在四川，陕西、山西次之。明代重心转到浙江、江西，明初又有许多人从这两地迁往湖广。今天杨姓在西南特别集中，是贵州第一大姓、云南第二大姓，在台湾也列前十。
     en: From Shanxi the Yang moved west to Huayin and became a leading family of the Wei valley, while some reached Jiangsu and Anhui before the Qin. Under the Song about a quarter lived in Sichuan, followed by Shaanxi and Shanxi. By the Ming the centre was Zhejiang and Jiangxi, from which many moved to Hubei and Hunan. Today the name is especially common in the south-west, first in Guizhou and second in Yunnan, and it is among the top ten in Taiwan.

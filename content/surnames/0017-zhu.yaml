@@ -35,6 +35,10 @@ halls:
     note:
       zh: 朱熹祖籍徽州，当地有紫阳山，他在福建把自己的读书处题作“紫阳书堂”。
       en: From the name that Zhu Xi gave his study in Fujian, after Mount Ziyang in his ancestral Huizhou.
+  - name: 格言堂
+    note:
+      zh: 堂名让人想到朱用纯的《治家格言》。
+      en: “Hall of Maxims” recalls Zhu Yongchun’s Maxims for Managing the Home.
 migration:
   - zh: 邾国灭亡后，一部分族人被迁往湖北，其余散居江淮之间，逐渐形成沛国、吴郡两大中心。唐代有朱氏进入广东。明代起，福建、广东的朱氏移居台湾，清代又有人远赴东南亚和欧美。今天朱姓以江苏最多。
     en: When their state fell some Zhu were moved to Hubei, while others spread through the Huai and Yangtze country, where Pei and Wu became their two centres. They reached Guangdong in the Tang. Families from Fujian and Guangdong settled in Taiwan from the Ming, and in the Qing some went on to South-East Asia, Europe and America. Jiangsu has the most today.

@@ -35,6 +35,14 @@ halls:
     note:
       zh: 东汉伏波将军马援南征，立铜柱标明汉朝的南界。
       en: “Bronze Pillars”, after those that the general Ma Yuan set up to mark the southern limit of the Han empire.
+  - name: 绛纱堂
+    note:
+      zh: 东汉马融在堂上挂起绛纱帐讲学，门下弟子常有上千人。
+      en: “Crimson Gauze”, from the curtain that the Han scholar Ma Rong hung in the hall where he taught his thousand pupils.
+  - name: 伏波堂
+    note:
+      zh: “伏波”是马援的将军名号。
+      en: “Calming the Waves” was Ma Yuan’s title as a general.
 migration:
   - zh: 马姓由河北西迁关中，扶风从此成为最重要的郡望。唐宋时，河南马氏南下福建、广东；唐末，河南人马殷率军进入湖南，后来建立楚国。清初有马氏渡台。今天马姓多见于北方，在宁夏、青海是第一大姓。
     en: From Hebei the Ma moved west to Shaanxi, where Fufeng became their chief seat. In the Tang and Song families from Henan went south to Fujian and Guangdong, and at the fall of the Tang the Henan soldier Ma Yin founded a kingdom in Hunan. Some reached Taiwan early in the Qing. The name is now commonest in the north, and ranks first in Ningxia and Qinghai.

@@ -36,7 +36,7 @@ halls:
   - name: 长沙堂
   - name: 尊尧堂
     note:
-      zh: 纪念宋代学者罗从彦，他辑录本朝先帝的治国事迹，写成《遵尧录》。
+      zh: 堂名让人想到宋代学者罗从彦的《遵尧录》，书中辑录了本朝先帝的治国事迹。
       en: “Honouring Yao” recalls the Song scholar Luo Congyan, whose book of precedents for good government is named for that sage-king.
   - name: 崇文堂
 migration:

@@ -14,7 +14,7 @@ spellings:
   - { text: Kuo, languages: [mandarin], regions: [taiwan] }
   - { text: Kwok, languages: [cantonese], regions: [hongKong, malaysia] }
   - { text: Quek, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Kuok, regions: [macau] }
+  - { text: Kuok, languages: [cantonese], regions: [macau] }
   - { text: Koay, languages: [hokkien], regions: [malaysia, singapore] }
   - { text: Kok, languages: [hakka], regions: [malaysia] }
   - { text: Quách, languages: [vietnamese], regions: [vietnam] }
@@ -79,7 +79,7 @@ figures:
   - name: { zh: 郭守敬, en: Guo Shoujing }
     era: yuan
     note:
-      zh: 天文学家、水利家，参与编制《授时历》，开通惠河。
+      zh: 天文学家、水利家，参与编制《授时历》，主持开凿通惠河。
       en: Astronomer and engineer who helped devise a new calendar and brought the Grand Canal into Beijing.
   - name: { zh: 郭沫若, en: Guo Moruo }
     era: modern

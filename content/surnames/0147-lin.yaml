@@ -108,8 +108,8 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-FJ], share: 0.33 }
-      - { tier: main, provinces: [CN-FJ, CN-GD, CN-ZJ], share: 0.68 }
+      - { tier: top, provinces: [CN-FJ], share: null }
+      - { tier: main, provinces: [CN-FJ, CN-GD, CN-ZJ], share: null }
 couplets:
   - firstLine: 派出下邳声望远
     secondLine: 支分八闽泽绵长

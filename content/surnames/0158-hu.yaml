@@ -38,8 +38,12 @@ halls:
       en: Named for the family’s old seat, after which the Song teacher Hu Yuan was also called the Master of Anding.
   - name: 澹庵堂
     note:
-      zh: 南宋名臣胡铨号澹庵，有《澹庵集》传世。
-      en: From Dan’an, “Quiet Hut”, the pen name of the Song statesman Hu Quan.
+      zh: 堂名与南宋名臣胡铨的别号相同，他有《澹庵集》传世。
+      en: Dan’an, “Quiet Hut”, recalls the pen name of the Song statesman Hu Quan.
+  - name: 华林堂
+    note:
+      zh: 以江西奉新的华林山为名，这一支奉南朝的胡藩为始祖。宋初胡仲尧在山中建学舍，藏书万卷，接待四方学子。
+      en: Named for Mount Hualin at Fengxin in Jiangxi, home of the line of the fifth-century general Hu Fan. Early in the Song, Hu Zhongyao kept a school and ten thousand scrolls there for travelling students.
 migration:
   - zh: 胡姓起于河南、安徽，汉代迁入陕西、甘肃、山西、山东和湖北。西晋末年，中原胡氏南渡，经安徽进入福建。宋代的胡姓名人多出自江苏、浙江、江西、福建。今天胡姓主要分布在长江流域，四川、湖北尤多。
     en: From Henan and Anhui the Hu spread in the Han to Shaanxi, Gansu, Shanxi, Shandong and Hubei. When the Western Jin collapsed, families from the central plain fled south to Anhui and Fujian, and by the Song the best-known Hu came from Jiangsu, Zhejiang, Jiangxi and Fujian. Today they live mainly along the Yangtze, above all in Sichuan and Hubei.
