@@ -46,8 +46,8 @@ halls:
       en: “Buying Goodwill Hall”. Sent to collect Lord Mengchang’s debts at Xue, Feng Xuan burned the bonds and reported that he had bought his master goodwill.
   - name: 同舆堂
     note:
-      zh: 意为同乘一车。《魏书》记载，孝文帝常与冯诞“同舆而载，同案而食”。
-      en: “Shared Carriage Hall”. The Book of Wei records that Emperor Xiaowen shared his carriage and his table with Feng Dan.
+      zh: 意为同乘一车，让人想到北魏的冯诞。《魏书》记载，孝文帝常与他“同舆而载，同案而食”。
+      en: “Shared Carriage Hall” recalls Feng Dan, with whom, the Book of Wei records, Emperor Xiaowen shared his carriage and his table.
   - name: 上党堂
   - name: 颍川堂
 migration:

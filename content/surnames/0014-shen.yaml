@@ -38,6 +38,10 @@ halls:
     note:
       zh: 湖州竹墩沈氏的堂名之一，匾额据说由清代学者俞樾题写。
       en: “Carrying On the Purpose”, a hall of the Shen of Zhudun in Huzhou, its plaque said to be by the Qing scholar Yu Yue.
+  - name: 致远堂
+    note:
+      zh: 据后人回忆，这是福州沈葆桢家族的堂号。
+      en: “Reaching Far”, remembered by Shen Baozhen’s descendants as the hall name of their Fuzhou family.
 migration:
   - zh: 沈姓从河南迁到安徽寿春，东汉时南下浙江。唐代有中原沈姓随军入闽，子孙散居漳州各县，明末开始迁往台湾。从宋代到今天，浙江、江苏始终是沈姓的重心，沈也是上海的十大姓之一。
     en: From Henan the family moved to Shouchun in Anhui, and on to Zhejiang in the Eastern Han. In the Tang, Shen soldiers from the north settled in Fujian, where their descendants spread around Zhangzhou, and crossings to Taiwan began at the end of the Ming. Zhejiang and Jiangsu have been the heartland since the Song, and Shen is among Shanghai’s ten commonest names.

@@ -36,6 +36,9 @@ halls:
     note:
       zh: 谯即今安徽亳州，是曹操的故乡。
       en: Qiao, now Bozhou in Anhui, was the home of Cao Cao.
+  - name: 清靖堂
+  - name: 敬思堂
+  - name: 崇孝堂
 migration:
   - zh: 曹姓起于山东，汉代已见于沛、谯、扶风和会稽等地。唐代有中原曹姓进入福建，唐末宋初到达两广，清初渡海到台湾。宋代曹姓约有四成住在河北，明代以江苏最多，今天则多见于河南、河北、四川、甘肃。
     en: From Shandong the name had spread by Han times to Pei in Jiangsu, Qiao in Anhui, Fufeng in Shaanxi and Kuaiji in Zhejiang. It reached Fujian in the Tang, Guangdong and Guangxi by the early Song, and Taiwan early in the Qing. About two-fifths of Song-era Cao lived in Hebei; in the Ming, Jiangsu had the most. Today they are numerous in Henan, Hebei, Sichuan and Gansu.
@@ -63,7 +66,7 @@ figures:
   - name: { zh: 曹丕, en: Cao Pi }
     era: threeKingdoms
     note:
-      zh: 曹操之子，220年代汉称帝，即魏文帝。
+      zh: 曹操之子，220年取代汉朝称帝，即魏文帝。
       en: Cao Cao’s son, who replaced the Han in 220 as first emperor of Wei.
   - name: { zh: 曹植, en: Cao Zhi }
     era: threeKingdoms

@@ -31,8 +31,8 @@ halls:
   - name: 陇西堂
   - name: 好古堂
     note:
-      zh: 皖西一支彭氏的堂号。孔子说过：“信而好古，窃比于我老彭。”
-      en: “Love of Antiquity Hall”, used by a branch in western Anhui. Confucius said that in trusting and loving antiquity he ventured to compare himself to “our Old Peng”.
+      zh: 皖西一支彭氏的堂号，让人想到孔子的话：“信而好古，窃比于我老彭。”
+      en: “Love of Antiquity Hall”, used by a branch in western Anhui. The name recalls Confucius’s remark that in trusting and loving antiquity he ventured to compare himself to “our Old Peng”.
   - name: 惇叙堂
     note:
       zh: 江西安福松田彭氏宗祠的堂名，明代状元彭时出自这一族。

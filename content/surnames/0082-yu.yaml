@@ -34,6 +34,7 @@ halls:
     note:
       zh: 取自明代于谦的谥号。扬州塘头于氏自认是他的后人，宗祠即用此名。
       en: “Loyal and Stern”, the posthumous title of Yu Qian. The Yu of Tangtou near Yangzhou, who claim descent from him, gave the name to their hall.
+  - name: 东海堂
 migration:
   - zh: 春秋战国时于姓从河南东迁山东，秦汉时散布到山西、河北、安徽、陕西、甘肃。北魏末年，于谨随孝武帝入关，这一支从此定居长安。南宋以后，于姓进入广东和东北。从宋代到今天，山东一直是于姓最多的省份，如今东北三省也很集中。
     en: The Yu moved east from Henan to Shandong before the Qin, and across Shanxi, Hebei, Anhui, Shaanxi and Gansu by the Han. Yu Jin followed the Northern Wei emperor west, and his branch settled at Chang’an. After the Southern Song the name reached Guangdong and the north-east. Shandong has had the most Yu from the Song to the present, and the three north-eastern provinces now have many too.

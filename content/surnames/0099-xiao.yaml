@@ -36,19 +36,19 @@ halls:
   - name: 兰陵堂
     note:
       zh: 兰陵萧氏是齐、梁两朝的皇族，入唐后又有“八叶宰相”之称。
-      en: The Xiao of Lanling were the imperial house of two dynasties, and went on to give the Tang eight chancellors.
+      en: The Xiao of Lanling were the imperial house of two dynasties, and went on to give the Tang what its history calls “eight generations of chancellors”.
   - name: 定汉堂
     note:
-      zh: 纪念萧何辅佐刘邦平定天下。
-      en: “Securing the Han”, in memory of Xiao He’s part in founding that dynasty.
+      zh: 堂名让人想到萧何辅佐刘邦平定天下的功业。
+      en: “Securing the Han” recalls Xiao He’s part in founding that dynasty.
   - name: 制律堂
     note:
       zh: 萧何从秦法中选取合于时宜的部分，制定了九章律。
       en: “Framing the Law”. Xiao He drew up the Han code in nine chapters, keeping what was still useful in the laws of Qin.
   - name: 广陵堂
 migration:
-  - zh: 萧姓从安徽萧县移居丰沛，再到山东兰陵。西晋末年，萧整渡江住到晋陵武进，侨居之地也叫兰陵，史称南兰陵。元代，华北萧姓因战乱南下湖广；清初有族人进入台湾。连同写作“肖”的在内，今天以湖南最多，四川、湖北、广东、江西也很常见。
-    en: From Xiao County the family moved to Feng and Pei and then to Lanling. As the Western Jin collapsed, Xiao Zheng crossed the Yangtze to Wujin in Jiangsu, where the exiles named their new home Southern Lanling. War drove northern families into Hubei and Hunan under the Yuan, and the name reached Taiwan early in the Qing. Counting both written forms, it is now commonest in Hunan, and frequent in Sichuan, Hubei, Guangdong and Jiangxi.
+  - zh: 萧姓从安徽萧县移居丰沛，再到山东兰陵。西晋末年，萧整渡江住到晋陵武进，侨居之地也叫兰陵，史称南兰陵。元代，华北萧姓因战乱南下湖广；清初有族人进入台湾。连同写作“肖”的在内，今天以湖南最多。
+    en: From Xiao County the family moved to Feng and Pei and then to Lanling. As the Western Jin collapsed, Xiao Zheng crossed the Yangtze to Wujin in Jiangsu, where the exiles named their new home Southern Lanling. War drove northern families into Hubei and Hunan under the Yuan, and the name reached Taiwan early in the Qing. Counting both written forms, it is now commonest in Hunan.
 figures:
   - name: { zh: 萧何, en: Xiao He }
     era: westernHan
@@ -97,10 +97,9 @@ distribution:
       - { tier: top, provinces: [CN-AH], share: null }
       - { tier: secondary, provinces: [CN-SD, CN-JS, CN-HA], share: null }
   - period: modern
-    source: surname-compilations
+    source: fuxi-2013
     provinceGroups:
       - { tier: top, provinces: [CN-HN], share: null }
-      - { tier: main, provinces: [CN-HN, CN-SC, CN-HB, CN-GD, CN-JX], share: null }
 couplets:
   - firstLine: 相国九章定律
     secondLine: 昭明卅卷选文

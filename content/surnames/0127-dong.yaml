@@ -32,6 +32,14 @@ commanderies:
   - { name: 弘农, province: CN-HA }
 halls:
   - name: 陇西堂
+  - name: 正谊堂
+    note:
+      zh: 出自董仲舒的名言：“正其谊不谋其利，明其道不计其功。”
+      en: “Upholding the Right”, from Dong Zhongshu’s saying that a good person does what is right without scheming for profit.
+  - name: 豢龙堂
+    note:
+      zh: 堂名让人想到始祖董父为舜养龙的传说。
+      en: “Rearing Dragons” recalls the legend of Dongfu, who kept them for the sage-king Shun.
 migration:
   - zh: 秦汉时董姓集中在山西、甘肃、河北、河南，魏晋南北朝时南迁到安徽、江西、江苏、湖北。宋代以江西最多，明代以浙江、山东最多。明清之际有族人移居台湾和南洋。今天董姓多见于河北、山东、山西、云南、辽宁、浙江。
     en: In Qin and Han times the Dong lived mainly in Shanxi, Gansu, Hebei and Henan, and in the centuries of division that followed they moved south to Anhui, Jiangxi, Jiangsu and Hubei. Jiangxi had the most in the Song, Zhejiang and Shandong in the Ming. Emigration to Taiwan and South-East Asia began around the seventeenth century. Today the name is common in Hebei, Shandong, Shanxi, Yunnan, Liaoning and Zhejiang.

@@ -39,6 +39,10 @@ halls:
     note:
       zh: 杜预的后人杜逊随晋元帝南迁，定居襄阳，杜甫就出自这一支。
       en: Du Xun, a descendant of Du Yu, went south with the Jin court and settled at Xiangyang. Du Fu came from this branch.
+  - name: 诗圣堂
+    note:
+      zh: 纪念“诗圣”杜甫。他自号少陵野老，所以又称少陵堂。
+      en: “Sage of Poetry”, in honour of Du Fu. It is also called Shaoling Hall, after his name for himself, the Old Rustic of Shaoling.
 migration:
   - zh: 秦汉时，杜姓从陕西散布到河南、山西、湖北、四川、山东。西晋末年，杜预的子孙有的避难河西，有的南迁襄阳。宋代杜姓以河北最多，明代以江西最多，明末有族人进入台湾。今天多见于河北、河南、辽宁、湖北。
     en: In Qin and Han times the Du spread from Shaanxi to Henan, Shanxi, Hubei, Sichuan and Shandong. When the Western Jin fell, some of Du Yu’s descendants took refuge in Gansu and others went south to Xiangyang. Hebei had the most in the Song and Jiangxi in the Ming, at the end of which the name reached Taiwan. Today it is common in Hebei, Henan, Liaoning and Hubei.

@@ -43,6 +43,9 @@ halls:
       zh: 山东巨野田氏的家祠，原是明代田峤、田峨兄弟的书斋，名字也取自紫荆的故事。
       en: Hall of the Tian of Juye in Shandong, once the study of the Ming brothers Tian Qiao and Tian E, and named from the same story.
   - name: 贫骄堂
+    note:
+      zh: 战国时，魏国太子问田子方，富贵的人和贫贱的人谁可以骄傲。他答只有贫贱的人可以，因为诸侯骄傲就会失去国家。
+      en: “Proud in Poverty”. Asked by the heir of Wei whether the rich or the poor could afford to be proud, Tian Zifang said only the poor, since a proud ruler loses his state.
 migration:
   - zh: 汉初，朝廷把齐国的田氏大族迁入关中，其后又有一支迁往北平。三国至南北朝，田姓扩展到山西、宁夏和长江中下游，唐宋时进入福建、广东，清代中期再由闽粤迁往台湾。今天河南、四川、山东、河北、江苏的田姓较多。
     en: Early in the Han the court moved the great Tian families of Qi to the capital region in Shaanxi, and one branch later went on to Beiping in Hebei. Between the third and sixth centuries the name spread to Shanxi, Ningxia and the Yangtze valley. It reached Fujian and Guangdong in the Tang and Song, and Taiwan from there in the mid-Qing. Today it is common in Henan, Sichuan, Shandong, Hebei and Jiangsu.
