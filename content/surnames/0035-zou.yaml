@@ -33,11 +33,11 @@ halls:
   - name: 范阳堂
   - name: 碣石堂
     note:
-      zh: 邹衍到燕国，燕昭王为他修筑碣石宫，亲自前去听讲。
-      en: King Zhao of Yan built the Jieshi Palace for Zou Yan and attended there as his pupil.
+      zh: 堂名令人想到碣石宫：燕昭王为邹衍修筑此宫，亲自前去听讲。
+      en: The name recalls the Jieshi Palace, which King Zhao of Yan built for Zou Yan and visited as his pupil.
   - name: 讽谏堂
     note:
-      zh: 取邹忌借家常小事劝齐威王纳谏的故事。
+      zh: “讽谏”令人想到邹忌借家常小事劝齐威王纳谏的故事。
       en: The Hall of Tactful Counsel recalls how Zou Ji used a story from his own home to make a king welcome criticism.
 migration:
   - zh: 秦汉时邹氏有一支从山东北迁范阳，后来又南下河南；西晋邹湛是南阳新野人，后人移居衡州。东晋以后族人渡江，定居江浙和江西，唐代进入福建，宋代又分迁广东。台湾和新加坡的邹姓多来自闽粤。今天江西最多，湖北、湖南次之。

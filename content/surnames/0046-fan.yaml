@@ -34,11 +34,11 @@ halls:
   - name: 高平堂
   - name: 后乐堂
     note:
-      zh: 语出范仲淹《岳阳楼记》：“先天下之忧而忧，后天下之乐而乐。”
-      en: From Fan Zhongyan’s ideal, to be “first to bear the world’s cares and last to enjoy its pleasures”.
+      zh: 堂名与范仲淹《岳阳楼记》的名句相呼应：“先天下之忧而忧，后天下之乐而乐。”
+      en: The name echoes Fan Zhongyan’s ideal, to be “first to bear the world’s cares and last to enjoy its pleasures”.
   - name: 鸡黍堂
     note:
-      zh: 东汉范式与同学张劭相约两年后登门拜访，到期果然千里赴约，后世称为“鸡黍之交”。
+      zh: 堂名令人想到东汉的范式：他与同学张劭相约两年后登门拜访，到期果然千里赴约，后世称为“鸡黍之交”。
       en: The Hall of Chicken and Millet recalls Fan Shi, who promised to visit a distant friend in two years and arrived on the very day, to find the meal ready.
 migration:
   - zh: 先秦范氏主要在山西、河南、湖北，秦汉时扩展到河北、山东、江苏。东汉末，范馥避董卓之乱渡江，定居钱塘；范仲淹的先人则由邠州迁到苏州。唐末又有族人从河内南下浙江、福建，明代的范姓已集中于江浙和福建，明末起渡海到台湾。今天以河南最多。

@@ -31,8 +31,8 @@ halls:
   - name: 京兆堂
   - name: 扶阳堂
     note:
-      zh: 得名于西汉丞相韦贤的封号扶阳侯。
-      en: From the title of the Han chancellor Wei Xian, Marquis of Fuyang.
+      zh: 堂名令人想到西汉丞相韦贤的封号扶阳侯。
+      en: The name recalls the title of the Han chancellor Wei Xian, Marquis of Fuyang.
 migration:
   - zh: 韦氏由河南到江苏彭城，再经山东入关中，汉唐之间一直以长安城南为根基，分为东眷、西眷等支；南北朝时也有族人在南朝为官。今天的分布却大不相同：大多数韦姓人住在广西，2013年当地约有305万人，是广西第三大姓。
     en: The family moved from Henan to Pengcheng, then by way of Shandong to the country south of Chang’an, its base from the Han to the Tang. It divided into eastern and western branches, and some members served the southern dynasties. The map today is quite different. Most Wei live in Guangxi, where in 2013 about 3.05 million of them made it the third commonest surname.

@@ -33,7 +33,11 @@ halls:
   - name: 六桂堂
     note:
       zh: 相传宋初翁家六兄弟分姓洪、江、翁、方、龚、汪，六姓后人同用此号，彼此认作宗亲。
-      en: Six Weng brothers of the early Song are said to have taken the names Hong, Jiang, Weng, Fang, Gong and Wang. Their descendants share the Hall of Six Laurels and count each other as kin.
+      en: Six Weng brothers of the early Song are said to have taken the names Hong, Jiang, Weng, Fang, Gong and Wang. Their descendants share the Hall of Six Cassias and count each other as kin.
+  - name: 正学堂
+    note:
+      zh: 堂名令人想到明初的方孝孺，蜀献王曾把他的书斋题名为“正学”。
+      en: The Hall of True Learning recalls Fang Xiaoru of the early Ming, whose study was given that name by the Prince of Shu.
 migration:
   - zh: 西汉末年，方氏有一支从河南迁入安徽，此后在皖南、浙西繁衍，唐宋时又到福建、广东、海南。宋代方姓以福建最多，明代转为浙江，清初有族人迁往台湾。今天安徽居首，浙江、河南次之。
     en: At the end of the Western Han a branch left Henan for Anhui and multiplied in the hills between that province and Zhejiang. In the Tang and Song the Fang reached Fujian, Guangdong and Hainan. Fujian had the most in the Song and Zhejiang in the Ming, and some crossed to Taiwan in the early Qing. Anhui leads today, followed by Zhejiang and Henan.

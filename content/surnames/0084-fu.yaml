@@ -31,7 +31,7 @@ halls:
   - name: 清河堂
   - name: 兴商堂
     note:
-      zh: 取傅说辅佐武丁、使商朝复兴之意。
+      zh: “兴商”令人想到傅说辅佐武丁、使商朝复兴的故事。
       en: The Hall of Reviving the Shang alludes to Fu Yue’s service to King Wu Ding.
 migration:
   - zh: 汉代傅氏以西北的北地郡为中心，晋代傅咸一支迁到清河。魏晋南北朝时，族人南下浙江，西入四川，唐宋间又进入福建、广东。今天河南、山东、湖南的傅姓较多。

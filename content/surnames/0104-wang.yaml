@@ -32,12 +32,12 @@ halls:
   - name: 平阳堂
   - name: 越国堂
     note:
-      zh: 得名于汪华的封号越国公。他归唐后总管歙、宣、杭、睦、婺、饶六州军事。
-      en: From Wang Hua’s title, Duke of Yue. The Tang gave him command of six prefectures.
+      zh: 堂名令人想到汪华的封号越国公。他归唐后总管歙、宣、杭、睦、婺、饶六州军事。
+      en: The name recalls Wang Hua’s title, Duke of Yue. The Tang gave him command of six prefectures.
   - name: 六桂堂
     note:
       zh: 闽粤一带洪、江、翁、方、龚、汪六姓共用的堂号，相传六家的祖先是宋初翁家的六兄弟。
-      en: The Hall of Six Laurels is shared in Fujian and Guangdong by the Hong, Jiang, Weng, Fang, Gong and Wang, said to descend from six Weng brothers of the early Song.
+      en: The Hall of Six Cassias is shared in Fujian and Guangdong by the Hong, Jiang, Weng, Fang, Gong and Wang, said to descend from six Weng brothers of the early Song.
 migration:
   - zh: 东汉末年已有汪氏迁入皖南。唐代以后，族人从安徽、江西散往两湖、四川、贵州和闽粤，清初到达台湾。宋代全国一半以上的汪姓人住在安徽，此后直到今天，安徽一直是汪姓最多的省。
     en: Wang families had reached southern Anhui by the end of the Han. After the Tang they spread from Anhui and Jiangxi to Hubei, Hunan, Sichuan, Guizhou and the south-east coast, and to Taiwan early in the Qing. Anhui held more than half of them in the Song and has been their leading province ever since.

@@ -34,8 +34,8 @@ halls:
   - name: 江陵堂
   - name: 射石堂
     note:
-      zh: 《韩诗外传》说，楚人熊渠子夜行，把卧石当成老虎，一箭射去，连箭羽都没入石中；看清是石头后再射，就射不进了。
-      en: The Hall of Shooting the Rock. Xiong Quzi of Chu mistook a boulder for a tiger at night and sank an arrow in it up to the feathers. Once he knew it was stone, he could not do it again.
+      zh: 堂名令人想到《韩诗外传》里的传说：楚人熊渠子夜行，把卧石当成老虎，一箭射去，连箭羽都没入石中；看清是石头后再射，就射不进了。
+      en: The Hall of Shooting the Rock recalls a legend. Xiong Quzi of Chu mistook a boulder for a tiger at night and sank an arrow in it up to the feathers. Once he knew it was stone, he could not do it again.
 migration:
   - zh: 秦汉时熊氏主要留在楚国故地的湖北、湖南、江西，后来在江陵、南昌形成望族。宋初有族人入闽，明代以后又迁往四川、贵州、云南、广西。今天熊姓仍集中在长江中上游，江西最多，南昌甚至有“走错了路都碰到姓熊的”这句老话。
     en: Under the Qin and Han the Xiong stayed mostly in the old lands of Chu, in Hubei, Hunan and Jiangxi, and became leading families at Jiangling and Nanchang. Some entered Fujian early in the Song, and from the Ming others moved to Sichuan, Guizhou, Yunnan and Guangxi. Jiangxi has the most today. In Nanchang they say that even if you take a wrong turning you will meet a Xiong.

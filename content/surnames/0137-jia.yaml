@@ -32,8 +32,8 @@ halls:
   - name: 武威堂
   - name: 至言堂
     note:
-      zh: 西汉贾山借秦朝的兴亡向汉文帝论治国之道，文章题为《至言》。
-      en: From the Utmost Words, in which Jia Shan used the fall of the Qin to advise Emperor Wen of Han.
+      zh: 堂名令人想到西汉贾山的《至言》，此文借秦朝的兴亡向汉文帝论治国之道。
+      en: The name recalls the Utmost Words, in which Jia Shan used the fall of the Qin to advise Emperor Wen of Han.
 migration:
   - zh: 先秦时贾氏由山西进入河南、山东，汉代西迁陕西、甘肃，唐宋时有族人到了江南，清代开始移居海外。贾姓的重心始终在北方，今天河南、河北、山西三省最多。
     en: The Jia moved from Shanxi into Henan and Shandong before the Qin, and west to Shaanxi and Gansu under the Han. Some reached the lower Yangtze in the Tang and Song, and emigration began in the Qing. It has always been mainly a northern name, and is now commonest in Henan, Hebei and Shanxi.

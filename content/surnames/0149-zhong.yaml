@@ -30,7 +30,7 @@ halls:
   - name: 颍川堂
   - name: 四德堂
     note:
-      zh: 《左传》记钟仪被囚于晋而不忘故国，范文子称赞他具备仁、信、忠、敏四种品德。
+      zh: 堂名令人想到钟仪：《左传》记他被囚于晋而不忘故国，范文子称赞他具备仁、信、忠、敏四种品德。
       en: The Hall of Four Virtues recalls Zhong Yi, whose captors praised his humanity, good faith, loyalty and quickness of mind.
 migration:
   - zh: 汉魏时钟氏世居颍川长社，即今河南长葛。晋代钟雅渡江南下，他的后人钟宠为避侯景之乱迁到南康，在今江西赣州扎根。唐代有族人入闽，宋、明两代钟姓都以江西最多；清乾隆年间起，闽粤钟氏陆续迁往台湾。如今广东居首，江西、四川、广西次之。

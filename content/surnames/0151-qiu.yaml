@@ -44,22 +44,22 @@ figures:
     era: northernSouthern
     note:
       zh: 本作丘迟，字希范，所写劝降信中有名句“暮春三月，江南草长”。
-      en: Liang writer, styled Xifan, whose letter describing spring in the south urged a defector to come home.
+      en: Liang writer, styled Xifan, whose letter describing spring in the south urged a defector to come home. His surname was originally written 丘.
   - name: { zh: 邱行恭, en: Qiu Xinggong }
     era: tang
     note:
       zh: 本作丘行恭，唐初将领，他为太宗战马拔箭的形象被刻石立于昭陵。
-      en: General shown drawing an arrow from Emperor Taizong’s horse in a relief made for the imperial tomb.
+      en: General shown drawing an arrow from Emperor Taizong’s horse in a relief made for the imperial tomb. His surname was originally written 丘.
   - name: { zh: 邱处机, en: Qiu Chuji }
     era: jurchenJin
     note:
       zh: 本作丘处机，全真道士，号长春子，西行见成吉思汗，劝他“不嗜杀人”。
-      en: Daoist master Changchun, who travelled west to Genghis Khan and urged him to refrain from killing.
+      en: Daoist master Changchun, who travelled west to Genghis Khan and urged him to refrain from killing. His surname was originally written 丘.
   - name: { zh: 邱浚, en: Qiu Jun }
     era: ming
     note:
       zh: 本姓作丘，海南琼山人，大学士，著《大学衍义补》。
-      en: Grand secretary from Hainan, author of a great handbook of government.
+      en: Grand secretary from Hainan, author of a great handbook of government. His surname was originally written 丘.
   - name: { zh: 邱逢甲, en: Qiu Fengjia }
     era: qing
     note:

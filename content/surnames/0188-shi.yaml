@@ -46,7 +46,7 @@ figures:
     era: warringStates
     note:
       zh: 魏国天文学家。
-      en: One of the earliest Chinese astronomers known by name.
+      en: Astronomer of the state of Wei.
   - name: { zh: 石奋, en: Shi Fen }
     era: westernHan
     note:

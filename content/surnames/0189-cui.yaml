@@ -49,7 +49,7 @@ figures:
     era: easternHan
     note:
       zh: 文学家，年轻时与班固、傅毅齐名。
-      en: Writer ranked in his youth with the historian Ban Gu.
+      en: Writer ranked in his youth with the historian Ban Gu and the poet Fu Yi.
   - name: { zh: 崔寔, en: Cui Shi }
     era: easternHan
     note:

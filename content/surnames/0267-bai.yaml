@@ -33,12 +33,12 @@ halls:
   - name: 南阳堂
   - name: 香山堂
     note:
-      zh: 白居易晚年住在洛阳，自号香山居士，死后葬在香山。
-      en: Bai Juyi called himself the Layman of Fragrant Hill, outside Luoyang, and is buried there.
+      zh: 堂名令人想到白居易：他晚年住在洛阳，自号香山居士，死后葬在香山。
+      en: The name recalls Bai Juyi, who called himself the Layman of Fragrant Hill, outside Luoyang, and is buried there.
   - name: 治生堂
     note:
-      zh: “治生”就是经营生计。《史记》说，天下谈生意经的人都以白圭为祖师。
-      en: The Hall of Making a Living. The Shiji says that all who talk of business look to Bai Gui as their founder.
+      zh: “治生”就是经营生计，令人想到白圭：《史记》说，天下谈生意经的人都以他为祖师。
+      en: The Hall of Making a Living recalls Bai Gui. The Shiji says that all who talk of business look to him as their founder.
 migration:
   - zh: 战国时白氏由河南进入陕西，秦代以后在山西太原成为望族。白居易的先人从太原迁到韩城，再迁下邽，他本人则终老洛阳。宋元时有族人南迁，明代山西的白姓移往华北各地，清初又有人从闽粤到台湾。今天白姓仍以北方为主，河北、河南、陕西、山西最多。
     en: The Bai moved from Henan into Shaanxi in the Warring States period and later became a leading family of Taiyuan. Bai Juyi’s forebears went from there to Hancheng and Xiagui in Shaanxi, and he ended his days in Luoyang. Some moved south in the Song and Yuan, Shanxi families spread across the north in the Ming, and others reached Taiwan in the early Qing. Hebei, Henan, Shaanxi and Shanxi have the most today.

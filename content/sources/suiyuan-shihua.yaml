@@ -1,0 +1,7 @@
+title:
+  zh: 《随园诗话》
+  en: Suiyuan Shihua (Remarks on Poetry from the Sui Garden)
+credit:
+  zh: 清·袁枚
+  en: Yuan Mei, Qing
+licence: publicDomain
