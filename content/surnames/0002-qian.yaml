@@ -36,8 +36,8 @@ halls:
       en: Wusu, “Martial and Solemn”, was the posthumous name of King Qian Liu.
   - name: 吴越堂
     note:
-      zh: 以钱氏在五代建立的吴越国为名。
-      en: Named after the kingdom of Wuyue, which the family ruled in the tenth century.
+      zh: 堂名令人想到钱氏在五代建立的吴越国。
+      en: The name recalls the kingdom of Wuyue, which the family ruled in the tenth century.
 migration:
   - zh: 秦代钱产的子孙住在下邳，即今江苏北部。西汉末，族人为避王莽之乱迁到乌程，在今浙江湖州，钱姓从此扎根江南。唐初有人入闽，宋元时扩展到广东、四川、安徽、湖南，明末以后又从闽粤渡海到台湾。今天约一半钱姓住在江苏、浙江、安徽。
     en: The descendants of Qian Chan, a Qin official, lived at Xiapi in northern Jiangsu. Fleeing Wang Mang’s troubles at the end of the Western Han, they moved to Wucheng, now Huzhou in Zhejiang, and took root in the south. Some entered Fujian in the early Tang; the name reached Guangdong, Sichuan, Anhui and Hunan in the Song and Yuan, and Taiwan from the late Ming. About half now live in Jiangsu, Zhejiang and Anhui.

@@ -41,8 +41,8 @@ halls:
       en: The Hall of the Supreme Sage, a title of Confucius.
   - name: 阙里堂
     note:
-      zh: 阙里是孔子居住的里巷。
-      en: Queli was the lane where Confucius lived.
+      zh: 堂名令人想到孔子居住的里巷阙里。
+      en: The name recalls Queli, the lane where Confucius lived.
 migration:
   - zh: 孔氏由河南的宋国迁到山东曲阜，秦汉以后散布到河北、山西、湖南、广东。汉末孔潜避乱会稽，子孙成为六朝的江南望族。南宋初，一支随朝廷迁居浙江衢州；元代有人东去高丽，清初又有人到台湾。山东至今是孔姓最多的省份。
     en: From Song, in Henan, the family moved to Qufu in Shandong, and after the Qin and Han it spread to Hebei, Shanxi, Hunan and Guangdong. Kong Qian fled to Kuaiji at the end of the Han and founded a great southern house. One branch followed the Song court to Quzhou in Zhejiang, another went to Korea in the Yuan, and some reached Taiwan in the early Qing. Shandong still has by far the most.

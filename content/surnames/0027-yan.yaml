@@ -40,6 +40,8 @@ halls:
     note:
       zh: 严光不肯做官，隐居富春，至今留有钓台。
       en: Yan Guang refused office and retired to Fuchun in Zhejiang, where his fishing terrace is still shown.
+  - name: 冯翊堂
+  - name: 华阴堂
 migration:
   - zh: 汉代严姓已见于会稽、蜀郡等地，唐代以陕西华阴一支最盛。宋代多在湖南，明代集中于浙江、陕西、江西、江苏，山西严氏也有迁往河北、河南、山东、安徽的。清康熙年间起，闽粤严氏有人移居台湾。如今多见于湖北、江苏、广东、四川、浙江。
     en: By the Han the name was found on the lower Yangtze and in Sichuan, and in the Tang the Huayin branch in Shaanxi was foremost. Hunan had most bearers in the Song; in the Ming they were concentrated in Zhejiang, Shaanxi, Jiangxi and Jiangsu, while Shanxi families moved to Hebei, Henan, Shandong and Anhui. From the Kangxi reign some left Fujian and Guangdong for Taiwan. Today the name is common in Hubei, Jiangsu, Guangdong, Sichuan and Zhejiang.

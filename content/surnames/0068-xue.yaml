@@ -35,6 +35,10 @@ halls:
     note:
       zh: 晋代河东太守薛懿的三个儿子分称北祖、南祖、西祖，子孙世居河东汾阴。
       en: The three sons of Xue Yi, a Jin governor of Hedong, are called the Northern, Southern and Western Ancestors. Their descendants lived for generations at Fenyin in that commandery.
+  - name: 忠谏堂
+    note:
+      zh: 西汉御史大夫薛广德敢于直谏。汉元帝想乘船去祭宗庙，他拦车以死相争，元帝终于改从桥上走。
+      en: The Hall of Loyal Remonstrance. When Emperor Yuan of Han meant to go to the ancestral temple by boat, Xue Guangde blocked the carriage and staked his life on making him take the safer bridge.
 migration:
   - zh: 薛氏早期住在今山东南部和江苏北部。汉末薛永追随刘备入蜀，其子薛齐归晋，家族随后定居河东汾阴，在今山西西南部；到南北朝，当地同姓已有三千家。唐代福建已有薛氏，福安至今有祭祀薛令之的宗祠。今天薛姓多见于江苏、山西、陕西、河北、福建、山东。
     en: The early Xue lived in southern Shandong and northern Jiangsu. At the end of the Han, Xue Yong followed Liu Bei to Sichuan; his son submitted to the Jin, and the family then settled at Fenyin in south-western Shanxi, where it numbered three thousand households by the fifth century. There were Xue in Fujian by the Tang, and a hall at Fu’an still honours Xue Lingzhi. Today the name is common in Jiangsu, Shanxi, Shaanxi, Hebei, Fujian and Shandong.

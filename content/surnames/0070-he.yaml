@@ -33,8 +33,8 @@ halls:
   - name: 会稽堂
   - name: 四明堂
     note:
-      zh: 贺知章晚年自号“四明狂客”，四明是浙东的山名。
-      en: He Zhizhang called himself the Wild Man of Siming, after a mountain range in eastern Zhejiang.
+      zh: 四明是浙东的山名，令人想到晚年自号“四明狂客”的贺知章。
+      en: The name recalls He Zhizhang, who called himself the Wild Man of Siming, after a mountain range in eastern Zhejiang.
 migration:
   - zh: 与许多由北向南的姓不同，贺姓先在江南成名，从三国到唐代，会稽贺氏人物不绝。北魏以后，北方贺氏也多了起来，宋代在山西、河南、山东都有仕宦之家。宋明间贺姓已遍及各地，以山西、陕西、湖南最密集，今天仍以湖南、山西为多。
     en: Unlike the many names that spread from north to south, He first won fame south of the Yangtze, where the Kuaiji family produced notable men from the Three Kingdoms to the Tang. Northern bearers multiplied after the Northern Wei, and by the Song there were official families in Shanxi, Henan and Shandong. In the Song and Ming the name was densest in Shanxi, Shaanxi and Hunan, and Hunan and Shanxi still lead.

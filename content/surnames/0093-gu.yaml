@@ -31,8 +31,8 @@ halls:
   - name: 会稽堂
   - name: 三绝堂
     note:
-      zh: 世传顾恺之有三绝：才绝、画绝、痴绝。
-      en: The Hall of Three Perfections. Gu Kaizhi was said to be unmatched in wit, in painting and in foolishness.
+      zh: 堂名令人想到顾恺之，世传他有三绝：才绝、画绝、痴绝。
+      en: The Hall of Three Perfections recalls Gu Kaizhi, said to be unmatched in wit, in painting and in foolishness.
 migration:
   - zh: 汉代以来，顾姓的重心一直在太湖周围。宋代江苏、浙江两省已占顾姓人口的四分之三左右，明代更超过八成。此后虽散布到河南、河北、山东和东北，今天仍有约七成住在江苏、浙江和上海。
     en: Since the Han the Gu have stayed close to Lake Tai. Jiangsu and Zhejiang held about three-quarters of them in the Song and over four-fifths in the Ming. They have since spread to Henan, Hebei, Shandong and the north-east, but some seven in ten still live in Jiangsu, Zhejiang and Shanghai.

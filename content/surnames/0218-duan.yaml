@@ -19,7 +19,7 @@ trivia:
   en: The Duan kings of Dali, familiar from martial-arts fiction, were real. Duan Siping founded their Yunnan kingdom in 937, and it lasted over 300 years.
 origins:
   - zh: 段姓出自姬姓，以祖先的名字为氏。春秋初年，郑武公的小儿子叔段受母亲偏爱，在京邑扩张势力，被兄长郑庄公击败，逃到共地，人称共叔段。这就是《左传》里有名的“郑伯克段于鄢”。他的后代有一支以段为氏。
-    en: The Duan take their name from an ancestor in the ruling house of Zheng, a branch of the royal Ji clan. Duan, the younger son of Duke Wu and his mother’s favourite, built up a power base until his brother Duke Zhuang drove him into exile at Gong. Their quarrel is one of the best-known stories in the Zuo Commentary. Some of his descendants made his name their surname.
+    en: The Duan take their name from an ancestor in the ruling house of Zheng, a branch of the royal Ji clan. Duan, the younger son of Duke Wu and his mother’s favourite, built up a power base until his brother Duke Zhuang drove him into exile at Gong. Their quarrel is one of the best-known stories in the Zuo Zhuan. Some of his descendants made his name their surname.
   - zh: 另一说认为，老子的后人受封于段干，称段干氏，战国贤士段干木的儿子入关后省去“干”字。不过《古今姓氏书辩证》认为，段与段干本是两族，不该混为一谈。
     en: Another account says that descendants of Laozi held a fief called Duangan, and that the son of the Warring States sage Duangan Mu shortened the name. A Song surname book objects that Duan and Duangan were always separate families.
   - zh: 北方和西南还各有一大支。晋代辽西有鲜卑段部，首领受封辽西公，部众后来融入汉人。云南的段氏是白族先民中的大姓，先在南诏为将相，后建立大理国，自称祖籍武威。
@@ -33,8 +33,8 @@ halls:
   - name: 京兆堂
   - name: 君轼堂
     note:
-      zh: 魏文侯敬重段干木，每次乘车经过他住的里巷，都要扶着车前横木“轼”致意。
-      en: The Hall of the Ruler’s Bow. Marquis Wen of Wei bowed over his chariot rail whenever he passed the lane where Duangan Mu lived.
+      zh: 堂名令人想到段干木：魏文侯敬重他，每次乘车经过他住的里巷，都要扶着车前横木“轼”致意。
+      en: The Hall of the Ruler’s Bow recalls how Marquis Wen of Wei bowed over his chariot rail whenever he passed the lane where Duangan Mu lived.
 migration:
   - zh: 西汉段贞任武威太守，子孙留居当地，此后段姓长期以甘肃、陕西为盛。宋元时北方族人避乱南下，明初又有山西段氏迁往山东、河南、河北、湖北等地。云南段氏随大理国而壮大，据公安部2021年的姓名报告，云南是段姓人口最多的省份，较早的统计则是河南。
     en: Duan Zhen governed Wuwei in the Western Han and his descendants stayed, so the name long flourished in Gansu and Shaanxi. Northern families fled south in the Song and Yuan, and in the early Ming others left Shanxi for Shandong, Henan, Hebei and Hubei. The Yunnan Duan grew with the Dali kingdom. An official report of 2021 names Yunnan as the province with most bearers, where an earlier count named Henan.
