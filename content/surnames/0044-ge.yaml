@@ -31,8 +31,8 @@ halls:
   - name: 顿丘堂
   - name: 导养堂
     note:
-      zh: “导养”指导引养生，《晋书》说葛洪“尤好神仙导养之法”。
-      en: Daoyang means Daoist exercises for long life, which the Book of Jin names as Ge Hong’s great enthusiasm.
+      zh: “导养”即导引养生，令人想到葛洪：《晋书》说他“尤好神仙导养之法”。
+      en: Daoyang means Daoist exercises for long life. The name recalls Ge Hong, whose love of them the Book of Jin records.
 migration:
   - zh: 葛姓早期在河南、山东，秦汉时南下，三国两晋时丹阳句容一支最为有名。宋代以河北、江苏为多，明代集中于浙江、江苏；如今江苏居首，安徽、河南、河北次之。
     en: From Henan and Shandong the Ge moved south under the Qin and Han, and in the third and fourth centuries their best-known house was at Jurong in Danyang. Hebei and Jiangsu led in the Song, Zhejiang and Jiangsu in the Ming. Jiangsu comes first today, followed by Anhui, Henan and Hebei.

@@ -12,7 +12,6 @@ otherOriginTags: [adopted]
 englishMeaning: small child; limit
 spellings:
   - { text: Ngai, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Nee, languages: [mandarin], regions: [mainland] }
   - { text: Geh, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Nghê, languages: [vietnamese], regions: [vietnam] }
 trivia:

@@ -28,8 +28,8 @@ halls:
   - name: 上党堂
   - name: 舞阳堂
     note:
-      zh: 舞阳是汉初功臣樊哙的封号，他受封为舞阳侯。
-      en: Wuyang was the marquisate of Fan Kuai, who helped to found the Han.
+      zh: 堂名令人想到汉初功臣樊哙，他受封为舞阳侯。
+      en: The name recalls Wuyang, the marquisate of Fan Kuai, who helped to found the Han.
 migration:
   - zh: 汉代南阳湖阳的樊氏是光武帝的外家，一族五人封侯。西晋末年有族人南迁淮南，唐宋时散布到安徽、江西、江苏、浙江。如今河南最多，陕西、山西、安徽次之。
     en: The Fan of Huyang in Nanyang were the family of Emperor Guangwu’s mother and won five marquisates under the Han. Some moved south of the Huai as the Western Jin fell, and by Tang and Song times the name had spread through Anhui, Jiangxi, Jiangsu and Zhejiang. Henan now has the most, followed by Shaanxi, Shanxi and Anhui.

@@ -27,8 +27,8 @@ halls:
   - name: 河间堂
   - name: 德行堂
     note:
-      zh: 三国时邢颙字子昂，时人称赞他“德行堂堂邢子昂”。
-      en: “Hall of Virtuous Conduct”. People said of Xing Yong, styled Zi’ang, “Grand in virtue is Xing Zi’ang”.
+      zh: 堂名令人想到三国时的邢颙，他字子昂，时人称赞“德行堂堂邢子昂”。
+      en: The Hall of Virtuous Conduct recalls Xing Yong, styled Zi’ang, of whom people said, “Grand in virtue is Xing Zi’ang”.
   - name: 北海堂
   - name: 守雅堂
   - name: 三礼堂

@@ -29,8 +29,8 @@ halls:
   - name: 河东堂
   - name: 怜农堂
     note:
-      zh: “怜农”即怜惜农人，唐代聂夷中以《伤田家》一诗闻名。
-      en: “Hall of Pity for Farmers”; the Tang poet Nie Yizhong is famous for his lament on their lot.
+      zh: “怜农”即怜惜农人，令人想到唐代聂夷中的名篇《伤田家》。
+      en: The Hall of Pity for Farmers recalls the Tang poet Nie Yizhong, famous for his lament on their lot.
 migration:
   - zh: 魏晋南北朝时，聂姓在山西发展，也有人南迁江浙、安徽和江西，宋代歙州聂氏出了不少官员。明初山西聂姓迁往华北和江淮，明末以后又有人由两湖入川。如今江西、河南、湖南、湖北较多。
     en: Between the Han and the Sui the Nie grew in Shanxi, while some moved to Jiangsu, Zhejiang, Anhui and Jiangxi; the house at Shezhou in Anhui produced a number of Song officials. Early Ming settlers left Shanxi for the northern plain and the Huai valley, and later migrants went from Hunan and Hubei to Sichuan. Jiangxi, Henan, Hunan and Hubei now have the most.
