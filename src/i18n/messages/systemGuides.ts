@@ -34,7 +34,7 @@ export const systemGuides = defineMessages({
     },
     liveActivity: {
       title: 'Live Activity',
-      first: 'In Recite, open the speech options and turn on Live Activity.',
+      first: 'In Recite, open Voice and speed and turn on Live Activity.',
       second: 'Play, then lock your phone. iOS may pause its updates until you return to the app.',
     },
     ios: {
@@ -104,7 +104,7 @@ export const systemGuides = defineMessages({
     },
     liveActivity: {
       title: '实时活动',
-      first: '在“诵读”中打开朗读选项，开启实时活动。',
+      first: '在“诵读”中打开“语音与语速”，开启实时活动。',
       second: '开始播放后锁屏即可看到。回到应用之前，iOS 可能会暂停更新。',
     },
     ios: {
@@ -170,7 +170,7 @@ export const systemGuides = defineMessages({
     },
     liveActivity: {
       title: '即時動態',
-      first: '在「誦讀」中打開朗讀選項，開啟即時動態。',
+      first: '在「誦讀」中打開「語音與語速」，開啟即時動態。',
       second: '開始播放後鎖定手機即可看到。回到 App 之前，iOS 可能會暫停更新。',
     },
     ios: {
