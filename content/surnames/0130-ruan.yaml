@@ -27,8 +27,8 @@ commanderies:
 halls:
   - name: 竹林堂
     note:
-      zh: 阮籍、阮咸叔侄同在“竹林七贤”之列。
-      en: The Bamboo Grove Hall. Ruan Ji and his nephew Ruan Xian were two of the Seven Sages of the Bamboo Grove.
+      zh: 堂名呼应“竹林七贤”，阮籍、阮咸叔侄都在其列。
+      en: The name recalls the Seven Sages of the Bamboo Grove, who included Ruan Ji and his nephew Ruan Xian.
   - name: 陈留堂
 migration:
   - zh: 汉晋之间，阮姓从河南迁往两湖、两广，晋代已有人远至交州；越南常见的阮姓，用的也是这个字。宋代阮姓以安徽、福建、河南为多，明代以浙江、江西为多，清初有人迁台。今天国内以广东最多。
@@ -42,7 +42,7 @@ figures:
   - name: { zh: 阮籍, en: Ruan Ji }
     era: threeKingdoms
     note:
-      zh: 阮瑀之子，诗人，竹林七贤之一。
+      zh: 阮瑀之子，诗人，身处险恶的政局，常借酣饮避祸。
       en: Ruan Yu’s son, a poet who took refuge from dangerous politics in wine.
   - name: { zh: 阮咸, en: Ruan Xian }
     era: jin

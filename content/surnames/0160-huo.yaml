@@ -26,8 +26,8 @@ commanderies:
 halls:
   - name: 太原堂
 migration:
-  - zh: 霍姓长期以山西为中心，霍去病、霍光的父亲就是河东平阳人。秦汉之际，族人扩散到河南、河北、山东，宋代进入广东、海南、江苏、福建，明末清初有人从福建迁台。今天河北最多，陕西、河南、广东、内蒙古也较多。
-    en: Shanxi long remained the centre of the name, and the father of Huo Qubing and Huo Guang came from Pingyang there. Families spread to Henan, Hebei and Shandong around the start of the Han and to Guangdong, Hainan, Jiangsu and Fujian in the Song, and some crossed from Fujian to Taiwan in the seventeenth century. Hebei now has the most, with many in Shaanxi, Henan, Guangdong and Inner Mongolia.
+  - zh: 霍姓长期以山西为中心，霍去病、霍光的父亲就是河东平阳人。秦汉之际，族人扩散到河南、河北、山东，宋代进入广东、海南、江苏、福建，明末清初有人从福建迁台。今天陕西、河南、广东、内蒙古较多，2013年的统计则以河北居首。
+    en: Shanxi long remained the centre of the name, and the father of Huo Qubing and Huo Guang came from Pingyang there. Families spread to Henan, Hebei and Shandong around the start of the Han and to Guangdong, Hainan, Jiangsu and Fujian in the Song, and some crossed from Fujian to Taiwan in the seventeenth century. There are now many in Shaanxi, Henan, Guangdong and Inner Mongolia, though a count of 2013 put Hebei first.
 figures:
   - name: { zh: 霍去病, en: Huo Qubing }
     era: westernHan

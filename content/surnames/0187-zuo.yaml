@@ -28,8 +28,8 @@ halls:
   - name: 济阳堂
   - name: 汝南堂
 migration:
-  - zh: 汉晋时，左姓的知名家族在山东临淄和河南南阳。南北朝至隋唐有人迁往江东，宋元以后进入两湖、两广。明初山西左姓分迁陕甘、河北、河南，清初两湖左姓又有入川的。今天河南、河北、山东、江苏、四川都较多。
-    en: The notable Zuo families of Han and Jin times lived at Linzi in Shandong and Nanyang in Henan. Some moved to the lower Yangtze between the Northern and Southern Dynasties and the Tang, and from the Song and Yuan into Hubei, Hunan, Guangdong and Guangxi. Early Ming settlers went from Shanxi to Shaanxi, Gansu, Hebei and Henan, and early Qing settlers from Hubei and Hunan to Sichuan. The name is now frequent in Henan, Hebei, Shandong, Jiangsu and Sichuan.
+  - zh: 汉晋时，左姓的知名家族在山东临淄和河南南阳。南北朝至隋唐有人迁往江东，宋元以后进入两湖、两广。明初山西左姓分迁陕甘、河北、河南，清初两湖左姓又有入川的。今天河北、山东、江苏、四川都较多，2013年的统计则以河南居首。
+    en: The notable Zuo families of Han and Jin times lived at Linzi in Shandong and Nanyang in Henan. Some moved to the lower Yangtze between the Northern and Southern Dynasties and the Tang, and from the Song and Yuan into Hubei, Hunan, Guangdong and Guangxi. Early Ming settlers went from Shanxi to Shaanxi, Gansu, Hebei and Henan, and early Qing settlers from Hubei and Hunan to Sichuan. The name is now frequent in Hebei, Shandong, Jiangsu and Sichuan, though a count of 2013 put Henan first.
 figures:
   - name: { zh: 左雄, en: Zuo Xiong }
     era: easternHan

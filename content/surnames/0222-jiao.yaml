@@ -31,12 +31,12 @@ halls:
       en: The Hall of Three Summonses. The Han hermit Jiao Guang, after whom Mount Jiao at Zhenjiang is named, is said to have refused office three times.
   - name: 饮仙堂
     note:
-      zh: 唐代焦遂名列“饮中八仙”。
-      en: The Hall of the Drinking Immortal. Jiao Sui was one of the Tang’s Eight Immortals of the Wine Cup.
+      zh: 堂名让人想起唐代“饮中八仙”之一的焦遂。
+      en: The Hall of the Drinking Immortal recalls Jiao Sui, one of the Tang’s Eight Immortals of the Wine Cup.
   - name: 中山堂
 migration:
-  - zh: 焦国灭亡后，族人从河南散往山西、陕西、河北、山东。魏晋南北朝时到达江淮和甘肃、宁夏，北宋灭亡后又有人南迁安徽、江西、江浙。据2013年的统计，河南的焦姓最多。
-    en: When the state fell its people scattered from Henan to Shanxi, Shaanxi, Hebei and Shandong. In the centuries of division after the Han they reached the Yangtze–Huai region, Gansu and Ningxia, and more moved to Anhui, Jiangxi, Jiangsu and Zhejiang after the fall of the Northern Song. A count of 2013 found the most in Henan.
+  - zh: 焦国灭亡后，族人从河南散往山西、陕西、河北、山东。魏晋南北朝时到达江淮和甘肃、宁夏，北宋灭亡后又有人南迁安徽、江西、江浙。当代一项较早的汉族人口抽样以江西居首，2013年的统计则以河南最多。
+    en: When the state fell its people scattered from Henan to Shanxi, Shaanxi, Hebei and Shandong. In the centuries of division after the Han they reached the Yangtze–Huai region, Gansu and Ningxia, and more moved to Anhui, Jiangxi, Jiangsu and Zhejiang after the fall of the Northern Song. An older sample of Han Chinese put Jiangxi first, but a count of 2013 found the most in Henan.
 figures:
   - name: { zh: 焦延寿, en: Jiao Yanshou }
     era: westernHan

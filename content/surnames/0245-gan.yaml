@@ -27,12 +27,12 @@ halls:
   - name: 渤海堂
   - name: 旧学堂
     note:
-      zh: 相传商王武丁“旧学于甘盘”，即早年师从甘盘。
-      en: The Hall of Early Study. King Wu Ding of the Shang is said to have “studied of old under Gan Pan”.
+      zh: 堂名让人想起商王武丁“旧学于甘盘”的传说，即他早年师从甘盘。
+      en: The Hall of Early Study recalls the tradition that King Wu Ding of the Shang “studied of old under Gan Pan”.
   - name: 五城堂
 migration:
-  - zh: 秦汉时甘姓已分布到江苏和巴蜀。汉末甘宁从巴郡东投孙吴，到曾孙甘卓时已落籍丹阳。东晋时扩展到安徽、江西和两湖，宋代进入福建、广东。如今广西最多，湖南、四川、江西也较常见。
-    en: By Qin and Han times there were Gan in Jiangsu and the Sichuan basin. At the end of the Han, Gan Ning left the Chongqing area to serve Wu, and by his great-grandson Gan Zhuo’s day the family belonged to Danyang. The name spread to Anhui, Jiangxi, Hubei and Hunan in the Eastern Jin and to Fujian and Guangdong in the Song. Guangxi now has the most, and it is also common in Hunan, Sichuan and Jiangxi.
+  - zh: 秦汉时甘姓已分布到江苏和巴蜀。汉末甘宁从巴郡东投孙吴，到曾孙甘卓时已落籍丹阳。东晋时扩展到安徽、江西和两湖，宋代进入福建、广东。如今湖南、四川、江西较常见，2013年的统计则以广西最多。
+    en: By Qin and Han times there were Gan in Jiangsu and the Sichuan basin. At the end of the Han, Gan Ning left the Chongqing area to serve Wu, and by his great-grandson Gan Zhuo’s day the family belonged to Danyang. The name spread to Anhui, Jiangxi, Hubei and Hunan in the Eastern Jin and to Fujian and Guangdong in the Song. It is now common in Hunan, Sichuan and Jiangxi, though a count of 2013 found the most in Guangxi.
 figures:
   - name: { zh: 甘茂, en: Gan Mao }
     era: warringStates

@@ -30,8 +30,8 @@ commanderies:
 halls:
   - name: 鲁诗堂
     note:
-      zh: “鲁诗”是西汉鲁人申培传授的《诗经》学派。
-      en: The “Lu Odes” was the school of the Book of Songs taught by Shen Pei of Lu in the Western Han.
+      zh: 堂名让人想起西汉鲁人申培，他传授的《诗经》学派称“鲁诗”。
+      en: The name recalls the “Lu Odes”, the school of the Book of Songs taught by Shen Pei of Lu in the Western Han.
   - name: 魏郡堂
   - name: 忠孝堂
   - name: 京兆堂
