@@ -30,8 +30,8 @@ halls:
   - name: 进贤堂
   - name: 下车堂
 migration:
-  - zh: 战国时鲍氏由山东散入河北、河南、江苏。汉代鲍宣的后人居上党，到鲍德迁居东海，永嘉之乱时渡江至丹阳。宋代鲍姓以安徽最多，明代集中于浙江、安徽。今天浙江仍居首位，山东、青海、江苏也较多。
-    en: The Bao spread from Shandong into neighbouring regions in the Warring States period. Bao Xuan’s descendants lived in Shangdang, in Shanxi, until Bao De moved to Donghai; in the wars of the early fourth century that line crossed the Yangtze to Danyang. Anhui had the most in the Song, and Zhejiang and Anhui in the Ming. Zhejiang still leads, with many in Shandong, Qinghai and Jiangsu.
+  - zh: 战国时鲍氏由山东散入河北、河南、江苏。汉代鲍宣的后人居上党，到鲍德迁居东海，永嘉之乱时渡江至丹阳。宋代鲍姓以安徽最多，明代集中于浙江、安徽。当代一项调查仍以浙江居首，山东、青海、江苏也较多；2013年的统计则以安徽最多。
+    en: The Bao spread from Shandong into neighbouring regions in the Warring States period. Bao Xuan’s descendants lived in Shangdang, in Shanxi, until Bao De moved to Donghai; in the wars of the early fourth century that line crossed the Yangtze to Danyang. Anhui had the most in the Song, and Zhejiang and Anhui in the Ming. One modern survey still puts Zhejiang first, with many in Shandong, Qinghai and Jiangsu; a count of 2013 found the most in Anhui.
 figures:
   - name: { zh: 鲍叔牙, en: Bao Shuya }
     era: springAutumn

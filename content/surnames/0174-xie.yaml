@@ -12,7 +12,6 @@ otherOriginTags: [nonHan]
 englishMeaning: to untie; to solve
 spellings:
   - { text: Hsieh, languages: [mandarin], regions: [taiwan] }
-  - { text: Kai, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Hai, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: “解”有三个读音：解开读 jiě，押解读 jiè，作姓则读 xiè。

@@ -13,6 +13,7 @@ englishMeaning: old man; father-in-law
 spellings:
   - { text: Yung, languages: [cantonese], regions: [hongKong] }
   - { text: Ang, languages: [hokkien], regions: [singapore] }
+  - { text: Ong, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Eng, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Iong, languages: [cantonese], regions: [macau] }
   - { text: Ông, languages: [vietnamese], regions: [vietnam] }
@@ -36,8 +37,8 @@ halls:
   - name: 资善堂
   - name: 赐鱼堂
 migration:
-  - zh: 翁氏的郡望钱塘、盐官都在浙江。据族谱，唐代翁轩入闽为官，其家定居莆田，后裔分迁晋江、同安、安溪，宋代又进入潮汕。明末有金门盘山的族人渡海到澎湖，明清两代陆续有人迁台。今天大陆翁姓以福建为最多。
-    en: Both old seats, Qiantang and Yanguan, lie in Zhejiang. Genealogies say that Weng Xuan went to Fujian as an official under the Tang and that the family settled at Putian, spreading to Jinjiang, Tong’an and Anxi and, in the Song, to the Chaozhou region. Villagers from Panshan on Jinmen crossed to Penghu in the late Ming, and others went on to Taiwan. On the mainland, Fujian has the most today.
+  - zh: 翁氏的郡望钱塘、盐官都在浙江。据族谱，唐代翁轩入闽为官，其家定居莆田，后裔分迁晋江、同安、安溪，宋代又进入潮汕。明末有金门盘山的族人渡海到澎湖，明清两代陆续有人迁台。较早的抽样显示翁姓多在河南、四川、浙江和台湾，2013年的统计则以福建最多。
+    en: Both old seats, Qiantang and Yanguan, lie in Zhejiang. Genealogies say that Weng Xuan went to Fujian as an official under the Tang and that the family settled at Putian, spreading to Jinjiang, Tong’an and Anxi and, in the Song, to the Chaozhou region. Villagers from Panshan on Jinmen crossed to Penghu in the late Ming, and others went on to Taiwan. An older sample found the name mainly in Henan, Sichuan, Zhejiang and Taiwan, but a count of 2013 put Fujian first.
 figures:
   - name: { zh: 翁承赞, en: Weng Chengzan }
     era: tang

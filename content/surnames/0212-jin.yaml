@@ -60,7 +60,7 @@ distribution:
   - period: origin
     source: baijiaxing-kaolue
     provinceGroups:
-      - { tier: top, provinces: [CN-HB], share: null }
+      - { tier: main, provinces: [CN-HB], share: null }
       - { tier: secondary, provinces: [CN-SX], share: null }
   - period: modern
     source: surname-compilations

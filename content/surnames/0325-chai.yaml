@@ -23,8 +23,8 @@ commanderies:
 halls:
   - name: 平阳堂
 migration:
-  - zh: 柴姓起于齐地，两汉时已从河南散布到陕西和长江流域，晋末有一支迁入山西。唐代的临汾柴氏和五代的邢州柴氏最为显赫。明初又有族人自洪洞迁往河南，今天河南的柴姓最多。
-    en: The name began in Shandong and had spread through Henan to Shaanxi and the Yangtze valley by Han times; one branch entered Shanxi at the end of the Jin. Its greatest houses were those of Linfen in Shanxi under the Tang and Xingzhou in Hebei in the tenth century. Early Ming migrants went from Hongtong to Henan, which has the most today.
+  - zh: 柴姓起于齐地，两汉时已从河南散布到陕西和长江流域，晋末有一支迁入山西。唐代的临汾柴氏和五代的邢州柴氏最为显赫。明初又有族人自洪洞迁往河南。较早的抽样以湖北、山东为多，2013年的统计则以河南居首。
+    en: The name began in Shandong and had spread through Henan to Shaanxi and the Yangtze valley by Han times; one branch entered Shanxi at the end of the Jin. Its greatest houses were those of Linfen in Shanxi under the Tang and Xingzhou in Hebei in the tenth century. Early Ming migrants went from Hongtong to Henan. An older sample found many in Hubei and Shandong, but a count of 2013 put Henan first.
 figures:
   - name: { zh: 柴武, en: Chai Wu }
     era: westernHan
