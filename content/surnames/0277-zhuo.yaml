@@ -59,7 +59,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-HE, CN-SC], share: null }
+      - { tier: main, provinces: [CN-HE, CN-SC], share: null }
       - { tier: secondary, provinces: [CN-SX, CN-HA], share: null }
   - period: song
     source: surname-compilations

@@ -25,8 +25,6 @@ commanderies:
   - { name: 荥阳, province: CN-HA }
 halls:
   - name: 巨鹿堂
-  - name: 清风堂
-  - name: 三弄堂
 migration:
   - zh: 东汉知名的牟氏仍住在山东的安丘、临济。宋代四川井研出了牟子才一家，后来迁居浙江吴兴。胶东的栖霞也是牟姓聚居地，当地的牟氏庄园即因这个家族得名。如今牟姓以四川最多，辽宁也不少。
     en: The leading Mou of the Eastern Han still lived in Shandong, at Anqiu and Linji. In the Song the family of Mou Zicai rose at Jingyan in Sichuan, later moving to Wuxing in Zhejiang. Qixia on the Shandong peninsula is another centre, known for its Mou Family Manor. Today the name is commonest in Sichuan, with many more in Liaoning.
