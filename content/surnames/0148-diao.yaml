@@ -29,8 +29,8 @@ commanderies:
 halls:
   - name: 藏春堂
     note:
-      zh: 得名于北宋刁约的藏春坞。
-      en: Named after the garden of Diao Yue of the Northern Song.
+      zh: 堂名让人想起北宋刁约的藏春坞。
+      en: The name, “Keeping Spring”, recalls the garden of Diao Yue of the Northern Song.
   - name: 弘农堂
 migration:
   - zh: 刁间的子孙迁居渤海，在今河北东南部。两晋之际刁协南渡，东晋末年家族遭难，刁雍北逃，后来成为北魏大臣。唐末五代又有一支从河南上蔡迁到江南，宋明两代刁姓都以江苏最多。

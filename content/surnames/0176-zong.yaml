@@ -30,8 +30,8 @@ halls:
   - name: 京兆堂
   - name: 忠简堂
     note:
-      zh: “忠简”是宋代名臣宗泽的谥号。
-      en: Zhongjian, “Loyal and Plain”, was the posthumous title of the Song commander Zong Ze.
+      zh: 堂名与宋代名臣宗泽的谥号“忠简”相同。
+      en: The name recalls Zhongjian, “Loyal and Plain”, the posthumous title of the Song commander Zong Ze.
 migration:
   - zh: 汉魏的宗氏名人多出自南阳。晋代宗承任宜都太守，子孙定居江陵，宗炳、宗懔都是他的后人；另一支迁往河东，唐代出了宰相宗楚客。宋以后宗姓散布江南各省，清代有人从山东迁往东北。
     en: The early Zong of note mostly came from Nanyang in Henan. Under the Jin dynasty Zong Cheng governed Yidu, and his descendants, Zong Bing and Zong Lin among them, settled at Jiangling in Hubei. Another branch moved to Hedong and produced the Tang chancellor Zong Chuke. From the Song the name spread across the south, and in the Qing from Shandong to the north-east.

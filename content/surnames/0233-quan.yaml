@@ -29,11 +29,11 @@ halls:
   - name: 京兆堂
   - name: 绥南堂
     note:
-      zh: 全琮因战功升任绥南将军。
+      zh: 堂名让人想起全琮的官号“绥南将军”。
       en: Recalls Quan Cong’s title, General Who Pacifies the South.
   - name: 钱侯堂
     note:
-      zh: 全琮曾封钱唐侯。
+      zh: 堂名与全琮的封爵“钱唐侯”相应。
       en: Recalls Quan Cong’s rank as Marquis of Qiantang.
 migration:
   - zh: 全姓自汉代就住在浙江，此后钱唐、会稽、鄞县先后出过名人。三国后期，全端、全怿率部降魏；五代和宋代，成都、山东蓬莱也有全氏。如今湖南、河南、浙江较多。
@@ -63,7 +63,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-ZJ], share: null }
+      - { tier: main, provinces: [CN-ZJ], share: null }
       - { tier: secondary, provinces: [CN-SN], share: null }
   - period: modern
     source: surname-compilations

@@ -14,7 +14,7 @@ spellings:
   - { text: Chi, languages: [mandarin], regions: [taiwan] }
   - { text: Kei, languages: [cantonese], regions: [hongKong, macau] }
 trivia:
-  zh: 姬是周天子的姓。周文王叫姬昌，周武王叫姬发，周公也是姬家人。
+  zh: 姬是周天子的姓。后人称周文王为姬昌、周武王为姬发，周公也是姬家人。
   en: Ji was the surname of the kings of Zhou, China’s longest dynasty. King Wen, King Wu and the Duke of Zhou all belonged to this clan.
 origins:
   - zh: 姬是最古老的姓之一。《国语》说黄帝在姬水边长大，因此姓姬。相传他的后裔弃在尧时掌管农事，号后稷，重新得到姬姓，成为周人的始祖。周人由豳迁到岐山之下，到武王时灭商，姬便成了王族的姓。

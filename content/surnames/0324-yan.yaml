@@ -27,8 +27,8 @@ halls:
   - name: 齐郡堂
   - name: 廉俭堂
     note:
-      zh: 晏婴身为齐相，一餐不吃两样肉，一件狐裘穿了三十年。
-      en: The Hall of Honest Thrift. As chief minister Yan Ying never had two meat dishes at a meal, and wore one fur coat for thirty years.
+      zh: 堂名让人想起晏婴：他身为齐相，一餐不吃两样肉，一件狐裘穿了三十年。
+      en: The Hall of Honest Thrift recalls Yan Ying, who as chief minister never had two meat dishes at a meal, and wore one fur coat for thirty years.
   - name: 久敬堂
     note:
       zh: 语出《论语》：“晏平仲善与人交，久而敬之。”

@@ -29,7 +29,7 @@ halls:
   - name: 汝南堂
   - name: 三元堂
     note:
-      zh: 商辂连中解元、会元、状元，合称“三元”。
+      zh: 堂名让人想起商辂：他连中解元、会元、状元，合称“三元”。
       en: The Hall of Three Firsts, recalling Shang Lu’s three examination triumphs.
   - name: 京兆堂
   - name: 好易堂
