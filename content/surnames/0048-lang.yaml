@@ -25,8 +25,8 @@ commanderies:
 halls:
   - name: 悬印堂
     note:
-      zh: 东汉郎宗耻于因占卜灵验而受征召，连夜挂起官印离去。
-      en: “Hall of the Hung-up Seal”. Ashamed to be summoned to court for a successful prophecy, Lang Zong hung up his seal of office and left by night.
+      zh: 堂名让人想起东汉郎宗：他耻于因占卜灵验而受征召，连夜挂起官印离去。
+      en: “Hall of the Hung-up Seal”. The name recalls Lang Zong of the Eastern Han. Ashamed to be summoned to court for a successful prophecy, he hung up his seal of office and left by night.
   - name: 北海堂
 migration:
   - zh: 东汉时北海安丘（今属山东）有郎氏，后来郎芳一支迁居中山新市，在今河北。宋、明两代郎姓以浙江最多，明代约占一半。如今多见于重庆、河北、云南、山东和山西。

@@ -27,8 +27,8 @@ halls:
   - name: 南阳堂
   - name: 昌国堂
     note:
-      zh: 乐毅破齐有功，被燕昭王封为昌国君。
-      en: King Zhao of Yan made Yue Yi Lord of Changguo for his victory over Qi.
+      zh: 堂名让人想起乐毅：他破齐有功，被燕昭王封为昌国君。
+      en: The name recalls Yue Yi, whom King Zhao of Yan made Lord of Changguo for his victory over Qi.
 migration:
   - zh: 乐氏从宋国北迁河北，汉代有一支迁入关中，后来又有一支定居南阳，成为最著名的郡望。宋代以湖南最多，明代以浙江最多。如今主要分布在浙江、江西、湖北、重庆、上海和广东。
     en: From Henan the family moved north to Hebei. One branch went to Shaanxi under the Han, and another later settled at Nanyang, which became the best-known seat. Hunan had the most bearers in the Song dynasty and Zhejiang in the Ming. They now live mainly in Zhejiang, Jiangxi, Hubei, Chongqing, Shanghai and Guangdong.

@@ -24,8 +24,8 @@ halls:
   - name: 上谷堂
   - name: 金紫堂
     note:
-      zh: 宋太宗召见九十岁的麻希孟，赐给他象征高官的金紫服饰。
-      en: “Hall of Gold and Purple”. Emperor Taizong of Song granted the ninety-year-old Ma Ximeng these insignia of high rank.
+      zh: 堂名让人想起麻希孟：他九十岁时受宋太宗召见，获赐象征高官的金紫服饰。
+      en: “Hall of Gold and Purple”. The name recalls the insignia of high rank that Emperor Taizong of Song granted the ninety-year-old Ma Ximeng.
   - name: 榆荫堂
   - name: 真乐堂
 migration:

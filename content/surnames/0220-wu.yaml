@@ -13,6 +13,7 @@ englishMeaning: shaman
 spellings:
   - { text: Mo, languages: [cantonese], regions: [hongKong] }
   - { text: Boo, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Moo, languages: [hakka], regions: [malaysia] }
   - { text: Mou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 《史记》历数上古通晓天文的人，整个商代只举了一位：巫咸。

@@ -27,8 +27,8 @@ halls:
       en: “Iron Inkstone Hall”. Sang Weihan cast an inkstone of iron and vowed to keep sitting the examinations until it wore out.
   - name: 枢密堂
     note:
-      zh: 桑维翰在后晋执掌枢密院。
-      en: Named for the Bureau of Military Affairs, which Sang Weihan headed under the Later Jin.
+      zh: 堂名让人想起在后晋执掌枢密院的桑维翰。
+      en: The name recalls the Bureau of Military Affairs, which Sang Weihan headed under the Later Jin.
   - name: 淮翼堂
 migration:
   - zh: 桑姓的重心几度转移：宋代四成多在陕西，明代四成多在江苏。明初还有山西桑姓迁往山东。如今河南、山东、湖北、安徽、江苏、黑龙江等省都有较多分布。

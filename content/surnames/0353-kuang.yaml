@@ -28,8 +28,8 @@ halls:
       en: “Hall of the Pierced Wall”. Too poor for lamp oil, the young Kuang Heng is said to have bored through a wall to read by his neighbour’s light.
   - name: 乐安堂
     note:
-      zh: 匡衡拜相后封乐安侯。
-      en: Kuang Heng was made Marquis of Le’an on becoming chancellor.
+      zh: 堂名让人想起拜相后封乐安侯的匡衡。
+      en: The name recalls Kuang Heng, who was made Marquis of Le’an on becoming chancellor.
 migration:
   - zh: 匡姓发源于山东、河南，汉代进入江苏、安徽、山西。唐末至宋元散布到两湖、四川和东南沿海，清代又有山东族人闯关东。如今湖南、山东较多。
     en: From Shandong and Henan the Kuang reached Jiangsu, Anhui and Shanxi under the Han. Between the late Tang and the Yuan they spread to Hubei, Hunan, Sichuan and the south-east coast, and in the Qing some Shandong families joined the migration to the north-east. Hunan and Shandong have many today.

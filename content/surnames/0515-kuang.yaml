@@ -31,8 +31,8 @@ halls:
       en: “Hall of Tracing the Source”, shared with the Lei and Fang. The three families founded a joint hall at Shuikou in Kaiping in 1846.
   - name: 宣城堂
     note:
-      zh: 族谱称先祖受封宣城侯。
-      en: Genealogies say that the founder was made Marquis of Xuancheng.
+      zh: 堂名与族谱中先祖受封宣城侯的传说相呼应。
+      en: The name recalls the family tradition that the founder was made Marquis of Xuancheng.
   - name: 庐江堂
 migration:
   - zh: 旧姓书把邝姓系于安徽的庐江、临淮。到明代，广东南海、新会、番禺和湖南南部的宜章、临武都有邝姓名人。如今近半数住在广东，台山、开平的族人还远赴北美和东南亚。
