@@ -26,8 +26,8 @@ halls:
   - name: 下邳堂
   - name: 鹿门堂
     note:
-      zh: 鹿门山在湖北襄阳，是皮日休隐居的地方。
-      en: Lumen, or Deer Gate, is the mountain near Xiangyang where Pi Rixiu lived in retreat.
+      zh: 堂名让人想起湖北襄阳的鹿门山，皮日休曾在那里隐居。
+      en: The name recalls Lumen, or Deer Gate, the mountain near Xiangyang where Pi Rixiu lived in retreat.
   - name: 涌芬堂
 migration:
   - zh: 南北朝时，皮姓南有下邳一支，北有渔阳的皮豹子一家。唐末，襄阳人皮日休到苏州任职，儿子皮光业生在那里，后来出仕吴越。南宋的皮龙荣是湖南醴陵人，今天皮姓也以湖南最多。

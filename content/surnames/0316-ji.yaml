@@ -24,8 +24,8 @@ commanderies:
 halls:
   - name: 革弊堂
     note:
-      zh: “革弊”即革除积弊。明代冀绮任应天府尹，《万姓统谱》称他任内“宿弊尽革”。
-      en: The name means “ending abuses”. The Wanxing Tongpu says that Ji Qi, Ming prefect of Nanjing, ended every long-standing abuse there.
+      zh: “革弊”即革除积弊，让人想起明代应天府尹冀绮，《万姓统谱》称他任内“宿弊尽革”。
+      en: The name means “ending abuses” and recalls Ji Qi, Ming prefect of Nanjing. The Wanxing Tongpu says that he ended every long-standing abuse there.
 migration:
   - zh: 冀姓长期以山西为根基，北周的冀隽、唐代的冀元珪都是太原人。唐末五代，有族人南迁安徽、江苏、湖北；明初又从山西移居河北、河南、山东等地。今天仍以山西、河北两省为多。
     en: Shanxi long remained the family’s base, and both Ji Jun of the Northern Zhou and Ji Yuangui of the Tang came from Taiyuan. Some moved south to Anhui, Jiangsu and Hubei in the late Tang and Five Dynasties, and in the early Ming others left Shanxi for Hebei, Henan and Shandong. The name is still commonest in Shanxi and Hebei.

@@ -10,8 +10,7 @@ population: { count: 270000, year: 2013, topProvince: CN-SX, source: fuxi-2013 }
 originTag: fief
 otherOriginTags: [state]
 englishMeaning: original; a plain
-spellings:
-  - { text: Yuen, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 子贡见原宪衣冠破旧，问他是否病了。原宪说：没钱叫贫，学了道却做不到才叫病。
   en: Asked if he was ill, Confucius’s ragged disciple Yuan Xian said that to lack money is to be poor; to learn the Way and not live by it is to be ill.

@@ -28,8 +28,8 @@ figures:
   - name: { zh: 粟大用, en: Su Dayong }
     era: song
     note:
-      zh: 广西武宣人，九岁通五经，应童子试，受宋真宗召见，后任南雄太守。
-      en: Prodigy from Wuxuan in Guangxi who knew the Five Classics at nine, was presented to Emperor Zhenzong, and later governed Nanxiong.
+      zh: 广西武宣人，九岁通五经，应童子试，受宋真宗召见，后任南雄太守。一作栗大用。
+      en: Prodigy from Wuxuan in Guangxi who knew the Five Classics at nine, was presented to Emperor Zhenzong, and later governed Nanxiong. One book records him as Li Dayong.
   - name: { zh: 粟秋, en: Su Qiu }
     era: ming
     note:

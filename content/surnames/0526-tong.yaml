@@ -16,8 +16,8 @@ trivia:
   zh: 《明史》记载，盲人卜者仝寅算出被俘的明英宗将归来复位；英宗后来要给他官做，他坚辞不受。
   en: The History of Ming says that the blind diviner Tong Yin foretold a captured emperor’s return to the throne, then firmly declined the office he was offered.
 origins:
-  - zh: “仝”是“同”的古字，仝姓一般认为由同姓分出。相传商王把一支子姓族人封在同国，在今陕西大荔，后人以国为氏，其中一支改写作“仝”。明代的《万姓统谱》收有此姓，但只注明两字相同，没有讲来历。
-    en: The character 仝 is an old form of 同, and the surname is generally taken to be an offshoot of the one written that way. Tradition holds that a Shang king granted kinsmen a state called Tong, at Dali in Shaanxi, and that one branch of their descendants adopted the variant character. The Ming work Wanxing Tongpu lists the name, but says only that the two characters are the same.
+  - zh: “仝”是“同”的古字，一种说法是仝姓由同姓分出。相传商王把一支子姓族人封在同国，在今陕西大荔，后人以国为氏，其中一支改写作“仝”。明代的《万姓统谱》收有此姓，但只注明两字相同，没有讲来历。
+    en: The character 仝 is an old form of 同, and one account makes the surname an offshoot of the one written that way. Tradition holds that a Shang king granted kinsmen a state called Tong, at Dali in Shaanxi, and that one branch of their descendants adopted the variant character. The Ming work Wanxing Tongpu lists the name, but says only that the two characters are the same.
   - zh: 女真人中也有仝姓。《金史》列举女真姓氏对应的汉姓，其中写明“夹谷曰仝”。
     en: There is a Jurchen source as well. The History of Jin, listing the Chinese equivalents of Jurchen clan names, gives Tong for the Jiagu clan.
 commanderies: []
