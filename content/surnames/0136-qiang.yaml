@@ -30,8 +30,8 @@ halls:
   - name: 天水堂
   - name: 浚渠堂
     note:
-      zh: “浚渠”即疏通水渠。唐代强循教人开渠灌田，人称“强公渠”。
-      en: The “Hall of Channel Digging”. Qiang Xun of the Tang gave a dry district an irrigation channel, which was named after him.
+      zh: “浚渠”即疏通水渠，让人想起唐代强循教人开凿的“强公渠”。
+      en: The “Hall of Channel Digging” recalls Qiang Xun of the Tang, who gave a dry district an irrigation channel that was named after him.
 migration:
   - zh: 略阳强氏后来迁到陕西扶风，唐代出了几位朝官。宋代强姓以甘肃最多，余杭、常州的强家也接连有人登第；到明代，约一半人口住在江苏。如今多见于陕西、安徽等地。
     en: The Lüeyang family moved to Fufeng in Shaanxi and supplied the Tang court with several officials. In the Song, Gansu still had the most Qiang, while families at Yuhang and Changzhou in the south-east produced a run of graduates. By the Ming about half lived in Jiangsu. The name is now found especially in Shaanxi and Anhui.

@@ -29,7 +29,9 @@ commanderies:
 halls:
   - name: 渔阳堂
   - name: 崇贤堂
-  - name: 多士堂
+    note:
+      zh: 堂名让人想起唐代的崇贤馆学士盖文达。
+      en: The name recalls Ge Wenda, a scholar of the Tang court’s Chongxian Academy.
 migration:
   - zh: 汉代盖姓已从山东分布到魏郡、渔阳，远至敦煌。宋代多在山东、河南、河北、江苏，明代以山西、河北为主，今天多见于山东和东北三省。
     en: By the Han the name had spread from Shandong to Wei Commandery and Yuyang in the north, and as far west as Dunhuang. It was commonest in Shandong, Henan, Hebei and Jiangsu in the Song, and in Shanxi and Hebei in the Ming. Today it belongs mainly to Shandong and the north-east.

@@ -45,7 +45,7 @@ distribution:
   - period: origin
     source: weishu
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 出塞立功膺汉爵
     secondLine: 登楼发矢壮魏军

@@ -28,11 +28,11 @@ migration:
   - zh: 明初已有沈阳朴姓在卫所任职。清代《八旗满洲氏族通谱》把朴氏列为编入满洲旗的高丽姓氏。如今朴姓多在东北，以吉林最多。
     en: A Piao from Shenyang was already serving as a garrison officer in the early Ming. Under the Qing, the official genealogy of the Eight Banners listed the name among Korean families enrolled with the Manchus. Most Piao now live in the north-east, above all in Jilin.
 figures:
-  - name: { zh: 朴胡, en: Piao Hu }
+  - name: { zh: 朴胡, en: Pu Hu }
     era: easternHan
     note:
-      zh: 巴地七姓的首领，215年率众归附曹操，任巴东太守，封列侯。
-      en: King of the seven clans of Ba. He brought his people over to Cao Cao in AD 215 and was made governor of Badong and a marquis.
+      zh: 巴地七姓的首领，215年率众归附曹操，任巴东太守，封列侯。这支朴姓古时不读 piáo，《三国志》旧注音“浮”。
+      en: King of the seven clans of Ba. He brought his people over to Cao Cao in AD 215 and was made governor of Badong and a marquis. His clan’s name was not read Piao; old books give Pu or Fu.
   - name: { zh: 朴淳, en: Piao Chun }
     era: ming
     note:
@@ -47,7 +47,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-CQ], share: null }
+      - { tier: main, provinces: [CN-CQ, CN-SC], share: null }
 couplets:
   - firstLine: 巴郡名留七姓
     secondLine: 新罗瑞起一瓢
