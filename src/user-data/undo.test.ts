@@ -54,3 +54,10 @@ test.each([
     expect([undoEntries.size, undoRecords.size]).toEqual([expectedCount, expectedCount]);
   },
 );
+
+test('deleting a record that is already deleted adds no undo entry', () => {
+  const data = createDataAfterDeletion();
+  const deletion = { id: 'undo-2', kind: 'favourite', keys: { favourites: ['default:10'] } };
+
+  expect(deleteWithUndo(data, deletion, 2000)).toBe(data);
+});

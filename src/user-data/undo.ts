@@ -6,7 +6,7 @@ export const UNDO_DURATION_MS = 5000;
 export type UndoKind = Records['undoEntries']['kind'];
 export type RecordKeys = Partial<Record<ContentCollection, readonly string[]>>;
 
-/** Deletes the records with `keys` and stores them under a new undo entry. */
+/** Deletes the records with `keys` and, if any existed, stores them under a new undo entry. */
 export function deleteWithUndo(
   data: UserData,
   { id, kind, keys }: { id: string; kind: UndoKind; keys: RecordKeys },
@@ -24,6 +24,7 @@ export function deleteWithUndo(
     }
     result = deleteRecords(result, collection, existingKeys, now);
   }
+  if (result === data) return data;
 
   const undoEntries = new Map(data.undoEntries).set(id, {
     id,

@@ -1,4 +1,69 @@
-// TODO: implement.
-export function FavouritesScreen(): null {
-  return null;
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LayoutButton } from '@/catalog/components/LayoutButton';
+import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { IconButton } from '@/design-system/components/IconButton';
+import { Screen } from '@/design-system/components/Screen';
+import { ScreenHeader } from '@/design-system/components/ScreenHeader';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import { ListNameSheet } from '@/user-data/components/ListNameSheet';
+import { useSettingControl } from '@/user-data/hooks';
+import { DEFAULT_LIST_ID } from '@/user-data/records';
+import { useFavouriteLists } from '@/user-data/useFavouriteLists';
+
+import { ListContent } from './components/ListContent';
+
+export function FavouritesScreen(): ReactElement {
+  const { t } = useTranslation(['favourites', 'catalog', 'common']);
+  const { isWide } = useWindowLayout();
+  const lists = useFavouriteLists();
+  const layoutControl = useSettingControl('favouriteLayout');
+  const [selectedListId, setSelectedListId] = useState(DEFAULT_LIST_ID);
+  const [isCreatingList, setIsCreatingList] = useState(false);
+  const selectedList = lists.find(({ id }) => id === selectedListId) ?? lists[0]!;
+  const surnameCount = new Set(lists.flatMap(({ surnameIds }) => surnameIds)).size;
+  const summary = `${t('catalog:surnameCount', { count: surnameCount })} · ${t('listCount', { count: lists.length })}`;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('common:tabs.Favourites')}
+          subtitle={surnameCount > 0 ? summary : t('noFavourites')}
+          leading={null}
+          actions={
+            <>
+              {surnameCount > 0 && <LayoutButton {...layoutControl} />}
+              <IconButton icon="add" label={t('newList')} onPress={() => setIsCreatingList(true)} />
+            </>
+          }
+        />
+      }
+    >
+      {lists.length > 1 && (
+        <View className={clsx('pt-2', isWide && 'max-w-full self-center')}>
+          <ChipGroup
+            isScrollable
+            label={t('lists')}
+            options={lists.map(({ id, name, surnameIds }) => ({
+              value: id,
+              label: `${name} · ${surnameIds.length}`,
+              isUserText: true,
+            }))}
+            value={selectedList.id}
+            onChange={setSelectedListId}
+          />
+        </View>
+      )}
+      <ListContent key={selectedList.id} list={selectedList} layout={layoutControl.value} />
+      <ListNameSheet
+        isOpen={isCreatingList}
+        onClose={() => setIsCreatingList(false)}
+        onSaved={setSelectedListId}
+      />
+    </Screen>
+  );
 }

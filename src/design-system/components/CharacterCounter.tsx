@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from './AppText';
+
+export function CharacterCounter({ count, max }: { count: number; max: number }): ReactElement {
+  const isOverLimit = count > max;
+  return (
+    <AppText
+      variant="barCaption"
+      face={isOverLimit ? 'sansBold' : 'sans'}
+      color={isOverLimit ? 'negative' : 'foregroundSubtle'}
+    >
+      {`${count} / ${max}`}
+    </AppText>
+  );
+}
