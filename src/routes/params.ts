@@ -30,7 +30,8 @@ export type RootParamList = {
   History: undefined;
   HomeShortcuts: undefined;
   Naming: Partial<SurnameParams> | undefined;
-  NoteEditor: SurnameParams;
+  /** Without `noteId`, the editor opens the surname's latest note or starts a new one. */
+  NoteEditor: SurnameParams & { noteId?: string };
   Notes: undefined;
   NotFound: undefined;
   Onboarding: undefined;
