@@ -1,3 +1,5 @@
 import type { ReminderServices } from '../ReminderServices';
+import { notifier } from './notifier';
+import { TimePicker } from './TimePicker';
 
-export const reminderServices: ReminderServices = {};
+export const reminderServices: ReminderServices = { notifier, TimePicker };

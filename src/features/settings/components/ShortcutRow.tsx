@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { getChineseText } from '@/catalog/localizedText';
+import { SHORTCUT_CHARACTERS } from '@/catalog/shortcutCharacters';
+import { AppText } from '@/design-system/components/AppText';
+import { IconButton } from '@/design-system/components/IconButton';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
+import { useTheme } from '@/design-system/theme/ThemeContext';
+import { useServices } from '@/platform/ServicesContext';
+import { useSettingControl } from '@/user-data/hooks';
+import type { Shortcut } from '@/user-data/settings';
+
+import { moveShortcut } from '../domain/moveShortcut';
+
+export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement {
+  const { t } = useTranslation(['settings', 'home']);
+  const { script } = useTheme();
+  const { playHaptic } = useServices();
+  const isCompact = useIsCompact();
+  const { value: shortcuts, onChange: setShortcuts } = useSettingControl('shortcuts');
+  const index = shortcuts.indexOf(shortcut);
+  const isShown = index >= 0;
+  const name = t(`home:shortcut.${shortcut}`);
+
+  function toggleShortcut(): void {
+    setShortcuts(
+      isShown ? shortcuts.filter((other) => other !== shortcut) : [...shortcuts, shortcut],
+    );
+  }
+
+  function moveToIndex(targetIndex: number): void {
+    setShortcuts(moveShortcut(shortcuts, shortcut, targetIndex));
+    playHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(
+      t('shortcuts.moved', { name, position: targetIndex + 1 }),
+    );
+  }
+
+  return (
+    <View className="min-h-14 flex-row items-center px-1">
+      <IconButton
+        icon={isShown ? 'remove-circle' : 'add-circle'}
+        variant="plain"
+        color={isShown ? 'negative' : 'positive'}
+        label={t(isShown ? 'shortcuts.remove' : 'shortcuts.add', { name })}
+        onPress={toggleShortcut}
+      />
+      {!isCompact && (
+        <AppText aria-hidden variant="title" color="gold" className="pl-1 pr-3">
+          {getChineseText(SHORTCUT_CHARACTERS[shortcut], script)}
+        </AppText>
+      )}
+      <AppText className="flex-1">{name}</AppText>
+      {isShown && (
+        <>
+          <IconButton
+            icon="chevron-up"
+            variant="plain"
+            label={t('shortcuts.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => moveToIndex(index - 1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            variant="plain"
+            label={t('shortcuts.moveDown', { name })}
+            disabled={index === shortcuts.length - 1}
+            onPress={() => moveToIndex(index + 1)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
