@@ -56,7 +56,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
       - { tier: secondary, provinces: [CN-HA, CN-JX], share: null }
 couplets:
   - firstLine: 张掖一门多将略

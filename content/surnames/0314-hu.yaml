@@ -12,6 +12,7 @@ otherOriginTags: [ancientClan, nonHan]
 englishMeaning: retinue; to escort
 spellings:
   - { text: Woo, languages: [cantonese], regions: [hongKong] }
+  - { text: Ho, languages: [korean], regions: [korea] }
 trivia:
   zh: 后周时，扈蒙、扈载这对堂兄弟同时为皇帝起草诏令，人称“二扈”。
   en: The cousins Hu Meng and Hu Zai drafted the edicts of the Later Zhou court at the same time, and were known as “the Two Hu”.

@@ -27,7 +27,7 @@ halls:
   - name: 西河堂
   - name: 讽德堂
     note:
-      zh: 纪念相云作《德猎赋》，委婉劝谏姚兴不要因游猎妨害农事。
+      zh: 堂名让人想起相云作《德猎赋》、委婉劝谏姚兴的故事。
       en: The Hall of Counsel to Virtue recalls Xiang Yun’s Rhapsody on Virtuous Hunting, a tactful rebuke to his ruler.
 migration:
   - zh: 十六国时，相氏有一支世居陕西的冯翊。唐代贞观年间评定各地大姓，相氏是汾州西河郡四姓之一。明代山西安邑、山东博兴和日照、浙江金华都有相氏，如今以山东最多。

@@ -8,10 +8,9 @@ element: metal
 popRank: 321
 population: { count: 159000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: uncertain
-otherOriginTags: []
+otherOriginTags: [state]
 englishMeaning: beginning; first
-spellings:
-  - { text: Chu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “初”字由“衣”和“刀”组成：做衣服先要下刀裁布，所以用它表示开始。
   en: The character 初 joins “clothing” and “knife”. Cutting the cloth is the first step in making a garment, so it came to mean “beginning”.
@@ -46,7 +45,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
       - { tier: secondary, provinces: [CN-HB], share: null }
 couplets:
   - firstLine: 南瞻衡阳思先德

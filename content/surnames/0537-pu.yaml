@@ -44,7 +44,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-YN], share: null }
+      - { tier: main, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 白河除虎留遗爱
     secondLine: 滇岭安家发茂枝
