@@ -10,8 +10,7 @@ population: { count: 130000, year: 2013, topProvince: CN-GZ, source: fuxi-2013 }
 originTag: state
 otherOriginTags: [fief, nonHan]
 englishMeaning: null
-spellings:
-  - { text: Tai, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 邰是传说中农神后稷的封地，《诗经》里的“有邰家室”说的就是这里。
   en: Tai was the domain of Hou Ji, Lord Millet, the legendary father of Chinese farming. The Book of Songs tells how he made his home there.

@@ -51,7 +51,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-AH], share: null }
+      - { tier: main, provinces: [CN-AH], share: null }
 couplets:
   - firstLine: 姑苏留惠政
     secondLine: 临桂出词人

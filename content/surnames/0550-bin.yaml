@@ -49,7 +49,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 须无佐霸
