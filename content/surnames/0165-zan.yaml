@@ -50,7 +50,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SC], share: null }
+      - { tier: main, provinces: [CN-SC], share: null }
       - { tier: secondary, provinces: [CN-SX, CN-JS], share: null }
 couplets:
   - firstLine: 识才推宰辅

@@ -45,7 +45,7 @@ distribution:
   - period: origin
     source: wikipedia
     provinceGroups:
-      - { tier: top, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN], share: null }
 couplets:
   - firstLine: 汉中传卜术
     secondLine: 海上奏军功

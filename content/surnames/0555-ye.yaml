@@ -44,7 +44,7 @@ distribution:
   - period: origin
     source: qingshi-gao
     provinceGroups:
-      - { tier: top, provinces: [CN-QH], share: null }
+      - { tier: main, provinces: [CN-QH], share: null }
 couplets:
   - firstLine: 周官传铸术
     secondLine: 鲁策得民心

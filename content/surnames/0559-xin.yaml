@@ -25,7 +25,7 @@ migration:
     en: Ming records show the name scattered from Wuyi and Laishui in Hebei to Dangtu in Anhui and Guyuan in Ningxia. Today it is most numerous in Shandong.
 figures:
   - name: { zh: 信世昌, en: Xin Shichang }
-    era: song
+    era: yuan
     note:
       zh: 东平人，字云甫，自号中隐，善画山水。
       en: Landscape painter from Dongping in Shandong, who called himself the Halfway Hermit.

@@ -11,6 +11,7 @@ originTag: fief
 otherOriginTags: []
 englishMeaning: wisdom
 spellings:
+  - { text: Ji, languages: [korean], regions: [korea] }
   - { text: Chih, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 豫让拼死为智伯报仇，只因为智伯“国士遇我，我故国士报之”。

@@ -40,7 +40,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-GD], share: null }
+      - { tier: main, provinces: [CN-GD], share: null }
 couplets:
   - firstLine: 孝尽亲存日
     secondLine: 忠酬国难时

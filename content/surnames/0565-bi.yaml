@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-GX], share: null }
+      - { tier: main, provinces: [CN-GX], share: null }
 couplets:
   - firstLine: 题名登宋榜
     secondLine: 设险保闽城
