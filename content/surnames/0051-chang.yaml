@@ -23,7 +23,6 @@ commanderies:
   - { name: 东海, province: CN-SD }
 halls:
   - name: 汝南堂
-  - name: 荥阳堂
 migration:
   - zh: 昌姓的郡望都在北方，到南宋郑樵写《通志》时，却已是“岭南多昌族”。宋代安徽泾县、明代福建莆田的昌氏，也各有多人出仕。
     en: The family’s old seats were in the north, but by the Southern Song the Tongzhi found the name common in Lingnan, today’s Guangdong and Guangxi. The Chang of Jing County in Anhui produced officials under the Song, as did those of Putian in Fujian under the Ming.
