@@ -16,7 +16,7 @@ export async function renderAppWithSpeech(options: Parameters<typeof renderApp>[
       await advanceTime(0);
     },
     setSwitch: async (name: string, value: boolean) => {
-      fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+      fireEvent(screen.getByLabelText(name), 'valueChange', value);
       await advanceTime(0);
     },
   };

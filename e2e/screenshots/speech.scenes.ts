@@ -4,7 +4,6 @@ import { getSurnameId } from '@dev/getSurnameId';
 import { defineScenes } from '../support/defineScenes';
 import { installFakeVoices } from '../support/installFakeVoices';
 
-const SHEET_OPENING_MS = 700;
 const LONG_PRESS = { delay: 800 };
 const DETAIL = { path: `surname/${getSurnameId('曾')}` };
 const RECITE = {
@@ -29,10 +28,12 @@ async function startRecitation(page, t) {
 
 async function enableMemorising(page, t) {
   await pressButton(page, t('recite:memorise.title'));
-  await page.waitForTimeout(SHEET_OPENING_MS);
-  await page.getByRole('radio', { name: t('recite:memorise.visibility.first') }).click();
-  await page.getByRole('switch', { name: t('recite:memorise.repeatPause') }).click();
-  await page.getByRole('switch', { name: t('recite:memorise.range') }).click();
+  // click() would scroll the sheet's container, which displaces the sheet.
+  await page
+    .getByRole('radio', { name: t('recite:memorise.visibility.first') })
+    .dispatchEvent('click');
+  await page.getByRole('switch', { name: t('recite:memorise.repeatPause') }).dispatchEvent('click');
+  await page.getByRole('switch', { name: t('recite:memorise.range') }).dispatchEvent('click');
 }
 
 async function startListening(page, t, skipCount) {

@@ -60,6 +60,8 @@ test.each([
   ['单', '写法简单'],
   ['钟', '改为单姓'],
   ['李', '原来都姓王'],
+  ['李', '那时还姓王'],
+  ['李', '四个种姓'],
   ['李', '主要姓氏'],
   ['李', '丞相姓王'],
 ])('in the entry %s, the everyday word in %s is unchanged', (surname, text) => {

@@ -10,7 +10,7 @@ const SPOKEN_SURNAMES: Record<string, string | undefined> = homophones.bySurname
 const SPOKEN_SYLLABLES = new Map<string, string>(Object.entries(homophones.bySyllable));
 
 /** Everyday phrases in which an irregular surname's character can precede 姓 or 氏. */
-const EVERYDAY_PHRASES = '[单都]姓|冠氏|改过|[丞宰]相|[官成]员|地区|部曲';
+const EVERYDAY_PHRASES = '[单都还种]姓|冠氏|[改不]过|[丞宰]相|[官成]员|地区|部曲';
 /** 姓氏 and 姓名 are nouns, as in 主要姓氏. */
 const SURNAME_SUFFIX = '(?=氏|姓(?![氏名]))';
 /** A compound is the surname wherever it occurs. */

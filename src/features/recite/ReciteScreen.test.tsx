@@ -223,5 +223,5 @@ test('the Live Activity switch is disabled on a device without it', async () => 
 
   await pressControl('Voice');
 
-  expect(screen.getByRole('switch', { name: 'Live Activity' })).toBeDisabled();
+  expect(screen.getByLabelText('Live Activity')).toBeDisabled();
 });

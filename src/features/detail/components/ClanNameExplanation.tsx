@@ -9,6 +9,8 @@ import { AppText } from '@/design-system/components/AppText';
 import { Overline } from '@/design-system/components/Overline';
 
 import { EntryText } from './EntryText';
+import { ParagraphView } from './ParagraphView';
+import { localizeMessage } from '../domain/paragraphs';
 
 interface ClanNameExplanationProps {
   clanName: ClanName;
@@ -26,7 +28,13 @@ export function ClanNameExplanation({
   return (
     <>
       <View className="gap-2 px-1 pb-2">
-        {note ? <EntryText text={note} /> : <AppText>{t(`clan.${explanationKey}`)}</AppText>}
+        {note ? (
+          <EntryText text={note} />
+        ) : (
+          <ParagraphView text={localizeMessage((lng) => t(`clan.${explanationKey}`, { lng }))}>
+            <AppText>{t(`clan.${explanationKey}`)}</AppText>
+          </ParagraphView>
+        )}
         {province && (
           <AppText variant="label" color="foregroundMuted">
             {t('clan.seat', { province: t(`provinces:${province}`) })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { getChineseText } from '@/catalog/localizedText';
 import { AppText } from '@/design-system/components/AppText';
@@ -9,6 +9,7 @@ import { useReadingPreferences } from '@/user-data/readingPreferences';
 import { SpokenHighlight } from './SpokenHighlight';
 import { createSectionText } from '../domain/paragraphs';
 import type { SectionName } from '../domain/sections';
+import { useTextActionProps } from '../hooks/useTextActionProps';
 
 /** The heading is part of the entry, so it follows the reading mode and not the interface language. */
 export function SectionHeading({ name }: { name: SectionName }): ReactElement {
@@ -16,14 +17,15 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
   const { mode, script, primaryLanguage } = useReadingPreferences();
   const text = createSectionText(i18n, name);
   const titles = { zh: getChineseText(text, script), en: text.en };
+  const textActionProps = useTextActionProps(text, mode === 'en' ? 'en' : 'zh');
 
   return (
-    <View
-      accessible
+    <Pressable
       role="heading"
       aria-level={2}
       aria-label={titles[primaryLanguage]}
       className="flex-row items-center gap-2"
+      {...textActionProps}
     >
       <SpokenHighlight text={text} />
       <View className="h-4 w-[3px] rounded-full bg-accent" />
@@ -34,6 +36,6 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
         </AppText>
       )}
       <View className="h-px flex-1 bg-outline" />
-    </View>
+    </Pressable>
   );
 }

@@ -29,7 +29,7 @@ export function getContentLanguage(uiLanguage: UiLanguage): ContentLanguage {
   return uiLanguage === 'en' ? 'en' : 'zh';
 }
 
-function localizeMessage(formatMessage: (lng: UiLanguage) => string): LocalizedText {
+export function localizeMessage(formatMessage: (lng: UiLanguage) => string): LocalizedText {
   return {
     hans: formatMessage('zh-Hans'),
     hant: formatMessage('zh-Hant'),
