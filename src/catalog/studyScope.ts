@@ -1,0 +1,38 @@
+import { listFavouriteLists } from '@/user-data/favourites';
+import { DEFAULT_LIST_ID } from '@/user-data/records';
+import { DEFAULT_SETTINGS, type Settings } from '@/user-data/settings';
+import { getSetting, type UserData } from '@/user-data/userData';
+
+import { CLASSIC_LINES } from './classicLines';
+import { getSurname, SURNAMES } from './surnames';
+import type { Surname } from './types';
+
+export type StudyScope = Settings['studyScope'];
+export type StudyScopeData = Pick<UserData, 'lists' | 'favourites' | 'marks'>;
+
+/** Returns the `studyScope` setting, or its default while it refers to a deleted list. */
+export function getStudyScope(data: UserData): StudyScope {
+  const scope = getSetting(data, 'studyScope');
+  const isListDeleted =
+    scope.kind === 'list' && scope.listId !== DEFAULT_LIST_ID && !data.lists.has(scope.listId);
+  return isListDeleted ? DEFAULT_SETTINGS.studyScope : scope;
+}
+
+export function listScopeSurnames(scope: StudyScope, data: StudyScopeData): readonly Surname[] {
+  switch (scope.kind) {
+    case 'top100':
+      return SURNAMES.filter(({ popRank }) => popRank !== null && popRank <= 100);
+    case 'classic':
+      return SURNAMES.filter(({ classicIndex }) => classicIndex !== null);
+    case 'all':
+      return SURNAMES;
+    case 'markedLines':
+      return CLASSIC_LINES.filter(({ lineNumber }) => data.marks.has(String(lineNumber)))
+        .flatMap(({ surnameIds }) => surnameIds)
+        .map(getSurname);
+    case 'list': {
+      const list = listFavouriteLists(data, '').find(({ id }) => id === scope.listId);
+      return list?.surnameIds.map(getSurname) ?? [];
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useCurrentMinute } from '@/platform/useCurrentMinute';
+import { useUserData } from '@/user-data/hooks';
+import { getProgress, isDue } from '@/user-data/progress';
+
+import { getStudyScope, listScopeSurnames, type StudyScopeData } from './studyScope';
+import type { Surname } from './types';
+
+export function useStudyScopeData(): StudyScopeData {
+  return useUserData(useShallow(({ lists, favourites, marks }) => ({ lists, favourites, marks })));
+}
+
+/** Returns the surnames in the study scope. */
+export function useStudySurnames(): readonly Surname[] {
+  const scope = useUserData(getStudyScope);
+  const scopeData = useStudyScopeData();
+  return useMemo(() => listScopeSurnames(scope, scopeData), [scope, scopeData]);
+}
+
+/** Counts only within the study scope, because a flashcard round shows no other card. */
+export function useDueCardCount(): number {
+  const progress = useUserData((data) => data.progress);
+  const now = useCurrentMinute();
+  return useStudySurnames().filter(({ id }) => isDue(getProgress(progress, id), now)).length;
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ClassicLineGrid } from '@/catalog/components/ClassicLineGrid';
+import { getChineseText } from '@/catalog/localizedText';
+import type { Surname } from '@/catalog/types';
+import { AppText } from '@/design-system/components/AppText';
+import { useTheme } from '@/design-system/theme/ThemeContext';
+import { SCREEN_PADDING } from '@/design-system/tokens/layout';
+
+import { locateInClassic } from '../domain/locateInClassic';
+
+const MAX_LINE_WIDTH = 560;
+
+interface ChainPromptProps {
+  surname: Surname;
+  isAnswered: boolean;
+}
+
+/** The previous line, then the surname's own line, in which it is blank until answered. */
+export function ChainPrompt({ surname, isAnswered }: ChainPromptProps): ReactElement {
+  const { t } = useTranslation('academy');
+  const { script } = useTheme();
+  const { width } = useWindowDimensions();
+  const { line, previousLine, characterIndexes } = locateInClassic(surname);
+  const blankIndexes = isAnswered ? [] : characterIndexes;
+  const caption = t('prompt.line', { lineNumber: line.lineNumber });
+  const previousText = previousLine && getChineseText(previousLine, script);
+  const spokenCells = [...getChineseText(line, script)].map((character, index) =>
+    blankIndexes.includes(index) ? t('prompt.blank') : character,
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[previousText, caption, spokenCells.join(' ')].filter(Boolean).join(', ')}
+      className="items-center gap-2"
+    >
+      {previousText !== undefined && (
+        <AppText variant="character" color="foregroundSubtle" className="tracking-[8px]">
+          {previousText}
+        </AppText>
+      )}
+      <ClassicLineGrid
+        line={line}
+        width={Math.min(MAX_LINE_WIDTH, width - 2 * SCREEN_PADDING)}
+        accentIndexes={characterIndexes}
+        blankIndexes={blankIndexes}
+      />
+      <AppText variant="overline" color="foregroundSubtle">
+        {caption}
+      </AppText>
+    </View>
+  );
+}

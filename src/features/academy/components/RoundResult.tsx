@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/design-system/components/Button';
+import { Screen } from '@/design-system/components/Screen';
+import { ScrollContent } from '@/design-system/components/ScrollContent';
+
+import { ResultList } from './ResultList';
+import { RoundHeader } from './RoundHeader';
+import { ScoreCard } from './ScoreCard';
+import { listMistakes } from '../domain/round';
+import type { RoundController } from '../hooks/useRound';
+
+/** Has no footer, so that a double tap on the last question's footer cannot dismiss the result. */
+export function RoundResult({ controller }: { controller: RoundController }): ReactElement {
+  const { t } = useTranslation('academy');
+  const { round, retryMistakes, startNewRound } = controller;
+  const mistakes = listMistakes(round);
+  const correctSurnames = round.surnames.filter((surname) => !mistakes.includes(surname));
+  const hasMistakes = mistakes.length > 0;
+
+  return (
+    <Screen header={<RoundHeader mode={round.mode} subtitle={t('result.title')} />}>
+      <ScrollContent>
+        <ScoreCard round={round} />
+        <View className="flex-row flex-wrap gap-2">
+          {hasMistakes && (
+            <Button
+              label={t('result.retryMistakes', { count: mistakes.length })}
+              onPress={retryMistakes}
+              className="grow"
+            />
+          )}
+          <Button
+            variant={hasMistakes ? 'secondary' : 'primary'}
+            label={t('result.newRound')}
+            onPress={startNewRound}
+            className="grow"
+          />
+        </View>
+        <ResultList title={t('result.mistakes')} mode={round.mode} surnames={mistakes} />
+        <ResultList
+          title={t('result.correctAnswers')}
+          mode={round.mode}
+          surnames={correctSurnames}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

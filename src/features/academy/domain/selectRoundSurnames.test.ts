@@ -1,0 +1,49 @@
+import { SURNAMES } from '@/catalog/surnames';
+import { ACADEMY_MODES } from '@/routes/academyModes';
+import { toggleMastered } from '@/user-data/progress';
+import { createEmptyUserData } from '@/user-data/userData';
+import { getSurnameId } from '@dev/getSurnameId';
+import { addKnownCards } from '@dev/studySeeds';
+
+import { listEligibleSurnames, selectRoundSurnames } from './selectRoundSurnames';
+import { createRandom } from '../../../../scripts/handwriting/random';
+
+const NOW = Date.UTC(2027, 0, 8);
+const HOUR_MS = 3_600_000;
+
+function selectNames(mode, surnames, { progress } = createEmptyUserData()) {
+  const context = { progress, now: NOW, random: createRandom(1) };
+  return selectRoundSurnames(mode, surnames, context).map(({ hanzi }) => hanzi);
+}
+
+test.each(ACADEMY_MODES)('a %s round has 10 questions', (mode) => {
+  expect(selectNames(mode, SURNAMES)).toHaveLength(10);
+});
+
+test.each(ACADEMY_MODES)('a %s round of the smallest scope repeats no surname', (mode) => {
+  expect(new Set(selectNames(mode, SURNAMES.slice(0, 10))).size).toBe(10);
+});
+
+test('only the 504 surnames of the classic are eligible for the chain', () => {
+  expect(listEligibleSurnames('chain', SURNAMES)).toHaveLength(504);
+});
+
+test('due flashcards come first, the longest overdue at the start', () => {
+  const recentData = addKnownCards(createEmptyUserData(), ['赵'], NOW - HOUR_MS);
+  const data = addKnownCards(recentData, ['林'], NOW - 2 * HOUR_MS);
+
+  expect(selectNames('flashcard', SURNAMES, data).slice(0, 2)).toEqual(['林', '赵']);
+});
+
+test('a flashcard that is not yet due follows the unreviewed ones', () => {
+  const data = addKnownCards(createEmptyUserData(), ['赵'], NOW);
+
+  expect(selectNames('flashcard', SURNAMES.slice(0, 10), data).at(-1)).toBe('赵');
+});
+
+test('a mastered flashcard comes last even after its due time', () => {
+  const dueData = addKnownCards(createEmptyUserData(), ['赵'], NOW - HOUR_MS);
+  const data = toggleMastered(dueData, getSurnameId('赵'), NOW);
+
+  expect(selectNames('flashcard', SURNAMES.slice(0, 10), data).at(-1)).toBe('赵');
+});
