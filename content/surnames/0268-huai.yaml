@@ -42,7 +42,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 泰岳登封传古帝

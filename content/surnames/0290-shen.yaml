@@ -12,7 +12,7 @@ englishMeaning: numerous
 spellings: []
 trivia:
   zh: 周武王的母亲太姒是莘国的女儿。相传文王迎娶她时，在渭水上把船连成了一座桥。
-  en: Tai Si, mother of the first Zhou king, was a daughter of Shen. To welcome his bride, King Wen is said to have bridged the Wei River with boats.
+  en: Tai Si, mother of King Wu of Zhou, was a daughter of Shen. To welcome her as his bride, King Wen is said to have bridged the Wei River with boats.
 origins:
   - zh: 莘姓出自姒姓，以国为氏。相传夏王启把一个儿子封在莘，称有莘氏，后人便以莘为姓，《元和姓纂》和《通志》都这样记载。《百家姓考略》则说，受封的是高辛氏之子帝挚的后代。
     en: The Shen take their name from an ancient state of the Si clan. King Qi of the Xia is said to have granted Shen, also called Youshen, to a younger son, as the Yuanhe Xingzuan and the Tongzhi both record. In the Baijiaxing Kaolue the grant goes instead to a descendant of the legendary emperor Zhi, of the house of Gaoxin.

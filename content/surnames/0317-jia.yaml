@@ -33,7 +33,7 @@ figures:
   - name: { zh: 郏乔, en: Jia Qiao }
     era: song
     note:
-      zh: 郏亶之子，才华受王安石器重，乡里尊称“郏长官”。
+      zh: 郏亶之子，名多写作侨。才华受王安石器重，乡里尊称“郏长官”。
       en: Son of Jia Dan, valued for his talent by the reformer Wang Anshi and much respected in his home district.
   - name: { zh: 郏元鼎, en: Jia Yuanding }
     era: song
