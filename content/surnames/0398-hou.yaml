@@ -44,7 +44,7 @@ distribution:
   - period: origin
     source: baijiaxing-kaolue
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 后土功高尊社祀
     secondLine: 曲台学富授门生
