@@ -26,12 +26,12 @@ halls:
   - name: 太原堂
   - name: 忠武堂
     note:
-      zh: 尉迟敬德死后谥“忠武”。
-      en: From Yuchi Jingde’s posthumous title, Zhongwu, “loyal and martial”.
+      zh: 堂名让人想到尉迟敬德的谥号“忠武”。
+      en: The name recalls Yuchi Jingde’s posthumous title, Zhongwu, “loyal and martial”.
   - name: 镝余堂
     note:
-      zh: 有人说尉迟敬德要谋反，他脱衣露出伤疤，对唐太宗说，这条命是“锋镝之余”。
-      en: “Left by the arrows”. Accused of treason, Yuchi Jingde bared his scars and told the emperor that he was only what the blades and arrows had left.
+      zh: 堂名让人想到尉迟敬德的故事：有人说他要谋反，他脱衣露出伤疤，对唐太宗说，这条命是“锋镝之余”。
+      en: The name, “left by the arrows”, recalls how Yuchi Jingde, accused of treason, bared his scars and told the emperor that he was only what the blades and arrows had left.
 migration:
   - zh: 尉迟氏起于代北，即今山西北部和内蒙古一带，后随北魏迁到洛阳，北周时在关中显赫一时。安史之乱中，于阗王尉迟胜率兵入援，此后留在唐朝。如今尉迟姓以河北最多。
     en: The Yuchi came from northern Shanxi and Inner Mongolia, followed the Northern Wei to Luoyang, and were powerful at Chang’an under the Northern Zhou. During the An Lushan rebellion King Yuchi Sheng of Khotan marched east to help the Tang, and stayed. Today the name is commonest in Hebei.
@@ -60,7 +60,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: top, provinces: [CN-SX, CN-NM], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
   - period: modern
     source: mps-2021
