@@ -30,7 +30,7 @@ figures:
     era: tang
     note:
       zh: 广平人，诗人，“大历十才子”之一，擅长五言律诗。
-      en: Poet of partings and journeys, one of the Ten Talents of the Dali era.
+      en: Poet from Guangping, one of the Ten Talents of the Dali era, who excelled at five-syllable regulated verse.
   - name: { zh: 司空舆, en: Sikong Yu }
     era: tang
     note:

@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 宋国淑媛归阙里
     secondLine: 鲁君嘉鲤贺麟儿

@@ -37,7 +37,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 周官医骏马

@@ -40,7 +40,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 束带立朝迎上客
     secondLine: 同门问道有三贤

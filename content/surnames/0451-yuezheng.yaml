@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 好善能来千里士
     secondLine: 守身不忘二亲恩

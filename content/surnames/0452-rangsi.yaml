@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN], share: null }
 couplets:
   - firstLine: 家在秦川怀远志
     secondLine: 名登孔庙列先贤

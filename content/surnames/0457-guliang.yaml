@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
       - { tier: secondary, provinces: [CN-JS], share: null }
 couplets:
   - firstLine: 鲁国一经传大义

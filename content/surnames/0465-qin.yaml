@@ -44,7 +44,7 @@ distribution:
   - period: origin
     source: guangyun
     provinceGroups:
-      - { tier: top, provinces: [CN-JS], share: null }
+      - { tier: main, provinces: [CN-JS], share: null }
       - { tier: secondary, provinces: [CN-HE], share: null }
 couplets:
   - firstLine: 碧岩全晚节

@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 高士逾墙辞相印
     secondLine: 贤君扶轼敬蓬庐
