@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { putRecords } from '@/user-data/userData';
+import { putRecords, setSetting } from '@/user-data/userData';
+import * as userDataStore from '@/user-data/userDataStore';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { TASK_DELAY_MS } from './useDeferredTask';
@@ -48,6 +49,18 @@ test('notes are not indexed', async () => {
   });
 
   expect(JSON.stringify(items)).not.toContain(note.body);
+});
+
+test('turning the setting off removes every item', async () => {
+  const openStore = jest.spyOn(userDataStore, 'openUserDataStore');
+  const { services } = await renderApp({ settings: { indexSearch: true } });
+  const { updateData } = (await openStore.mock.results.at(-1).value).getState();
+  await advanceTime(TASK_DELAY_MS);
+
+  await act(() => updateData((data, now) => setSetting(data, 'indexSearch', false, now)));
+  await advanceTime(TASK_DELAY_MS);
+
+  expect(services.searchIndex.removeAllItems).toHaveBeenCalledTimes(1);
 });
 
 test('Retry repeats a failed removal', async () => {
