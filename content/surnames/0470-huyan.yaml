@@ -48,7 +48,7 @@ distribution:
   - period: origin
     source: jinshu
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 太守雪冤天降雨

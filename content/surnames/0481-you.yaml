@@ -42,7 +42,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 立身先务本
     secondLine: 用礼贵能和

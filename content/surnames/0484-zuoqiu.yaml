@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: shiji
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 耻巧言令色
     secondLine: 传国语春秋

@@ -32,7 +32,7 @@ figures:
   - name: { zh: 西门君惠, en: Ximen Junhui }
     era: han
     note:
-      zh: 王莽时的方士，喜好天文谶记，曾预言“刘秀当为天子”。
+      zh: 王莽时的方士，喜好天文谶记，曾预言“刘秀当为天子”，拥戴的却是另一位同名的人。
       en: Astrologer under Wang Mang who prophesied that a Liu Xiu would be emperor. He backed the wrong man of that name.
   - name: { zh: 西门君仪, en: Ximen Junyi }
     era: tang

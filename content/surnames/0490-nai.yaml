@@ -45,7 +45,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-AH, CN-JS, CN-CQ], share: null }
+      - { tier: main, provinces: [CN-AH, CN-JS, CN-CQ], share: null }
 couplets:
   - firstLine: 晋集存名字
     secondLine: 明廷授武官

@@ -42,7 +42,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-JS], share: null }
+      - { tier: main, provinces: [CN-JS], share: null }
 couplets:
   - firstLine: 族列吴中八姓
     secondLine: 书笺周易一经

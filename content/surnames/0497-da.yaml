@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: secondary, provinces: [CN-FJ], share: null }
+      - { tier: main, provinces: [CN-FJ], share: null }
 couplets:
   - firstLine: 缒城求劲旅
     secondLine: 论画著名篇

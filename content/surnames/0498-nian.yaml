@@ -45,7 +45,7 @@ distribution:
   - period: origin
     source: mingshi
     provinceGroups:
-      - { tier: top, provinces: [CN-AH], share: null }
+      - { tier: main, provinces: [CN-AH], share: null }
 couplets:
   - firstLine: 廉名传户部
     secondLine: 佳器出年窑

@@ -37,7 +37,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-HE], share: null }
+      - { tier: main, provinces: [CN-HE], share: null }
 couplets:
   - firstLine: 督漕不染一锱利
     secondLine: 易姓长留两袖风
