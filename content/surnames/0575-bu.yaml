@@ -13,7 +13,7 @@ spellings:
   - { text: Po, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 会相马的不只伯乐。《风俗通》说，赵国有位布子，也是相马的高手。
-  en: The first Bu in the old surname books is Master Bu of the state of Zhao, remembered for one thing alone, which was his eye for a good horse.
+  en: Bole is China’s proverbial judge of horses, but he was not the only one. A Han work says that Master Bu of the state of Zhao had the same gift.
 origins:
   - zh: 布姓因何得名，古代姓书没有说明。《通志》引《风俗通》，把它上溯到赵国善于相马的布子，并说郡望在江夏，即今湖北东部；晋代的《陶侃别传》里就有江夏人布兴。
     en: The old surname books do not say how the Bu got their name. The Tongzhi, quoting a Han work, traces it as far as Master Bu, a judge of horses in the state of Zhao. It gives the family’s seat as Jiangxia in eastern Hubei, and a Bu Xing of Jiangxia appears in a life of the Jin general Tao Kan.

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-YN], share: null }
+      - { tier: main, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 周室观星象
     secondLine: 曲江恤众生

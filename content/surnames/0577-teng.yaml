@@ -19,8 +19,8 @@ origins:
 commanderies: []
 halls: []
 migration:
-  - zh: 明代的《万姓统谱》特地记了一句“今开封有此姓”。
-    en: The Ming compiler of the Wanxing Tongpu noted that the name was to be found in Kaifeng, Henan, in his own day.
+  - zh: 据《万姓统谱》，河南开封曾有腾姓人家。
+    en: According to the Wanxing Tongpu, families of this name once lived at Kaifeng in Henan.
 figures:
   - name: { zh: 腾鹗, en: Teng E }
     era: ming

@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-JX], share: null }
+      - { tier: main, provinces: [CN-JX], share: null }
 couplets:
   - firstLine: 鄱水兴豪杰
     secondLine: 浮梁育俊才

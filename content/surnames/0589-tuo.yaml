@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SC, CN-HN], share: null }
+      - { tier: main, provinces: [CN-SC, CN-HN], share: null }
   - period: modern
     source: surname-compilations
     provinceGroups:

@@ -50,6 +50,7 @@ distribution:
   - period: origin
     source: wanxing-tongpu
     provinceGroups:
+      - { tier: main, provinces: [CN-YN], share: null }
       - { tier: secondary, provinces: [CN-ZJ], share: null }
 couplets:
   - firstLine: 一赋涵沧海
