@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD, CN-HE, CN-HA], share: null }
+      - { tier: main, provinces: [CN-SD, CN-HE, CN-HA], share: null }
 couplets:
   - firstLine: 永年明理学
     secondLine: 真定育英才

@@ -42,7 +42,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA, CN-JS], share: null }
 couplets:
   - firstLine: 广野封君传旧事
     secondLine: 海州出印证前名

@@ -52,7 +52,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
       - { tier: secondary, provinces: [CN-HE], share: null }
 couplets:
   - firstLine: 农桑书济世

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-ZJ, CN-GD], share: null }
+      - { tier: main, provinces: [CN-ZJ, CN-GD], share: null }
 couplets:
   - firstLine: 宗功丕著钟麟趾
     secondLine: 祖泽长绵起凤毛

@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SX, CN-SD, CN-HE], share: null }
+      - { tier: main, provinces: [CN-SX, CN-SD, CN-HE], share: null }
 couplets:
   - firstLine: 槐下辞乡思晋土
     secondLine: 灯前续谱聚宗亲
