@@ -33,7 +33,7 @@ distribution:
   - period: origin
     source: hou-hanshu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SC], share: null }
+      - { tier: main, provinces: [CN-SC], share: null }
 couplets:
   - firstLine: 一乡小吏登高位
     secondLine: 两郡清风播令名

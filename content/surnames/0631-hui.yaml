@@ -38,7 +38,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-AH, CN-CQ], share: null }
+      - { tier: main, provinces: [CN-AH, CN-CQ], share: null }
 couplets:
   - firstLine: 火正流光昭远古
     secondLine: 霜台执法出居巢

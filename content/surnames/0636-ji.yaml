@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-HB], share: null }
+      - { tier: main, provinces: [CN-HB], share: null }
 couplets:
   - firstLine: 庐邑除奸安楚室
     secondLine: 简州登第列明廷

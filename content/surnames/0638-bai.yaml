@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SN, CN-YN], share: null }
+      - { tier: main, provinces: [CN-SN, CN-YN], share: null }
 couplets:
   - firstLine: 祖泽百年惟礼乐
     secondLine: 家风十世有箕裘

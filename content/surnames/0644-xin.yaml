@@ -42,7 +42,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-ZJ, CN-FJ], share: null }
+      - { tier: main, provinces: [CN-ZJ, CN-FJ], share: null }
 couplets:
   - firstLine: 钱湖十景吟新句
     secondLine: 陶麓千家聚一宗

@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-GX], share: null }
+      - { tier: main, provinces: [CN-GX], share: null }
 couplets:
   - firstLine: 字含细雨滋春草
     secondLine: 家有良师启后生

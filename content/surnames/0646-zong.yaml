@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-AH], share: null }
+      - { tier: main, provinces: [CN-AH], share: null }
 couplets:
   - firstLine: 周室分封传旧说
     secondLine: 海隅施教有先贤

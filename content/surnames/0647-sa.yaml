@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-AH, CN-JS, CN-SX], share: null }
+      - { tier: main, provinces: [CN-AH, CN-JS, CN-SX], share: null }
 couplets:
   - firstLine: 一览无遗登甲第
     secondLine: 九年不改守官箴

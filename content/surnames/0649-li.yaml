@@ -14,8 +14,8 @@ trivia:
   zh: 清代静海励家从励杜讷算起，接连四代都进了翰林院。
   en: Beginning with Li Dune, four generations in a row of the Li family of Jinghai entered the Hanlin Academy, the Qing empire’s most select body of scholars.
 origins:
-  - zh: 励姓的来历与厉姓缠在一起。《元和姓纂》在“励”下记有汉代的义阳侯励温，又说三国时吴国宗室孙秀出奔北方，被改姓为励；而在《广韵》和《三国志》的注里，这两个人的姓都写作“厉”。励姓很可能是从厉姓分出的，何时分开则不清楚。
-    en: The history of this Li (励) is tangled with that of another, written 厉. Under the first, the Yuanhe Xingzuan names Li Wen, a Han marquis, and says that Sun Xiu, a prince of Wu in the Three Kingdoms, had his surname changed to Li when he defected to the north. The Guangyun and the commentary to the Records of the Three Kingdoms write these men’s names with the second. The one surname probably grew out of the other, though it is not clear when.
+  - zh: 励姓的来历与厉姓缠在一起。《元和姓纂》在“励”下记有汉代的义阳侯励温，又说三国时吴国宗室孙秀出奔北方，被改姓为励；而在《广韵》和《三国志》的注里，这两个人的姓都写作“厉”。两姓究竟是同出一源，还是传抄时写混了，这些书都没有说明。
+    en: The history of this Li (励) is tangled with that of another, written 厉. Under the first, the Yuanhe Xingzuan names Li Wen, a Han marquis, and says that Sun Xiu, a prince of Wu in the Three Kingdoms, had his surname changed to Li when he defected to the north. The Guangyun and the commentary to the Records of the Three Kingdoms write these men’s names with the second. None of these books says whether the two surnames share an origin or were simply confused by copyists.
 commanderies: []
 halls: []
 migration:
@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-ZJ], share: null }
+      - { tier: main, provinces: [CN-ZJ], share: null }
 couplets:
   - firstLine: 一枝妙笔登金殿
     secondLine: 四世清才入翰林

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-GS], share: null }
+      - { tier: main, provinces: [CN-GS], share: null }
 couplets:
   - firstLine: 先公佐政扶周室
     secondLine: 后裔承名念祖恩
