@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 密州登第留名早
     secondLine: 蒙邑修身播誉长

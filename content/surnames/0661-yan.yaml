@@ -14,7 +14,7 @@ trivia:
   zh: 西双版纳的傣族看似“男的都姓岩，女的都姓玉”，其实这两个字原是用来区分男女的。
   en: Among the Dai of Xishuangbanna, the men all seem to be surnamed Yan (locally Ai) and the women Yu. In origin the two words simply mark male and female names.
 origins:
-  - zh: 岩作为姓，多见于云南的傣族。傣族平民传统上有名无姓，男孩的名字前面加一个音，原指长子，汉字记作“岩”，当地读 ái。名字写成汉字后，“岩”正好排在最前面，便被当作了姓。
+  - zh: 岩姓多见于云南的傣族。傣族平民传统上有名无姓，男孩的名字前面加一个音，原指长子，汉字记作“岩”，当地读 ái。名字写成汉字后，“岩”正好排在最前面，便被当作了姓。
     en: As a surname, Yan is met chiefly among the Dai of Yunnan. Dai commoners traditionally had no family names. A boy’s name began with a word for “eldest son”, pronounced Ai and written in Chinese with the character for “rock”. Because it stands first, where a Chinese surname would, it came to be treated as one.
   - zh: 因此，名字同以“岩”开头的人，未必出自同一家族。至于其他岩姓人家的来历，《元和姓纂》《通志》等古姓书没有记载。
     en: Two men whose names begin this way therefore need not be related. Old surname books such as the Yuanhe Xingzuan and the Tongzhi record no origin for other Yan families.

@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 在任门前无请托
     secondLine: 还乡袖底有清风

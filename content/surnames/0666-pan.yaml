@@ -14,8 +14,8 @@ trivia:
   zh: 古代诸侯的学宫叫“泮宫”，所以明清读书人考中秀才、进入官学，就叫“入泮”。
   en: The academy of an ancient feudal lord was called the Pan Hall, so a student who passed the first imperial examination was said to “enter the Pan”.
 origins:
-  - zh: 今天的泮姓中，有一部分本姓潘。二十世纪简写汉字盛行时，有人用笔画较少的“泮”代替“潘”，登入户籍后便沿用下来。“泮”其实是另一个字，并不是“潘”的规范简化字。至于更早是否另有来源，《元和姓纂》《通志》等古姓书没有记载。
-    en: Some of these families originally bore the common surname Pan (潘). When abbreviated characters were in vogue in the twentieth century, the easier 泮 was written in its place and stayed in the household registers. It is really a separate character, and not the standard simplification. Old surname books such as the Yuanhe Xingzuan and the Tongzhi record no earlier origin.
+  - zh: 今天的泮姓中，据说有一部分本姓潘。二十世纪简写汉字盛行时，有人用笔画较少的“泮”代替“潘”，登入户籍后便沿用下来。“泮”其实是另一个字，并不是“潘”的规范简化字。至于更早是否另有来源，《元和姓纂》《通志》等古姓书没有记载。
+    en: Some of these families are said to have originally borne the common surname Pan (潘). When abbreviated characters were in vogue in the twentieth century, the easier 泮 was written in its place and stayed in the household registers. It is really a separate character, and not the standard simplification. Old surname books such as the Yuanhe Xingzuan and the Tongzhi record no earlier origin.
 commanderies: []
 halls: []
 migration: []

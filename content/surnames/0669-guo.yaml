@@ -24,7 +24,7 @@ distribution:
   - period: origin
     source: wanxing-tongpu
     provinceGroups:
-      - { tier: top, provinces: [CN-CQ, CN-SC], share: null }
+      - { tier: main, provinces: [CN-CQ, CN-SC], share: null }
 couplets:
   - firstLine: 巴山有树秋成实
     secondLine: 君子无欺行践言

@@ -33,8 +33,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-YN], share: null }
-      - { tier: secondary, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-YN, CN-SD], share: null }
 couplets:
   - firstLine: 滇南兴学留遗爱
     secondLine: 海右传家守素风

@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-YN], share: null }
+      - { tier: main, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 举首常怀千里志
     secondLine: 安家久对万重山

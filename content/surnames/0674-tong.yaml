@@ -12,7 +12,7 @@ englishMeaning: same; together
 spellings: []
 trivia:
   zh: 陕西韩城相传，司马迁的后人为避祸拆姓：“司”加一竖成了“同”，“马”加两点成了“冯”。
-  en: At Hancheng it is said that the historian Sima Qian’s sons hid by splitting their name. One stroke turned Si into Tong, and two dots turned Ma into Feng.
+  en: At Hancheng it is said that the historian Sima Qian’s heirs hid by splitting their name. One stroke turned Si into Tong, and two dots turned Ma into Feng.
 origins:
   - zh: 同姓可能是以官为氏。宋代《古今姓氏书辩证》推断，它出自周代的官职“典同”；该书和《通志》都提到，十六国时的前凉已有人名叫同善。
     en: Tong may come from an office. The Gujin Xingshi Shu Bianzheng of the Song infers that the family descends from a Zhou court official called the diantong. That book and the Tongzhi both cite an early bearer, Tong Shan, in the fourth-century state of Former Liang.
@@ -33,7 +33,7 @@ distribution:
   - period: origin
     source: yuanshi
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SN, CN-SX], share: null }
+      - { tier: main, provinces: [CN-SN, CN-SX], share: null }
 couplets:
   - firstLine: 一门和睦二百口
     secondLine: 四壁清贫数万书

@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: wanxing-tongpu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SC, CN-GX, CN-JX], share: null }
+      - { tier: main, provinces: [CN-SC, CN-GX, CN-JX], share: null }
 couplets:
   - firstLine: 一字毫端含八法
     secondLine: 长川源上溯千秋

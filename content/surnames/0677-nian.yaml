@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: beishi
     provinceGroups:
-      - { tier: top, provinces: [CN-GS], share: null }
+      - { tier: main, provinces: [CN-GS, CN-NM], share: null }
       - { tier: secondary, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 少日读书羞问相

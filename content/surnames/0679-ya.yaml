@@ -24,7 +24,7 @@ distribution:
   - period: origin
     source: wanxing-tongpu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN], share: null }
 couplets:
   - firstLine: 礼乐绳其祖武
     secondLine: 诗书贻厥孙谋

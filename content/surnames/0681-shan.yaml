@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-YN], share: null }
+      - { tier: main, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 父游吴越留诗草
     secondLine: 子忤权阉守直心

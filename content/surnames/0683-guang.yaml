@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: guangyun
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 燕市荐贤存一诺
     secondLine: 明廷抗疏辨孤冤
