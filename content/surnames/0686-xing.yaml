@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: hou-hanshu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-GS], share: null }
+      - { tier: main, provinces: [CN-GS], share: null }
 couplets:
   - firstLine: 周官迎远客
     secondLine: 汉相佐藩王

@@ -24,7 +24,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-GX], share: null }
+      - { tier: main, provinces: [CN-GX], share: null }
 couplets:
   - firstLine: 教孝教忠开世德
     secondLine: 且耕且读振家声

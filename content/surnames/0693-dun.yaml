@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: wanxing-tongpu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 陈留传旧族
     secondLine: 急就列芳名

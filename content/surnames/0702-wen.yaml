@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-HB], share: null }
+      - { tier: main, provinces: [CN-HB, CN-JS], share: null }
 couplets:
   - firstLine: 襄阳留古姓
     secondLine: 宝应出儒生
