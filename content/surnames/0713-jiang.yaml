@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-HE], share: null }
+      - { tier: main, provinces: [CN-HA, CN-HE], share: null }
 couplets:
   - firstLine: 水源木本承先泽
     secondLine: 春露秋霜展孝思

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SC, CN-GZ], share: null }
+      - { tier: main, provinces: [CN-SC, CN-GZ], share: null }
 couplets:
   - firstLine: 邛州登宋榜
     secondLine: 黔地举明贤

@@ -14,8 +14,8 @@ trivia:
   zh: 相传把姓原本姓杞，也就是“杞人忧天”的杞，为了避难才改成字形相近的“把”。
   en: The Ba are said to have been named Qi, 杞, until danger made them swap it for the similar-looking character 把.
 origins:
-  - zh: 把姓相传由杞姓改来。周武王把夏禹的后裔东楼公封在杞，即今河南杞县，子孙以国为氏。《广韵》说，把姓本是东楼公之后，因避难而改。
-    en: Tradition holds that Ba is an altered form of the surname Qi. King Wu of Zhou gave the state of Qi, now Qixian in Henan, to Lord Donglou, a descendant of Yu the Great, and his line took the state’s name. The Song dictionary Guangyun says that the Ba are his descendants, who changed their name to escape trouble.
+  - zh: 把姓相传由杞姓改来。周武王把夏禹的后裔东楼公封在杞，即今河南杞县，子孙以国为氏。《广韵》说，把姓本是东楼公之后，因避难而改；书中的注音相当于今天的 pá。
+    en: Tradition holds that Ba is an altered form of the surname Qi. King Wu of Zhou gave the state of Qi, now Qixian in Henan, to Lord Donglou, a descendant of Yu the Great, and his line took the state’s name. The Song dictionary Guangyun says that the Ba are his descendants, who changed their name to escape trouble, and gives a reading that corresponds to modern pá.
   - zh: 《奇姓通》说改姓的是汉末躲避董卓之乱的把康，《通志》却说他改成了“抱”。金朝另有把胡鲁、把九斤等人，《金史》没有交代把胡鲁的出身。
     en: The Qixing Tong, a book of unusual surnames, credits the change to Ba Kang, who fled the warlord Dong Zhuo at the end of the Han, though the Tongzhi says that the name he took was Bao. The surname appears again under the Jurchen Jin, with Ba Hulu and Ba Jiujin, but the dynasty’s history does not explain Hulu’s background.
 commanderies: []

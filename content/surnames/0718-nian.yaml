@@ -26,8 +26,8 @@ figures:
   - name: { zh: 粘博温察儿, en: Nian Bowencha’er }
     era: ming
     note:
-      zh: 族谱所记的入闽始祖，墓在晋江永宁。
-      en: Founder of the Fujian line according to its genealogy, buried at Yongning in Jinjiang.
+      zh: 族谱所记的入闽始祖，相传洪武年间从山西迁来，墓在晋江永宁。
+      en: Founder of the Fujian line according to its genealogy, said to have come from Shanxi under the first Ming emperor. He is buried at Yongning in Jinjiang.
   - name: { zh: 粘灿, en: Nian Can }
     era: ming
     note:

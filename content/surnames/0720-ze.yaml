@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-JS, CN-JX], share: null }
+      - { tier: main, provinces: [CN-JS, CN-JX], share: null }
 couplets:
   - firstLine: 仗义收师骨
     secondLine: 穷经证孟书

@@ -54,8 +54,8 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-SN], share: null }
-      - { tier: secondary, provinces: [CN-SX, CN-SC], share: null }
+      - { tier: main, provinces: [CN-SN, CN-SC], share: null }
+      - { tier: secondary, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 广汉散财周远近
     secondLine: 府州继世守河山

@@ -42,7 +42,8 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SX, CN-SC], share: null }
+      - { tier: main, provinces: [CN-SC], share: null }
+      - { tier: secondary, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 宕渠酬战绩
     secondLine: 秘阁贮经书

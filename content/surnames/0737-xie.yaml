@@ -11,8 +11,8 @@ otherOriginTags: []
 englishMeaning: to fly upwards
 spellings: []
 trivia:
-  zh: 颉姓相传是造字的仓颉的后代。同一个字，在仓颉的名字里读 jié，作姓却读 xié。
-  en: The Xie claim descent from Cang Jie, the legendary inventor of writing. The same character is read Jié in his name but Xié in theirs.
+  zh: 颉姓相传是造字的仓颉的后代。同一个字，在仓颉的名字里读 jié，作姓却多读 xié。
+  en: The Xie claim descent from Cang Jie, the legendary inventor of writing. The same character is read Jié in his name but usually Xié in theirs.
 origins:
   - zh: 相传颉姓是黄帝的史官仓颉的后代，取祖先名字中的“颉”为氏。这个说法出自《姓苑》，《通志》沿用了它。东汉的《风俗通》还提到一位古代贤人颉卫，但没有留下他的事迹。
     en: Tradition holds that the Xie descend from Cang Jie, scribe to the Yellow Emperor, and took the second character of his name. The Tongzhi repeats this from an older list, the Xingyuan. The Fengsu Tong of the Eastern Han also mentions a wise man of antiquity called Xie Wei, but nothing is known of his life.
@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SX, CN-HE], share: null }
+      - { tier: main, provinces: [CN-SX, CN-HE], share: null }
 couplets:
   - firstLine: 史官初造字
     secondLine: 贤者早留名

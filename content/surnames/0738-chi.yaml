@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SX, CN-AH, CN-SC], share: null }
+      - { tier: main, provinces: [CN-SX, CN-AH, CN-SC], share: null }
 couplets:
   - firstLine: 秋霜春露怀先泽
     secondLine: 霞蔚云蒸启后人

@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: hou-hanshu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD, CN-SC], share: null }
+      - { tier: main, provinces: [CN-SD, CN-SC], share: null }
 couplets:
   - firstLine: 江畔立碑旌孝女
     secondLine: 殿前论学劝齐家
