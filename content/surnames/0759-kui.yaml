@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD, CN-ZJ], share: null }
+      - { tier: main, provinces: [CN-SD, CN-ZJ], share: null }
 couplets:
   - firstLine: 雅言不外诗书礼
     secondLine: 家教无非孝弟慈

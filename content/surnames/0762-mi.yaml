@@ -31,8 +31,8 @@ figures:
   - name: { zh: 弭德超, en: Mi Dechao }
     era: song
     note:
-      zh: 沧州人，宋太宗时官至枢密副使，因诬告名将曹彬被贬逐。
-      en: Deputy head of military affairs under Emperor Taizong, banished after slandering the general Cao Bin.
+      zh: 沧州人，宋太宗时靠诬告名将曹彬升任枢密副使，不久因辱骂同僚、非议皇帝被流放。
+      en: Became deputy head of military affairs by slandering the general Cao Bin, and was soon banished for insulting his colleagues and Emperor Taizong.
   - name: { zh: 弭礼, en: Mi Li }
     era: yuan
     note:
