@@ -14,8 +14,8 @@ trivia:
   zh: 西汉召信臣在南阳兴修水利，百姓感激他，把这位太守叫作“召父”。
   en: The Han governor Shao Xinchen did so much to water the fields of Nanyang that its people called him “Father Shao”.
 origins:
-  - zh: 召姓出自姬姓。周初功臣姬奭的封邑在召，即今陕西凤翔一带，人称召公。他受封燕国，却有一支后人留在王室，世代担任卿士，子孙便以召为氏；《古今姓氏书辩证》把这算作以国为氏。
-    en: The Shao descend from Ji Shi, a kinsman of the first Zhou kings, who was called the Duke of Shao after his estate near Fengxiang in Shaanxi. He was also granted the state of Yan, but one line of his heirs stayed at court as hereditary ministers and took the estate’s name. One Song surname book counts Shao as a state in its own right.
+  - zh: 召姓出自姬姓。周初功臣姬奭的封邑在召，即今陕西岐山一带，人称召公。他受封燕国，却有一支后人留在王室，世代担任卿士，子孙便以召为氏；《古今姓氏书辩证》把这算作以国为氏。
+    en: The Shao descend from Ji Shi, a kinsman of the first Zhou kings, who was called the Duke of Shao after his estate near Qishan in Shaanxi. He was also granted the state of Yan, but one line of his heirs stayed at court as hereditary ministers and took the estate’s name. One Song surname book counts Shao as a state in its own right.
   - zh: 《通志》说，召与邵本是一家，后来才分成两姓：齐国的召忽、汉代的召信臣沿用原字，汝南、安阳的家族则加上邑旁写作“邵”。所以这一支召姓读 shào。
     en: The Tongzhi explains that 召 and the commoner 邵 were once one surname. Some families kept the plain character, while those of Runan and Anyang added the sign for “town”. Both are read shào, although in everyday use 召 is zhào.
 commanderies: []

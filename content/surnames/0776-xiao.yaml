@@ -21,8 +21,8 @@ origins:
 commanderies: []
 halls: []
 migration:
-  - zh: 见于记载的校姓多在河南。明代辉县、巩县都有校姓人出仕；如今中牟县有校庄、校家岗等村落。
-    en: Most recorded bearers come from Henan. Huixian and Gongxian both sent Xiao men into office in the Ming, and Zhongmu county today has villages named after the family, Xiaozhuang and Xiaojiagang.
+  - zh: 见于记载的校姓多在河南。明代辉县、巩县都有校姓人出仕；如今中牟县的校姓散居在校庄等三十多个村子。
+    en: Most recorded bearers come from Henan. Huixian and Gongxian both sent Xiao men into office in the Ming, and today the family lives in more than thirty villages of Zhongmu county, one of which, Xiaozhuang, bears its name.
 figures:
   - name: { zh: 校杰, en: Xiao Jie }
     era: tang

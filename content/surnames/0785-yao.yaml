@@ -30,7 +30,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 马上一呼开去路
     secondLine: 车前数语止微行

@@ -12,7 +12,7 @@ englishMeaning: to rein in; bridle
 spellings: []
 trivia:
   zh: 清代的勒方锜官至河道总督，又是个词迷，能随口背出的宋元名家词不下一千首。
-  en: Le Fangqi, a Qing official in charge of the Yellow River works, could recite more than a thousand Song and Yuan lyrics by heart.
+  en: Le Fangqi, a Qing official who rose to be named director of river works, could recite more than a thousand Song and Yuan lyrics by heart.
 origins:
   - zh: 勒姓的早期记载多与边地民族有关。《晋书》说，匈奴人中有勒氏，以勇健著称；《元和姓纂》则说南越有这个姓。《万姓统谱》还在勒姓下提到西域的疏勒国，但没有说明两者的关系。后世各地的勒姓出自哪一支，已难查考。
     en: The early records point to peoples on China’s frontiers. The Book of Jin names the Le as a hardy, warlike family among the Xiongnu of the north, while the Yuanhe Xingzuan reports the surname in the far south. A Ming surname book also mentions the oasis state of Shule, near Kashgar, without explaining the link. Which of these, if any, gave rise to later Le families is unknown.
