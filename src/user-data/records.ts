@@ -24,7 +24,7 @@ export function countCharacters(text: string): number {
 function createTextSchema(maxLength: number): z.ZodMiniString<string> {
   return z.string().check(
     z.minLength(1),
-    z.refine((text) => countCharacters(text) <= maxLength),
+    z.refine((text) => text.length <= maxLength || countCharacters(text) <= maxLength),
   );
 }
 

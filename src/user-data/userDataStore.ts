@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/platform/AppServices';
 
 import { loadUserData } from './persistence/loadUserData';
-import { saveUserData } from './persistence/saveUserData';
+import { getStateAfterFailedSave, saveUserData } from './persistence/saveUserData';
 import { discardExpiredUndoEntries } from './undo';
 import { createEmptyUserData, type UserData } from './userData';
 
@@ -11,6 +11,8 @@ export type UserDataUpdate = (data: UserData, now: number) => UserData;
 
 export interface UserDataState {
   data: UserData;
+  /** False for a store that never writes. */
+  isPersistent: boolean;
   hasWriteError: boolean;
   /** A condition found at start-up that the user has not acknowledged. */
   loadWarning: 'unreadable' | 'savingDisabled' | null;
@@ -23,14 +25,16 @@ export interface UserDataState {
 
 export type UserDataStore = StoreApi<UserDataState>;
 
+/** With `writeData` set to `null`, each save resolves to false. */
 function createUserDataStore(
   initialState: Pick<UserDataState, 'data' | 'loadWarning'>,
-  writeData: (data: UserData) => Promise<void>,
+  writeData: ((data: UserData) => Promise<void>) | null,
 ): UserDataStore {
   let saveQueue = Promise.resolve(true);
 
   return createStore<UserDataState>((setState, getState) => {
     async function writeCurrentData(): Promise<boolean> {
+      if (!writeData) return false;
       const isSaved = await writeData(getState().data).then(
         () => true,
         () => false,
@@ -46,6 +50,7 @@ function createUserDataStore(
 
     return {
       ...initialState,
+      isPersistent: writeData !== null,
       hasWriteError: false,
       saveChanges,
       updateData: (update) => {
@@ -70,8 +75,13 @@ export async function openUserDataStore(storage: KeyValueStorage): Promise<UserD
       loadWarning: hasUnreadableData ? 'unreadable' : null,
     },
     async (nextData) => {
-      if (nextData !== storedState.data)
+      if (nextData === storedState.data) return;
+      try {
         storedState = await saveUserData(storage, storedState, nextData);
+      } catch (error) {
+        storedState = getStateAfterFailedSave(storedState);
+        throw error;
+      }
     },
   );
   if (store.getState().data !== data) void store.getState().saveChanges();
@@ -80,8 +90,5 @@ export async function openUserDataStore(storage: KeyValueStorage): Promise<UserD
 
 /** Creates an empty store that never writes, for use when the stored data cannot be loaded. */
 export function createUnsavedStore(): UserDataStore {
-  return createUserDataStore(
-    { data: createEmptyUserData(), loadWarning: 'savingDisabled' },
-    async () => {},
-  );
+  return createUserDataStore({ data: createEmptyUserData(), loadWarning: 'savingDisabled' }, null);
 }

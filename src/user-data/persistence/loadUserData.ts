@@ -1,16 +1,16 @@
 import type { KeyValueStorage } from '@/platform/AppServices';
 
-import {
-  getFormatVersion,
-  migrateRecord,
-  MIGRATIONS,
-  type Migration,
-  type RawRecord,
-} from '../migrations';
-import { getRecordKey, RECORD_SCHEMAS, type Collection, type Records } from '../records';
+import { getFormatVersion, MIGRATIONS, type Migration } from '../migrations';
+import { insertRecord, parseJson, parseRecord } from '../parseRecord';
 import { createEmptyUserData, type MutableUserData, type UserData } from '../userData';
 import type { StoredState } from './saveUserData';
-import { MANIFEST_KEY, manifestSchema, parseRowKey, type Manifest } from './storageLayout';
+import {
+  listOrphanKeys,
+  MANIFEST_KEY,
+  manifestSchema,
+  parseRowKey,
+  type Manifest,
+} from './storageLayout';
 
 export class NewerVersionError extends Error {}
 
@@ -18,25 +18,6 @@ export interface LoadResult {
   data: UserData;
   storedState: StoredState;
   hasUnreadableData: boolean;
-}
-
-function parseJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return undefined;
-  }
-}
-
-/** Adds `record` to `data` and returns true, or returns false when it is invalid. */
-function addRecord(data: MutableUserData, { collection, value }: RawRecord): boolean {
-  if (!Object.hasOwn(RECORD_SCHEMAS, collection)) return false;
-  const name = collection as Collection;
-  const result = RECORD_SCHEMAS[name].safeParse(value);
-  if (!result.success) return false;
-  const records: Map<string, Records[Collection]> = data[name];
-  records.set(getRecordKey(name, result.data), result.data);
-  return true;
 }
 
 /** Adds the valid records of one row to `data`. Returns false when any part was unreadable. */
@@ -50,9 +31,21 @@ function addRow(
   const values = parseJson(text);
   if (!address || !Array.isArray(values)) return false;
   const { collection, version } = address;
-  return values
-    .map((value) => addRecord(data, migrateRecord({ collection, value }, version, migrations)))
-    .every(Boolean);
+  let isReadable = true;
+  for (const value of values) {
+    const result = parseRecord({ collection, value }, version, migrations);
+    if (result.isValid) insertRecord(data, result);
+    else isReadable = false;
+  }
+  return isReadable;
+}
+
+/** A rebuilt manifest also lists obsolete rows, which can hold records that were deleted since. */
+function removeDeletedRecords(data: MutableUserData): void {
+  for (const { collection, key, deletedAt } of data.tombstones.values()) {
+    const record = data[collection].get(key);
+    if (record && record.updatedAt < deletedAt) data[collection].delete(key);
+  }
 }
 
 function getRevision(rowKey: string): number {
@@ -95,7 +88,12 @@ export async function loadUserData(
     if (!addRow(data, key, text, migrations)) unreadableKeys.push(key);
   }
 
+  // A save that commits during this load removes rows of `manifest`, which then appear unreadable.
+  if (unreadableKeys.length > 0 && (await storage.getItem(MANIFEST_KEY)) !== manifestText)
+    return loadUserData(storage, migrations);
+
   const isManifestDamaged = !storedManifest && storedRowKeys.length > 0;
+  if (isManifestDamaged) removeDeletedRecords(data);
   const hasUnreadableData = isManifestDamaged || unreadableKeys.length > 0;
   const needsRewrite = hasUnreadableData || manifest.version < version;
   return {
@@ -108,7 +106,7 @@ export async function loadUserData(
         unreadableKeys: [...manifest.unreadableKeys, ...unreadableKeys],
       },
       isManifestStored: storedManifest !== undefined,
-      storedRowKeys,
+      mayHaveOrphanRows: listOrphanKeys(storedRowKeys, manifest).length > 0,
       data: needsRewrite ? null : data,
     },
   };

@@ -114,6 +114,50 @@ test('the records survive a damaged manifest', async () => {
   expect((await loadUserData(storage)).data.notes.size).toBe(3);
 });
 
+test('a damaged manifest does not restore a deleted record from an obsolete row', async () => {
+  const storage = await createStorageWithNotes([1]);
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('Simulated failure'));
+  await applyUpdate(storage, (data) => deleteRecords(data, 'notes', ['note-1'], 2));
+  storage.rows.set(MANIFEST_KEY, '{');
+
+  expect((await loadUserData(storage)).data.notes.size).toBe(0);
+});
+
+test('the rows of an interrupted save are removed even when the next save has no space', async () => {
+  const storage = await createStorageWithNotes([1]);
+  const committedKeys = [...storage.rows.keys()];
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Simulated interruption'));
+  await applyUpdate(storage, (data) => putNotes(data, [2, 3])).catch(() => {});
+  jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Simulated full storage'));
+
+  await applyUpdate(storage, (data) => putNotes(data, [4])).catch(() => {});
+
+  expect([...storage.rows.keys()]).toEqual(committedKeys);
+});
+
+test('a load that overlaps a save returns the saved data', async () => {
+  const storage = await createStorageWithNotes([1]);
+  const multiGet = jest.fn(storage.multiGet).mockImplementationOnce(async (keys) => {
+    await applyUpdate(storage, (data) => putNotes(data, [1], 'Edited'));
+    return storage.multiGet(keys);
+  });
+
+  const { data } = await loadUserData({ ...storage, multiGet });
+
+  expect(data.notes.get('note-1').body).toBe('Edited');
+});
+
+test('a record on which a migration throws does not prevent loading the others', async () => {
+  const storage = await createStorageWithNotes([1, 2]);
+  storage.rows.set(findNoteRowKey(storage), '[null]');
+  const trimBody = ({ collection, value }) => ({
+    collection,
+    value: { ...value, body: value.body.trim() },
+  });
+
+  expect((await loadUserData(storage, [trimBody])).data.notes.size).toBe(1);
+});
+
 describe('with a migration', () => {
   const migrations = [
     ({ collection, value }) => ({ collection, value: { ...value, body: `${value.body}!` } }),

@@ -1,10 +1,11 @@
 import type { KeyValueStorage } from '@/platform/AppServices';
 
 import { COLLECTIONS, type Collection } from '../records';
+import { findChangedShards, groupByShard } from '../shards';
 import { createEmptyUserData, type UserData } from '../userData';
 import {
   formatRowKey,
-  getShardIndex,
+  listOrphanKeys,
   MANIFEST_KEY,
   parseRowKey,
   type Manifest,
@@ -13,9 +14,10 @@ import {
 /** What storage holds after the last load or commit. */
 export interface StoredState {
   manifest: Manifest;
+  /** False when storage may hold no manifest, or another one than `manifest`. */
   isManifestStored: boolean;
-  /** Each row in storage, including obsolete rows that await removal. */
-  storedRowKeys: readonly string[];
+  /** True when storage may hold rows that `manifest` does not reference. */
+  mayHaveOrphanRows: boolean;
   /** The content of `manifest.rowKeys`, or `null` when the next save must rewrite each row. */
   data: UserData | null;
 }
@@ -29,15 +31,7 @@ interface Shard {
 type RecordMap = ReadonlyMap<string, unknown>;
 
 function listChangedShards(collection: Collection, previous: RecordMap, next: RecordMap): Shard[] {
-  if (previous === next) return [];
-  const recordsByShard = new Map<number, unknown[]>();
-  next.forEach((record, key) => {
-    if (previous.get(key) !== record) recordsByShard.set(getShardIndex(key), []);
-  });
-  previous.forEach((_record, key) => {
-    if (!next.has(key)) recordsByShard.set(getShardIndex(key), []);
-  });
-  next.forEach((record, key) => recordsByShard.get(getShardIndex(key))?.push(record));
+  const recordsByShard = groupByShard(next, findChangedShards(previous, next));
   return Array.from(recordsByShard, ([shardIndex, records]) => ({
     collection,
     shardIndex,
@@ -53,18 +47,30 @@ function isRowOfShard(rowKey: string, shards: readonly Shard[]): boolean {
   );
 }
 
-/** Removes `keys` and returns those that remain. A later save retries a failed removal. */
-async function removeRows(
-  storage: KeyValueStorage,
-  keys: readonly string[],
-): Promise<readonly string[]> {
-  if (keys.length === 0) return [];
+/** Resolves to false if the removal fails. A later save retries it. */
+async function removeRows(storage: KeyValueStorage, keys: readonly string[]): Promise<boolean> {
   try {
-    await storage.multiRemove(keys);
-    return [];
+    if (keys.length > 0) await storage.multiRemove(keys);
+    return true;
   } catch {
-    return keys;
+    return false;
   }
+}
+
+/**
+ * Returns storage to `stored.manifest` after a failed or interrupted save. Otherwise a load could
+ * adopt uncommitted rows, and those rows could fill the space that the next save needs.
+ */
+async function rollBackStorage(storage: KeyValueStorage, stored: StoredState): Promise<void> {
+  if (!stored.isManifestStored)
+    await storage.setItem(MANIFEST_KEY, JSON.stringify(stored.manifest));
+  if (stored.mayHaveOrphanRows)
+    await removeRows(storage, listOrphanKeys(await storage.getAllKeys(), stored.manifest));
+}
+
+/** On iOS, a manifest write that was rejected can still take effect with a later write. */
+export function getStateAfterFailedSave(stored: StoredState): StoredState {
+  return { ...stored, isManifestStored: false, mayHaveOrphanRows: true };
 }
 
 /** Atomically replaces the stored data with `data`, writing only the shards that changed. */
@@ -97,9 +103,7 @@ export async function saveUserData(
     unreadableKeys,
   };
 
-  // Without a manifest, the next load would adopt the rows of an interrupted first save.
-  if (!stored.isManifestStored)
-    await storage.setItem(MANIFEST_KEY, JSON.stringify(stored.manifest));
+  await rollBackStorage(storage, stored);
   try {
     if (rows.length > 0) await storage.multiSet(rows);
   } catch (error) {
@@ -108,13 +112,9 @@ export async function saveUserData(
   }
   await storage.setItem(MANIFEST_KEY, JSON.stringify(manifest));
 
-  const retainedKeys = new Set([...manifest.rowKeys, ...unreadableKeys]);
-  const obsoleteKeys = stored.storedRowKeys.filter((key) => !retainedKeys.has(key));
-  const remainingKeys = await removeRows(storage, obsoleteKeys);
-  return {
-    manifest,
-    isManifestStored: true,
-    storedRowKeys: [...retainedKeys, ...remainingKeys],
-    data,
-  };
+  const areRowsRemoved = await removeRows(
+    storage,
+    listOrphanKeys(stored.manifest.rowKeys, manifest),
+  );
+  return { manifest, isManifestStored: true, mayHaveOrphanRows: !areRowsRemoved, data };
 }

@@ -9,8 +9,6 @@ import type { Collection } from '../records';
  */
 
 export const MANIFEST_KEY = 'xingyuan/manifest';
-/** Keeps each row far below Android's limit of about 2 MB. */
-const SHARD_COUNT = 32;
 const ROW_KEY_PATTERN = /^xingyuan\/v(\d+)\/(\w+)\/(\d+)\/(\d+)$/;
 
 export const manifestSchema = z.object({
@@ -45,9 +43,8 @@ export function parseRowKey(key: string): RowAddress | undefined {
   };
 }
 
-/** Record keys differ most in their last characters: a UUID's digits or a surname id. */
-export function getShardIndex(recordKey: string): number {
-  const lastIndex = recordKey.length - 1;
-  const previousCode = lastIndex > 0 ? recordKey.charCodeAt(lastIndex - 1) : 0;
-  return (previousCode * 10 + recordKey.charCodeAt(lastIndex)) % SHARD_COUNT;
+/** Returns the row keys among `keys` that `manifest` does not reference. */
+export function listOrphanKeys(keys: readonly string[], manifest: Manifest): string[] {
+  const referencedKeys = new Set([...manifest.rowKeys, ...manifest.unreadableKeys]);
+  return keys.filter((key) => !referencedKeys.has(key) && ROW_KEY_PATTERN.test(key));
 }
