@@ -17,6 +17,17 @@ export function createEmptyUserData(): MutableUserData {
 }
 
 /**
+ * A score achieved after a clear keeps the clear's tombstone. Without it, sync would restore a
+ * higher score from before the clear.
+ */
+function isScoreAfterClear(
+  record: Records[ContentCollection],
+  { deletedAt }: Records['tombstones'],
+): boolean {
+  return 'score' in record && record.at >= deletedAt;
+}
+
+/**
  * Inserts or replaces records. Each `updatedAt` exceeds that of the version or tombstone that it
  * replaces, even when the device clock has moved backwards.
  */
@@ -37,7 +48,8 @@ export function putRecords<Name extends ContentCollection>(
     const replacedAt = records.get(key)?.updatedAt ?? tombstone?.deletedAt ?? -1;
     record.updatedAt = Math.max(now, replacedAt + 1);
     records.set(key, record);
-    if (tombstone) replacedTombstoneKeys.push(tombstoneKey);
+    if (tombstone && !isScoreAfterClear(record, tombstone))
+      replacedTombstoneKeys.push(tombstoneKey);
   }
 
   return {
