@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 
 import type { AppServices } from '@/platform/AppServices';
 
-export const devServices: AppServices =
+import { createMemorySyncStore } from './stand-ins/createMemorySyncStore';
+
+const platformServices: AppServices =
   Platform.OS === 'web'
     ? require('./browser/browserServices').browserServices
     : require('@/platform/device/deviceServices').deviceServices;
+
+export const devServices: AppServices = { ...platformServices, syncStore: createMemorySyncStore() };

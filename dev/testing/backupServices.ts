@@ -1,3 +1,11 @@
+import { createMemorySyncStore } from '../stand-ins/createMemorySyncStore';
+
 export function createBackupServices() {
-  return {};
+  return {
+    textFiles: {
+      pickFile: jest.fn(async () => ({ status: 'cancelled' })),
+      shareFile: jest.fn(async () => {}),
+    },
+    syncStore: createMemorySyncStore(),
+  };
 }

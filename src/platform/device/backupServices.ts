@@ -1,3 +1,38 @@
-import type { BackupServices } from '../BackupServices';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
-export const backupServices: BackupServices = {};
+import type { BackupServices, PickedTextFile } from '../BackupServices';
+
+/** Some mail and cloud apps give a text file the generic binary type. */
+const PICKABLE_MIME_TYPES = ['text/*', 'application/octet-stream'];
+
+async function pickFile(maxByteCount: number): Promise<PickedTextFile> {
+  const { assets } = await getDocumentAsync({
+    type: PICKABLE_MIME_TYPES,
+    copyToCacheDirectory: true,
+  });
+  const [asset] = assets ?? [];
+  if (!asset) return { status: 'cancelled' };
+
+  const cachedCopy = new File(asset.uri);
+  try {
+    // On Android, `asset.size` is absent when the document provider does not report it.
+    if (cachedCopy.size > maxByteCount) return { status: 'tooLarge' };
+    return { status: 'read', text: await cachedCopy.text() };
+  } finally {
+    cachedCopy.delete();
+  }
+}
+
+async function shareFile(fileName: string, text: string): Promise<void> {
+  // The file stays in the cache: on Android, the receiving app may read it after shareAsync resolves.
+  const file = new File(Paths.cache, fileName);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/plain' });
+}
+
+export const backupServices: BackupServices = {
+  textFiles: { pickFile, shareFile },
+  syncStore: null,
+};

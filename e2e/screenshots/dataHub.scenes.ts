@@ -1,0 +1,105 @@
+import { formatBackup } from '@/features/data-hub/domain/formatBackup';
+import { parseBackup } from '@/features/data-hub/domain/parseBackup';
+import { recordRead } from '@/user-data/reads';
+import { readBackupFixture } from '@dev/fixtures/readBackupFixture';
+import { addProfileRecords, USER_PROFILES } from '@dev/fixtures/userProfiles';
+import { getSurnameId } from '@dev/getSurnameId';
+
+import { chooseFile } from '../support/chooseFile';
+import { defineScenes } from '../support/defineScenes';
+
+const ONE_HOUR_MS = 3_600_000;
+/** Has no settings, which would override those of the variant. */
+const BACKUP = formatBackup(
+  { ...parseBackup(readBackupFixture(1)).data, settings: new Map() },
+  '1.0.0',
+  0,
+);
+
+const DATA_HUB = {
+  path: 'data',
+  addRecords: (data, now) => addProfileRecords(data, USER_PROFILES.heavy, now),
+};
+
+function addReads(data, now) {
+  const reads = [
+    ['陈', 0.2],
+    ['欧阳', 0.5],
+    ['陈', 1],
+    ['林', 12.3],
+    ['黄', 20.1],
+    ['曾', 70.6],
+    ['吴', 260],
+  ];
+  return reads.reduce(
+    (result, [characters, ageHours], index) =>
+      recordRead(
+        result,
+        `read-${index}`,
+        getSurnameId(characters),
+        now - Math.round(ageHours * ONE_HOUR_MS),
+      ),
+    data,
+  );
+}
+
+async function importText(page, t, text) {
+  await chooseFile(page, t('dataHub:backup.import'), text);
+  await page.getByRole('dialog').waitFor();
+}
+
+function createImportScene(text) {
+  return { ...DATA_HUB, prepare: (page, t) => importText(page, t, text) };
+}
+
+function scrollToCredits(page, t) {
+  return page.getByRole('button', { name: t('dataHub:credits.title') }).scrollIntoViewIfNeeded();
+}
+
+defineScenes({
+  'data-hub': DATA_HUB,
+  'data-hub-empty': { path: 'data', prepare: scrollToCredits },
+  'data-hub-synced': { ...DATA_HUB, settings: { cloudSync: true }, prepare: scrollToCredits },
+  'data-hub-offline': {
+    ...DATA_HUB,
+    settings: { cloudSync: true },
+    prepare: async (page, t) => {
+      await page.waitForLoadState('networkidle');
+      await page.context().setOffline(true);
+      await page.getByText(t('dataHub:sync.failureFootnote')).scrollIntoViewIfNeeded();
+    },
+  },
+  'data-hub-clear': {
+    ...DATA_HUB,
+    prepare: (page, t) =>
+      page.getByRole('button', { name: t('dataHub:clear.progress.label') }).click(),
+  },
+  'import-summary': createImportScene(BACKUP),
+  'import-list-limit': {
+    ...createImportScene(BACKUP),
+    addRecords: (data, now) =>
+      addProfileRecords(data, { ...USER_PROFILES.heavy, listCount: 50 }, now),
+  },
+  'import-invalid-line': createImportScene(BACKUP.replace('"surnameId":412', '"surnameId":0')),
+  'import-truncated': createImportScene(BACKUP.slice(0, 300)),
+  'import-other-file': createImportScene('Shopping list'),
+  'import-unsaved': {
+    ...DATA_HUB,
+    prepare: async (page, t) => {
+      await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new Error('Simulated full storage');
+        };
+      });
+      await importText(page, t, BACKUP);
+    },
+  },
+  history: { path: 'history', addRecords: addReads },
+  'history-empty': { path: 'history' },
+  credits: { path: 'credits' },
+  'credits-sources': {
+    path: 'credits',
+    prepare: (page, t) =>
+      page.getByText(t('dataHub:credits.factsOnlyFootnote')).scrollIntoViewIfNeeded(),
+  },
+});

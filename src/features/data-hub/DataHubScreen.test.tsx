@@ -1,0 +1,171 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { CONTENT_COLLECTIONS } from '@/user-data/records';
+import { getSetting } from '@/user-data/userData';
+import { readBackupFixture } from '@dev/fixtures/readBackupFixture';
+import { createTestServices } from '@dev/testing/createTestServices';
+import { confirmClear, exportText, importText } from '@dev/testing/dataHubActions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+import { parseBackup } from './domain/parseBackup';
+
+const BACKUP = readBackupFixture(1);
+
+function renderWithRecords() {
+  return renderApp({ path: 'data', addRecords: () => parseBackup(BACKUP).data });
+}
+
+async function listEmptyCollections({ readStoredData }) {
+  const data = await readStoredData();
+  return CONTENT_COLLECTIONS.filter((name) => data[name].size === 0);
+}
+
+describe('export', () => {
+  test('names the file after the local date', async () => {
+    const app = await renderApp({ path: 'data', now: '2027-03-01T23:30' });
+
+    await exportText(app);
+
+    expect(app.services.textFiles.shareFile.mock.lastCall[0]).toBe(
+      'xingyuan-backup-2027-03-01.txt',
+    );
+  });
+
+  test('reports a failure', async () => {
+    const app = await renderApp({ path: 'data' });
+    app.services.textFiles.shareFile.mockRejectedValue(new Error('No space'));
+
+    await exportText(app);
+
+    expect(screen.getByRole('alert', { name: /could not be exported/ })).toBeVisible();
+  });
+});
+
+describe('import', () => {
+  test('ends with a summary', async () => {
+    await importText(await renderApp({ path: 'data' }), BACKUP);
+
+    expect(await screen.findByText('25 added')).toBeVisible();
+  });
+
+  test('says when the backup adds nothing', async () => {
+    const app = await renderApp({ path: 'data' });
+    await importText(app, BACKUP);
+    await app.user.press(await screen.findByRole('button', { name: 'Done' }));
+
+    await importText(app, BACKUP);
+
+    expect(await screen.findByRole('heading', { name: 'Already up to date' })).toBeVisible();
+  });
+
+  test('names the invalid field of a line', async () => {
+    await importText(await renderApp({ path: 'data' }), BACKUP.replace('"score":9', '"score":11'));
+
+    expect(await screen.findByRole('alert', { name: /The value of “score”/ })).toBeVisible();
+  });
+
+  test.each([
+    ['This backup is incomplete', async () => ({ status: 'read', text: BACKUP.slice(0, 500) })],
+    [
+      'This backup needs a newer Xingyuan',
+      async () => ({ status: 'read', text: BACKUP.replace('"version":1', '"version":99') }),
+    ],
+    ['This is not a Xingyuan backup', async () => ({ status: 'read', text: 'Shopping list' })],
+    ['This file is too large', async () => ({ status: 'tooLarge' })],
+    ['This file could not be read', () => Promise.reject(new Error('Read failure'))],
+  ])('has the message "%s"', async (expectedTitle, pickFile) => {
+    const { user, services } = await renderApp({ path: 'data' });
+    services.textFiles.pickFile.mockImplementation(pickFile);
+
+    await user.press(screen.getByRole('button', { name: 'Import backup' }));
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeVisible();
+  });
+
+  test('shows no message after a cancellation', async () => {
+    const { user } = await renderApp({ path: 'data' });
+
+    await user.press(screen.getByRole('button', { name: 'Import backup' }));
+    await advanceTime(0);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  describe('when the save fails', () => {
+    let app;
+    beforeEach(async () => {
+      app = await renderApp({ path: 'data' });
+      app.services.storage.remainingWriteCount = 3;
+      await importText(app, BACKUP);
+    });
+
+    test('says that the data is not saved', async () => {
+      expect(await screen.findByRole('heading', { name: 'Imported, but not saved' })).toBeVisible();
+    });
+
+    test.each(['Save again', 'Retry'])('completes after a successful "%s"', async (name) => {
+      app.services.storage.remainingWriteCount = Infinity;
+
+      await app.user.press(await screen.findByRole('button', { name }));
+
+      expect(await screen.findByRole('heading', { name: 'Import complete' })).toBeVisible();
+      expect(await listEmptyCollections(app)).toEqual([]);
+    });
+  });
+});
+
+describe('clear', () => {
+  test.each([
+    ['Clear history', ['reads']],
+    ['Clear notes', ['notes']],
+    ['Clear progress', ['progress', 'scores']],
+  ])('"%s" deletes only %j', async (buttonName, expectedCollections) => {
+    const app = await renderWithRecords();
+
+    await confirmClear(app, buttonName);
+
+    expect(await listEmptyCollections(app)).toEqual(expectedCollections);
+  });
+
+  test('Cancel deletes nothing', async () => {
+    const app = await renderWithRecords();
+    await app.user.press(screen.getByRole('button', { name: 'Clear notes' }));
+
+    await app.user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(await listEmptyCollections(app)).toEqual([]);
+  });
+
+  test('Undo restores the records', async () => {
+    const app = await renderWithRecords();
+    await confirmClear(app, 'Clear progress');
+
+    await app.user.press(screen.getByRole('button', { name: 'Undo' }));
+
+    expect(await listEmptyCollections(app)).toEqual([]);
+  });
+
+  test('is disabled without records', async () => {
+    await renderApp({ path: 'data' });
+
+    expect(screen.getByRole('button', { name: 'Clear notes' })).toBeDisabled();
+  });
+});
+
+describe('the system search switch', () => {
+  test('stores the indexSearch setting', async () => {
+    const { readStoredData } = await renderApp({ path: 'data' });
+
+    fireEvent(screen.getByRole('switch', { name: 'Show in system search' }), 'valueChange', true);
+    await advanceTime(0);
+
+    expect(getSetting(await readStoredData(), 'indexSearch')).toBe(true);
+  });
+
+  test('is disabled on a device without a search index', async () => {
+    await renderApp({ path: 'data', services: { ...createTestServices(), searchIndex: null } });
+
+    expect(screen.getByRole('switch', { name: 'Show in system search' })).toBeDisabled();
+    expect(screen.getByText('Unavailable on this device')).toBeVisible();
+  });
+});
