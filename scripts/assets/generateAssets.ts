@@ -13,6 +13,8 @@ import { validateFontCoverage } from './validateFontCoverage';
 import { writeSpeechAssets } from './writeSpeechAssets';
 import { createLocalizer } from '../content/createLocalizer';
 import { ContentError, type Content } from '../content/loadContent';
+import { buildNameList } from '../given-names/buildNameList';
+import { loadNameContent } from '../given-names/loadNameContent';
 
 /** Writes each generated file from validated `content`. */
 export async function generateAssets(content: Content): Promise<void> {
@@ -30,6 +32,7 @@ export async function generateAssets(content: Content): Promise<void> {
   const assetData = {
     searchIndex: buildSearchIndex(surnames, details),
     provinceMap: buildProvinceMap(),
+    nameList: buildNameList(loadNameContent(content.directory), surnames),
   };
 
   for (const [name, value] of Object.entries(bundledData)) writeBundledJson(name, value);
