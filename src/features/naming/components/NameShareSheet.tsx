@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/design-system/components/Button';
+import { Sheet } from '@/design-system/components/Sheet';
+import { ImageExportHost } from '@/design-system/image-export/ImageExportHost';
+import { useImageExport } from '@/design-system/image-export/useImageExport';
+import { useShowToast } from '@/design-system/toast/ToastContext';
+import { useServices } from '@/platform/ServicesContext';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { NAME_IMAGE_SIZE, NameImage } from './NameImage';
+import { formatFullName, formatShareText } from '../domain/nameText';
+import type { FullName } from '../domain/types';
+
+/** The largest fractions of the window that the preview occupies. */
+const PREVIEW_RATIOS = { width: 0.8, height: 0.45 };
+
+interface NameShareSheetProps {
+  /** `null` closes the sheet. */
+  name: FullName | null;
+  onClose: () => void;
+}
+
+export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNode {
+  const { t, i18n } = useTranslation('naming');
+  const preferences = useReadingPreferences();
+  const { width, height } = useWindowDimensions();
+  const { shareText } = useServices();
+  const showToast = useShowToast();
+  const { captureRequest, shareImage } = useImageExport();
+
+  // The sheet keeps its content during the closing animation.
+  const [displayedName, setDisplayedName] = useState(name);
+  if (name !== null && name !== displayedName) setDisplayedName(name);
+  if (displayedName === null) return null;
+
+  const text = formatShareText(i18n, displayedName, preferences);
+  const previewScale = Math.min(
+    (width * PREVIEW_RATIOS.width) / NAME_IMAGE_SIZE.width,
+    (height * PREVIEW_RATIOS.height) / NAME_IMAGE_SIZE.height,
+  );
+
+  const shareAsImage = (): void => {
+    onClose();
+    void shareImage({
+      pixelSize: NAME_IMAGE_SIZE,
+      fileName: 'xingyuan-name.png',
+      render: (scale) => <NameImage name={displayedName} scale={scale} />,
+    });
+  };
+
+  const shareAsText = (): void => {
+    onClose();
+    shareText(text).catch(() => showToast({ message: t('share.textFailed') }));
+  };
+
+  return (
+    <>
+      <Sheet
+        title={t('share.title', { name: formatFullName(displayedName, preferences.script) })}
+        isOpen={name !== null}
+        onClose={onClose}
+      >
+        <View accessible role="img" aria-label={text} className="self-center border border-outline">
+          <NameImage name={displayedName} scale={previewScale} />
+        </View>
+        <Button icon="image-outline" label={t('share.image')} onPress={shareAsImage} />
+        <Button
+          variant="secondary"
+          icon="text-outline"
+          label={t('share.text')}
+          onPress={shareAsText}
+        />
+      </Sheet>
+      <ImageExportHost request={captureRequest} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { GivenName, NameList, NameListData } from './types';
+
+/** Resolves the references that keep the asset small. */
+export function parseNameList(data: NameListData): NameList {
+  const names = new Map<string, GivenName>();
+  for (const [hanzi, gender, [hans, hant, en], citationIndex] of data.names) {
+    const characters = [...hanzi].map((character) => data.characters[character]!);
+    const syllables = characters.map(({ pinyin }) => data.syllables[pinyin]!);
+    names.set(hanzi, {
+      hanzi,
+      gender,
+      meaning: { hans, hant, en },
+      characters,
+      syllables,
+      homophoneKey: syllables.map(({ homophoneKey }) => homophoneKey).join(' '),
+      citation: citationIndex === null ? null : data.citations[citationIndex]!,
+    });
+  }
+  return {
+    names,
+    syllables: data.syllables,
+    excludedPrefixes: data.excludedPrefixes,
+    excludedFullNames: data.excludedFullNames,
+  };
+}
