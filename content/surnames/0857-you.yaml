@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: secondary, provinces: [CN-LN], share: null }
+      - { tier: main, provinces: [CN-LN], share: null }
 couplets:
   - firstLine: 三骏分来酬将士
     secondLine: 一城守定共存亡

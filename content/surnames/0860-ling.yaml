@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-JS, CN-SD], share: null }
+      - { tier: main, provinces: [CN-JS, CN-SD], share: null }
 couplets:
   - firstLine: 百代孝慈山仰泰
     secondLine: 万年支派水流东

@@ -33,7 +33,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-HN], share: null }
+      - { tier: main, provinces: [CN-HN], share: null }
 couplets:
   - firstLine: 西域从戎行万里
     secondLine: 桃源聚族历千秋

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 泽畔垂纶传得鲤
     secondLine: 朝中奏事敢陈辞

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HE], share: null }
+      - { tier: main, provinces: [CN-HE], share: null }
 couplets:
   - firstLine: 门内有言皆正直
     secondLine: 堂前无事不温和

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-FJ, CN-CQ], share: null }
+      - { tier: main, provinces: [CN-FJ, CN-CQ], share: null }
 couplets:
   - firstLine: 一脉源流先世泽
     secondLine: 满堂酝酿太和春

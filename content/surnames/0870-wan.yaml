@@ -38,8 +38,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-AH], share: null }
-      - { tier: secondary, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-AH, CN-HA], share: null }
 couplets:
   - firstLine: 源溯金朝怀故土
     secondLine: 枝分鹿邑立新家

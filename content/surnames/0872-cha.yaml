@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-GD], share: null }
+      - { tier: main, provinces: [CN-HA, CN-GD], share: null }
 couplets:
   - firstLine: 朝城作宰多良政
     secondLine: 邵武为官佐郡侯

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-JS, CN-SX], share: null }
+      - { tier: main, provinces: [CN-HA, CN-JS, CN-SX], share: null }
 couplets:
   - firstLine: 礼乐绳其祖武
     secondLine: 诗书贻厥孙谋

@@ -32,8 +32,8 @@ figures:
   - name: { zh: 袭盖卿, en: Xi Gaiqing }
     era: song
     note:
-      zh: 常宁人，朱熹的学生，任谏官右正言，以正直著称。名一作盍卿。
-      en: Pupil of the philosopher Zhu Xi, from Changning, and a forthright policy critic at court. His name is also given as Heqing.
+      zh: 常宁人，朱熹的学生，任谏官右正言，以正直著称。名一作盍卿，姓也有写作龚的。
+      en: Pupil of the philosopher Zhu Xi, from Changning, and a forthright policy critic at court. His name is also given as Heqing, and his surname as Gong.
   - name: { zh: 袭勖, en: Xi Xu }
     era: ming
     note:
@@ -43,7 +43,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HN, CN-SD], share: null }
+      - { tier: main, provinces: [CN-HN, CN-SD], share: null }
 couplets:
   - firstLine: 问学紫阳明义理
     secondLine: 立身谏院尽忠诚
