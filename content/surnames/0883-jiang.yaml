@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: xingshi-jijiu-pian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-BJ, CN-HE], share: null }
+      - { tier: main, provinces: [CN-HA, CN-BJ, CN-HE], share: null }
 couplets:
   - firstLine: 引绶谏燕主
     secondLine: 议和解赵围

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: secondary, provinces: [CN-JX], share: null }
+      - { tier: main, provinces: [CN-JX], share: null }
 couplets:
   - firstLine: 临川留古姓
     secondLine: 桂岭著科名

@@ -29,8 +29,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
-      - { tier: secondary, provinces: [CN-SD], share: null }
+      - { tier: top, provinces: [CN-HA, CN-SD], share: null }
 couplets:
   - firstLine: 卫国大夫崇本质
     secondLine: 颍川别派易新名

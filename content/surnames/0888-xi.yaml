@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: guangyun
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HB], share: null }
+      - { tier: main, provinces: [CN-HB], share: null }
 couplets:
   - firstLine: 一脉源流先世泽
     secondLine: 满堂酝酿太和春

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shiji
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN], share: null }
 couplets:
   - firstLine: 羑里献珍纾主难
     secondLine: 广陵为相著贤声

@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-AH], share: null }
+      - { tier: main, provinces: [CN-HA, CN-AH], share: null }
 couplets:
   - firstLine: 扈驾渡江扶宋室
     secondLine: 捐金凿井济苍生

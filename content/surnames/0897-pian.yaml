@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HA, CN-HE], share: null }
+      - { tier: main, provinces: [CN-HA, CN-HE], share: null }
 couplets:
   - firstLine: 洪武登乡榜
     secondLine: 永乐佐户曹

@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: hou-hanshu
     provinceGroups:
-      - { tier: top, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN], share: null }
 couplets:
   - firstLine: 教孝教忠开世德
     secondLine: 且耕且读振家声
