@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: sanguo-zhi
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 不害问贤闻善信
     secondLine: 虚舟论赋示津梁

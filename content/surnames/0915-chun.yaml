@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: gujin-xingshi-shu
     provinceGroups:
-      - { tier: top, provinces: [CN-JS], share: null }
+      - { tier: main, provinces: [CN-JS], share: null }
 couplets:
   - firstLine: 一脉源流先世泽
     secondLine: 满堂酝酿太和春

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: zuozhuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
+      - { tier: main, provinces: [CN-SX], share: null }
 couplets:
   - firstLine: 勇士搏獒扶晋相
     secondLine: 儒臣秉笔说周诗

@@ -34,7 +34,7 @@ distribution:
   - period: origin
     source: shiji
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 魏廷施妙策
     secondLine: 黔地启文风

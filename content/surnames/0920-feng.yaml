@@ -28,8 +28,8 @@ figures:
   - name: { zh: 逢丑父, en: Feng Choufu }
     era: springAutumn
     note:
-      zh: 齐国大夫，鞍之战中代君被俘。晋军主帅认为杀这样的人不祥，赦免了他。
-      en: Officer of Qi captured in his ruler’s place at the battle of An. The Jin commander thought it unlucky to kill such a man and spared him.
+      zh: 齐国大夫，鞍之战中代君被俘。晋军主帅认为杀这样的人不祥，赦免了他。也写作逄丑父。
+      en: Officer of Qi captured in his ruler’s place at the battle of An. The Jin commander thought it unlucky to kill such a man and spared him. Also known as Pang Choufu.
   - name: { zh: 逢滑, en: Feng Hua }
     era: springAutumn
     note:
@@ -38,8 +38,8 @@ figures:
   - name: { zh: 逢萌, en: Feng Meng }
     era: easternHan
     note:
-      zh: 北海隐士，王莽当政时挂冠城门，带家人渡海到辽东。
-      en: Recluse from Beihai who hung his cap on the capital’s gate in Wang Mang’s day and sailed with his family to Liaodong.
+      zh: 北海隐士，王莽当政时挂冠城门，带家人渡海到辽东。也写作逄萌。
+      en: Recluse from Beihai who hung his cap on the capital’s gate in Wang Mang’s day and sailed with his family to Liaodong. Also known as Pang Meng.
   - name: { zh: 逢纪, en: Feng Ji }
     era: easternHan
     note:

@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-SD, CN-LN], share: null }
+      - { tier: main, provinces: [CN-SD, CN-LN], share: null }
 couplets:
   - firstLine: 县尹抗辞存正气
     secondLine: 将军力战守边关

@@ -39,7 +39,7 @@ distribution:
   - period: origin
     source: xingshi-jijiu-pian
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 绳其祖武唯耕读
     secondLine: 贻厥孙谋在俭勤

@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: guangyun
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 雅言不外诗书礼
     secondLine: 家教无非孝弟慈

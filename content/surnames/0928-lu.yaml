@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: shiji
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 商山藏皓首
     secondLine: 汉殿护储君

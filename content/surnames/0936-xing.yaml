@@ -31,7 +31,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: top, provinces: [CN-SC], share: null }
+      - { tier: main, provinces: [CN-SC], share: null }
 couplets:
   - firstLine: 秋霜春露怀先泽
     secondLine: 霞蔚云蒸启后人

@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-HN], share: null }
+      - { tier: main, provinces: [CN-HN], share: null }
 couplets:
   - firstLine: 衡郴开世业
     secondLine: 湘蜀认宗亲

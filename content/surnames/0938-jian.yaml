@@ -41,7 +41,7 @@ distribution:
   - period: origin
     source: hou-hanshu
     provinceGroups:
-      - { tier: top, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-HA], share: null }
 couplets:
   - firstLine: 食蔬同士卒
     secondLine: 冒矢守孤城
