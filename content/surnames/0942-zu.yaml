@@ -21,8 +21,8 @@ origins:
 commanderies: []
 halls: []
 migration:
-  - zh: 明代俎姓见于磁州（今河北磁县）和庆都（今河北望都）。改姓传说中提到的落脚地，还有山东济南和河南太康。
-    en: In the Ming there were Zu at Cizhou and Qingdu, now Ci and Wangdu counties in Hebei. The legend of the eight sons also names Jinan in Shandong and Taikang in Henan among their refuges.
+  - zh: 明代俎姓见于磁州（今河北磁县）和庆都（今河北望都）。改姓传说中提到的落脚地，还有山东济南和河南的太康、许昌。
+    en: In the Ming there were Zu at Cizhou and Qingdu, now Ci and Wangdu counties in Hebei. The legend of the eight sons also names Jinan in Shandong and Taikang and Xuchang in Henan among their refuges.
 figures:
   - name: { zh: 俎有用, en: Zu Youyong }
     era: ming
@@ -38,7 +38,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-HE], share: null }
+      - { tier: main, provinces: [CN-HE], share: null }
 couplets:
   - firstLine: 磁州登甲第
     secondLine: 台邑理民生

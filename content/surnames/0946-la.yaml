@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-YN, CN-SC], share: null }
+      - { tier: main, provinces: [CN-YN, CN-SC], share: null }
 couplets:
   - firstLine: 滇中传远绪
     secondLine: 湖畔守家山

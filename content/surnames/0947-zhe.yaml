@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: mingshi
     provinceGroups:
-      - { tier: top, provinces: [CN-YN], share: null }
+      - { tier: main, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 祖德源流远
     secondLine: 宗功世泽长

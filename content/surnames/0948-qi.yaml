@@ -36,7 +36,7 @@ distribution:
   - period: origin
     source: shizu-dian
     provinceGroups:
-      - { tier: secondary, provinces: [CN-SN, CN-AH, CN-SC], share: null }
+      - { tier: main, provinces: [CN-SN, CN-AH, CN-SC], share: null }
 couplets:
   - firstLine: 奉使名留战国策
     secondLine: 安家村傍金沙江

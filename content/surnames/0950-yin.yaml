@@ -26,7 +26,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: secondary, provinces: [CN-GD], share: null }
+      - { tier: main, provinces: [CN-GD], share: null }
 couplets:
   - firstLine: 越东存古字
     secondLine: 岭外聚同宗

@@ -11,7 +11,7 @@ otherOriginTags: [nonHan]
 englishMeaning: Han Chinese; man
 spellings: []
 trivia:
-  zh: 姓汉的不一定是汉族：东乡族、蒙古族和傈僳族中，也都有汉姓。
+  zh: 姓汉的不一定是汉族：东乡族、蒙古族和傈僳族中，也都有姓汉的人家。
   en: This is the Han of “Han Chinese”, yet not all its bearers are Han. It is also a surname among the Dongxiang, Mongol and Lisu peoples.
 origins:
   - zh: 汉姓相传是汉高祖刘邦的后代。《通志》说，项羽封刘邦为汉王，汉朝由此得名；汉朝灭亡以后，子孙中有人以国号为氏。此姓早见于《姓苑》，书中说东莞有汉氏，指的是今山东境内的古东莞郡，不是广东东莞。

@@ -41,8 +41,7 @@ distribution:
   - period: origin
     source: zhoushu
     provinceGroups:
-      - { tier: top, provinces: [CN-SX], share: null }
-      - { tier: secondary, provinces: [CN-HA], share: null }
+      - { tier: main, provinces: [CN-SX, CN-HA], share: null }
 couplets:
   - firstLine: 三骑探营沙苑夜
     secondLine: 千寻祈雨华山巅
