@@ -1,20 +1,20 @@
 # The 24 solar terms, from the winter solstice.
 - name: { zh: 冬至, en: Winter Solstice }
   note:
-    zh: 一年中黑夜最长的一天由此过去，许多人家在冬至祭祖。
+    zh: 冬至黑夜最长，此后白昼渐长；许多人家在这时祭祖。
     en: The longest night passes, and many families honour their ancestors at the solstice.
 - name: { zh: 小寒, en: Minor Cold }
   note:
     zh: 二十四番花信风从小寒吹起，第一番是梅花。
-    en: The year’s 24 flower winds begin in Minor Cold, and plum blossom comes first.
+    en: Tradition lists 24 flowers that open in turn from Minor Cold, with plum blossom first.
 - name: { zh: 大寒, en: Major Cold }
   note:
-    zh: 岁末严寒，人们扫尘、备年货，等着过年。
-    en: In the deep cold of the year’s end, households clean and stock up for the New Year.
+    zh: 天寒地冻，年关就在这前后，旧俗要扫尘、备年货。
+    en: The deepest cold comes around the lunar year’s end, a time for cleaning and stocking up.
 - name: { zh: 立春, en: Start of Spring }
   note:
     zh: 东风解冻，旧俗吃春饼、鞭春牛，迎接春天。
-    en: The east wind melts the ice. Custom greets spring with pancakes and a clay ox.
+    en: The east wind melts the ice. People once welcomed spring by eating pancakes and whipping a clay ox.
 - name: { zh: 雨水, en: Rain Water }
   note:
     zh: 雪渐少，雨渐多，草木开始萌动。
@@ -49,7 +49,7 @@
     en: Wheat is reaped and rice planted out in the farmer’s busiest weeks.
 - name: { zh: 夏至, en: Summer Solstice }
   note:
-    zh: 白昼长到了极点，蝉开始鸣叫。
+    zh: 一年中白昼最长的时节，蝉开始鸣叫。
     en: Daylight is at its longest, and the cicadas begin to sing.
 - name: { zh: 小暑, en: Minor Heat }
   note:
@@ -62,7 +62,7 @@
 - name: { zh: 立秋, en: Start of Autumn }
   note:
     zh: 暑气未消，凉风初至，古人见梧桐叶落便知秋来。
-    en: The heat lingers, but a cool breeze and a falling parasol leaf announce autumn.
+    en: The heat lingers, but a cool breeze and a falling parasol-tree leaf announce autumn.
 - name: { zh: 处暑, en: End of Heat }
   note:
     zh: “处”是止的意思：暑热到此渐退，谷物将熟。
@@ -85,11 +85,11 @@
     en: Autumn’s last term brings the first frost, and the leaves yellow and fall.
 - name: { zh: 立冬, en: Start of Winter }
   note:
-    zh: 水面开始结冰，收成入仓，万物休藏。
+    zh: 水面开始结冰，粮食入仓，万物收藏。
     en: Water starts to freeze, and the harvest is stored for winter.
 - name: { zh: 小雪, en: Minor Snow }
   note:
-    zh: 北方初见飞雪，家家开始腌菜、做腊肉。
+    zh: 北方初见飞雪，许多人家开始腌菜、做腊肉。
     en: The north sees its first snow, and households pickle greens and cure meat.
 - name: { zh: 大雪, en: Major Snow }
   note:

@@ -3,5 +3,5 @@ title:
   en: Bei Qishu (Book of Northern Qi)
 credit:
   zh: 唐·李百药
-  en: Li Baiyao, Tang
+  en: Li Baiyao, Tang dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Benshi Shi (Stories of Poems)
 credit:
   zh: 唐·孟棨
-  en: Meng Qi, Tang
+  en: Meng Qi, Tang dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Daoyi Zhilüe (Brief Account of the Island Peoples)
 credit:
   zh: 元·汪大渊
-  en: Wang Dayuan, Yuan
+  en: Wang Dayuan, Yuan dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Biographies of Eminent Monks
 credit:
   zh: 南朝梁·慧皎
-  en: Huijiao, Liang
+  en: Huijiao, Liang dynasty
 licence: publicDomain

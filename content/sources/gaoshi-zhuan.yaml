@@ -3,5 +3,5 @@ title:
   en: Lives of High-Minded Men
 credit:
   zh: 西晋·皇甫谧
-  en: Huangfu Mi, Western Jin
+  en: Huangfu Mi, Western Jin dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Guoting Lu
 credit:
   zh: 宋·范公偁
-  en: Fan Gongcheng, Song
+  en: Fan Gongcheng, Song dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Hanshi Waizhuan (Han Ying’s Illustrations of the Songs)
 credit:
   zh: 西汉·韩婴
-  en: Han Ying, Western Han
+  en: Han Ying, Western Han dynasty
 licence: publicDomain

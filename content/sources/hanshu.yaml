@@ -3,5 +3,5 @@ title:
   en: Book of Han
 credit:
   zh: 东汉·班固
-  en: Ban Gu, Eastern Han
+  en: Ban Gu, Eastern Han dynasty
 licence: publicDomain

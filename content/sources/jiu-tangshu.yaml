@@ -3,5 +3,5 @@ title:
   en: Old Book of Tang
 credit:
   zh: 后晋·刘昫等
-  en: Liu Xu and others, Later Jin
+  en: Liu Xu and others, Later Jin dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Liangshu (Book of Liang)
 credit:
   zh: 唐·姚思廉
-  en: Yao Silian, Tang
+  en: Yao Silian, Tang dynasty
 licence: publicDomain

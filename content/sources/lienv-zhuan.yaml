@@ -3,5 +3,5 @@ title:
   en: Biographies of Exemplary Women
 credit:
   zh: 西汉·刘向
-  en: Liu Xiang, Western Han
+  en: Liu Xiang, Western Han dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Biographies of Immortals
 credit:
   zh: 旧题西汉·刘向
-  en: Attributed to Liu Xiang, Western Han
+  en: Attributed to Liu Xiang, Western Han dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Annals of Lü Buwei
 credit:
   zh: 战国·吕不韦等
-  en: Lü Buwei and others, Warring States
+  en: Lü Buwei and others, Warring States period
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Records of the Three Kingdoms
 credit:
   zh: 西晋·陈寿
-  en: Chen Shou, Western Jin
+  en: Chen Shou, Western Jin dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Three Character Classic
 credit:
   zh: 旧题宋·王应麟
-  en: Attributed to Wang Yinglin, Song
+  en: Attributed to Wang Yinglin, Song dynasty
 licence: publicDomain

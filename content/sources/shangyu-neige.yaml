@@ -3,5 +3,5 @@ title:
   en: Edicts of the Yongzheng Emperor to the Grand Secretariat
 credit:
   zh: 清·允禄等编
-  en: Compiled by Yunlu and others, Qing
+  en: Compiled by Yunlu and others, Qing dynasty
 licence: publicDomain

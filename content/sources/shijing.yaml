@@ -3,5 +3,5 @@ title:
   en: Book of Songs
 credit:
   zh: 周·佚名
-  en: Anonymous, Zhou
+  en: Anonymous, Zhou dynasty
 licence: publicDomain

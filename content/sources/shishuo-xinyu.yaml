@@ -3,5 +3,5 @@ title:
   en: Shishuo Xinyu (A New Account of the Tales of the World)
 credit:
   zh: 南朝宋·刘义庆
-  en: Liu Yiqing, Liu Song
+  en: Liu Yiqing, Liu Song dynasty
 licence: publicDomain

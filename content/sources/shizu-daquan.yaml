@@ -3,5 +3,5 @@ title:
   en: Shizu Daquan (Compendium of Clans)
 credit:
   zh: 元·佚名
-  en: Anonymous, Yuan
+  en: Anonymous, Yuan dynasty
 licence: publicDomain

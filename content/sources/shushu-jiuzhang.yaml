@@ -3,5 +3,5 @@ title:
   en: Mathematical Treatise in Nine Sections
 credit:
   zh: 宋·秦九韶
-  en: Qin Jiushao, Song
+  en: Qin Jiushao, Song dynasty
 licence: publicDomain

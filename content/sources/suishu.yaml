@@ -3,5 +3,5 @@ title:
   en: Suishu (Book of Sui)
 credit:
   zh: 唐·魏徵等
-  en: Wei Zheng and others, Tang
+  en: Wei Zheng and others, Tang dynasty
 licence: publicDomain

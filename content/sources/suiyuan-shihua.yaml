@@ -3,5 +3,5 @@ title:
   en: Suiyuan Shihua (Remarks on Poetry from the Sui Garden)
 credit:
   zh: 清·袁枚
-  en: Yuan Mei, Qing
+  en: Yuan Mei, Qing dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Three Hundred Tang Poems
 credit:
   zh: 清·孙洙编
-  en: Compiled by Sun Zhu, Qing
+  en: Compiled by Sun Zhu, Qing dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Book of Wei
 credit:
   zh: 北齐·魏收
-  en: Wei Shou, Northern Qi
+  en: Wei Shou, Northern Qi dynasty
 licence: publicDomain

@@ -4,4 +4,4 @@ title:
 credit:
   zh: 翦伯赞
   en: Jian Bozan
-licence: publicDomain
+licence: factsOnly

@@ -4,4 +4,4 @@ title:
 credit:
   zh: 雾峰林氏
   en: The Lin family of Wufeng
-licence: publicDomain
+licence: factsOnly

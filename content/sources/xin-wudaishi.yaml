@@ -2,6 +2,6 @@ title:
   zh: 《新五代史》
   en: Xin Wudaishi (New History of the Five Dynasties)
 credit:
-  zh: 北宋·欧阳修
-  en: Ouyang Xiu, Northern Song
+  zh: 宋·欧阳修
+  en: Ouyang Xiu, Song dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Gazetteer of Xin’an
 credit:
   zh: 宋·罗愿
-  en: Luo Yuan, Song
+  en: Luo Yuan, Song dynasty
 licence: publicDomain

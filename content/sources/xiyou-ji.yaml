@@ -3,5 +3,5 @@ title:
   en: Journey to the West
 credit:
   zh: 明·吴承恩
-  en: Wu Cheng’en, Ming
+  en: Wu Cheng’en, Ming dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Xunzi
 credit:
   zh: 战国·荀况
-  en: Xun Kuang, Warring States
+  en: Xun Kuang, Warring States period
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Yinglian Conghua (Collected Notes on Couplets)
 credit:
   zh: 清·梁章钜等
-  en: Liang Zhangju and others, Qing
+  en: Liang Zhangju and others, Qing dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Yuanshi (History of Yuan)
 credit:
   zh: 明·宋濂等
-  en: Song Lian and others, Ming
+  en: Song Lian and others, Ming dynasty
 licence: publicDomain

@@ -3,5 +3,5 @@ title:
   en: Zhanguo Ce (Strategies of the Warring States)
 credit:
   zh: 西汉·刘向编
-  en: Compiled by Liu Xiang, Western Han
+  en: Compiled by Liu Xiang, Western Han dynasty
 licence: publicDomain
