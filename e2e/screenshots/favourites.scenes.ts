@@ -57,7 +57,11 @@ defineScenes({
   'favourites-new-list': { ...favourites, prepare: pressButtons('favourites:newList') },
   'favourites-name-error': {
     ...favourites,
-    prepare: pressButtons('favourites:newList', 'favourites:createList'),
+    prepare: async (page, t) => {
+      await pressButtons('favourites:newList')(page, t);
+      await page.locator('input:focus').waitFor();
+      await pressButtons('favourites:createList')(page, t);
+    },
   },
   'favourites-list-limit': {
     path: 'favourites',

@@ -13,7 +13,7 @@ export const MAX_LIST_COUNT = 50;
 
 type Favourite = Records['favourites'];
 type FavouriteData = Pick<UserData, 'lists' | 'favourites'>;
-export type FavouriteAddress = Pick<Favourite, 'listId' | 'surnameId'>;
+type FavouriteAddress = Pick<Favourite, 'listId' | 'surnameId'>;
 export type ListNameError = 'empty' | 'tooLong' | 'duplicate';
 
 export interface FavouriteList {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getSurnameId } from '@dev/getSurnameId';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { advanceTime, changeAppState, renderApp } from '@dev/testing/renderApp';
+import { isSwitchOn, setSwitch } from '@dev/testing/switches';
 
 const SCHEDULING_DELAY_MS = 2000;
 
@@ -16,13 +17,8 @@ async function openSettings(notifyTime) {
   return { ...app, notifier: app.services.notifier };
 }
 
-function getReminderSwitch() {
-  return screen.getByRole('switch', { name: 'Daily reminder' });
-}
-
 async function setReminderSwitch(isOn) {
-  fireEvent(getReminderSwitch(), 'valueChange', isOn);
-  await advanceTime(0);
+  await setSwitch('Daily reminder', isOn);
   await advanceTime(SCHEDULING_DELAY_MS);
 }
 
@@ -109,7 +105,7 @@ test('a denied permission turns the switch off', async () => {
 
   await setReminderSwitch(true);
 
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isSwitchOn('Daily reminder')).toBe(false);
 });
 
 test('a denied permission leads to the system settings', async () => {
@@ -128,7 +124,7 @@ test('a revoked permission turns the switch off on return to the foreground', as
 
   await changeAppState('active');
 
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isSwitchOn('Daily reminder')).toBe(false);
 });
 
 describe('a pressed notification', () => {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getSetting } from '@/user-data/userData';
 import { getSurnameId } from '@dev/getSurnameId';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
+import { isSwitchOn, setSwitch } from '@dev/testing/switches';
 
 const TIP_URL = 'https://example.com/tip';
 
@@ -51,9 +52,7 @@ test('the preview follows the text size', async () => {
 test('turning Show English off removes English from the preview', async () => {
   await renderApp({ path: 'settings' });
 
-  await act(async () =>
-    fireEvent(screen.getByRole('switch', { name: 'Show English' }), 'valueChange', false),
-  );
+  await setSwitch('Show English', false);
 
   expect(screen.queryByText(/^Zhao, Qian/)).toBeNull();
 });
@@ -61,13 +60,14 @@ test('turning Show English off removes English from the preview', async () => {
 test('Show English is on and disabled in English-only mode', async () => {
   await renderApp({ path: 'settings', settings: { readingMode: 'en', showEnglish: false } });
 
-  expect(screen.getByRole('switch', { name: 'Show English', checked: true })).toBeDisabled();
+  expect(isSwitchOn('Show English')).toBe(true);
+  expect(screen.getByLabelText('Show English')).toBeDisabled();
 });
 
 test('turning Show pinyin off hides the reading of My surname', async () => {
   await renderApp({ path: 'settings', settings: { mySurnameId: getSurnameId('陈') } });
 
-  fireEvent(screen.getByRole('switch', { name: 'Show pinyin' }), 'valueChange', false);
+  await setSwitch('Show pinyin', false);
 
   expect(await screen.findByRole('button', { name: 'My surname, 陈' })).toBeVisible();
 });

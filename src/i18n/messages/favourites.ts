@@ -17,7 +17,7 @@ export const favourites = defineMessages({
     edit: 'Edit',
     removeSurname: 'Remove {{name}}',
     listName: 'List name',
-    listNameExample: 'Family, classmates, to learn…',
+    listNameExample: 'Family, friends…',
     listNameError: {
       empty: 'Give the list a name.',
       tooLong: 'Use {{max}} characters or fewer.',
@@ -58,7 +58,7 @@ export const favourites = defineMessages({
     edit: '编辑',
     removeSurname: '移除{{name}}',
     listName: '列表名称',
-    listNameExample: '家人、同学、想学的姓……',
+    listNameExample: '家人、同学……',
     listNameError: {
       empty: '请给列表起个名字。',
       tooLong: '名称最多 {{max}} 个字。',
@@ -96,7 +96,7 @@ export const favourites = defineMessages({
     edit: '編輯',
     removeSurname: '移除{{name}}',
     listName: '清單名稱',
-    listNameExample: '家人、同學、想學的姓……',
+    listNameExample: '家人、同學……',
     listNameError: {
       empty: '請替清單取個名字。',
       tooLong: '名稱最多 {{max}} 個字。',

@@ -112,7 +112,7 @@ export const settings = defineMessages({
     guide: {
       UsageGuide: '使用指南',
       WidgetGuide: '小组件',
-      ShortcutGuide: '快捷指令与控件',
+      ShortcutGuide: '快捷方式与控件',
       Onboarding: '重看欢迎页',
     },
     link: {
