@@ -27,9 +27,12 @@ function createPhoneProject(platform) {
     moduleNameMapper: { ...moduleNameMapper, ...preset.moduleNameMapper },
     transform: {
       '\\.(bin|css|dat)$': '<rootDir>/dev/testing/assetTransformer.js',
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
       ...preset.transform,
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    // Jest's lookup of a global is slow enough to dominate the geometry tests.
+    sandboxInjectedGlobals: ['Math'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
   };
 }

@@ -1,1 +1,6 @@
 declare module '*.css';
+
+declare module '*.bin' {
+  const assetModule: number;
+  export default assetModule;
+}

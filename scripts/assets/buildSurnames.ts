@@ -47,6 +47,7 @@ export function buildSurnames(
       id,
       hanzi,
       traditional,
+      variantForms: entry.variantForms,
       pinyin,
       zhuyin: convertToZhuyin(pinyin),
       alternateReadings: entry.alternateReadings,

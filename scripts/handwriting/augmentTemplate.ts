@@ -3,7 +3,7 @@ import {
   measureDistance,
   type Polyline,
   type Vector,
-} from '@/features/handwriting/domain/geometry';
+} from '@/design-system/drawing/geometry';
 
 import { sampleGaussian, shuffleItems, type Random } from './random';
 

@@ -6,7 +6,7 @@ import {
   type Point,
   type Polyline,
   type Vector,
-} from '@/features/handwriting/domain/geometry';
+} from '@/design-system/drawing/geometry';
 import { computeMoments, normalizeStrokes } from '@/features/handwriting/domain/normalizeStrokes';
 import { simplifyStrokes } from '@/features/handwriting/domain/simplifyStrokes';
 

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 
 import { z } from 'zod';
 
-import type { Point } from '@/features/handwriting/domain/geometry';
+import type { Point } from '@/design-system/drawing/geometry';
 
 const DATA_DIRECTORY = dirname(require.resolve('hanzi-writer-data/package.json'));
 /** hanzi-writer-data has y pointing up, with the top of the em square at this value. */

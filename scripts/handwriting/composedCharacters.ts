@@ -1,4 +1,4 @@
-import type { Point } from '@/features/handwriting/domain/geometry';
+import type { Point } from '@/design-system/drawing/geometry';
 
 import { readMedians } from './characterData';
 

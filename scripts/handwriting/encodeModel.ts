@@ -1,4 +1,4 @@
-import type { Polyline } from '@/features/handwriting/domain/geometry';
+import type { Polyline } from '@/design-system/drawing/geometry';
 import {
   HEADER_BYTE_LENGTH,
   MAX_PINYIN_LENGTH,

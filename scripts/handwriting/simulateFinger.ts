@@ -1,8 +1,4 @@
-import {
-  measureLength,
-  resamplePolyline,
-  type Point,
-} from '@/features/handwriting/domain/geometry';
+import { measureLength, resamplePolyline, type Point } from '@/design-system/drawing/geometry';
 
 import { sampleGaussian, type Random } from './random';
 

@@ -4,12 +4,12 @@ import { join } from 'node:path';
 
 import { pinyin } from 'pinyin-pro';
 
+import type { Polyline } from '@/design-system/drawing/geometry';
 import {
   extractFeatures,
   FEATURE_COUNT,
   projectFeatures,
 } from '@/features/handwriting/domain/features';
-import type { Polyline } from '@/features/handwriting/domain/geometry';
 import { estimateInkProbabilities } from '@/features/handwriting/domain/ligatures';
 import { EMBEDDING_SIZE } from '@/features/handwriting/domain/model';
 import { normalizeStrokes } from '@/features/handwriting/domain/normalizeStrokes';

@@ -31,6 +31,7 @@ export interface Surname {
   id: number;
   hanzi: string;
   traditional: string;
+  variantForms: string[];
   /** Tone-marked syllables, separated by a space; `zhuyin` likewise. */
   pinyin: string;
   zhuyin: string;

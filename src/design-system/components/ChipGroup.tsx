@@ -36,7 +36,7 @@ export function ChipGroup<Value>({
           ref={scrollViewRef}
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2 px-4"
+          contentContainerClassName="grow justify-center gap-2 px-4"
         >
           {chips}
         </ScrollView>

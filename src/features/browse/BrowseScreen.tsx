@@ -43,7 +43,7 @@ export function BrowseScreen(): ReactElement {
         />
       }
     >
-      <View className={clsx('pt-2', isWide && 'max-w-full self-center')}>
+      <View className="pt-2">
         <ChipGroup
           isScrollable
           label={t('dimensionLabel')}

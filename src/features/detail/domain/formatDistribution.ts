@@ -3,7 +3,7 @@ import type { i18n as I18n } from 'i18next';
 import type { Distribution, ProvinceGroup, SurnameDetail } from '@/catalog/types';
 import type { UiLanguage } from '@/i18n/languages';
 
-import { formatPopulation } from './formatPopulation';
+import { formatPopulation } from '@/catalog/formatPopulation';
 
 export type Population = NonNullable<SurnameDetail['population']>;
 

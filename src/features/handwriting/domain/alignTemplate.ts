@@ -1,4 +1,5 @@
-import type { Vector } from './geometry';
+import type { Vector } from '@/design-system/drawing/geometry';
+
 import type { SpanPair } from './matchSpans';
 import type { Segmentation } from './segmentation';
 import { createShape } from './spanShape';

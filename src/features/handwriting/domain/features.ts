@@ -1,4 +1,9 @@
-import { interpolatePoint, measureDistance, type Polyline, type Vector } from './geometry';
+import {
+  interpolatePoint,
+  measureDistance,
+  type Polyline,
+  type Vector,
+} from '@/design-system/drawing/geometry';
 
 const GRID_SIZE = 9;
 const ORIENTATION_COUNT = 4;

@@ -1,5 +1,5 @@
 // A ligature is the line that a finger leaves between two strokes when it is not lifted.
-import { measureDistance, type Polyline, type Vector } from './geometry';
+import { measureDistance, type Polyline, type Vector } from '@/design-system/drawing/geometry';
 
 const DIRECTION_BIN_COUNT = 16;
 const NEIGHBOR_DIRECTION_BIN_COUNT = 8;

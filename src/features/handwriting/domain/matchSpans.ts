@@ -1,4 +1,5 @@
-import { measureDistance } from './geometry';
+import { measureDistance } from '@/design-system/drawing/geometry';
+
 import type { Segment, Segmentation, Span } from './segmentation';
 import type { FindNearbySpans } from './spanLookup';
 import { correlateShapes } from './spanShape';

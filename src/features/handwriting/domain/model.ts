@@ -1,5 +1,6 @@
+import type { Polyline, Vector } from '@/design-system/drawing/geometry';
+
 import { FEATURE_COUNT } from './features';
-import type { Polyline, Vector } from './geometry';
 import { SEGMENT_CONTEXT_COUNT } from './ligatures';
 
 /** "XYHW" as a little-endian uint32. docs/handwriting.md describes the file layout. */

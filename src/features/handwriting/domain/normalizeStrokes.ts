@@ -1,4 +1,4 @@
-import { measureDistance, type Polyline, type Vector } from './geometry';
+import { measureDistance, type Polyline, type Vector } from '@/design-system/drawing/geometry';
 
 const STANDARD_DEVIATIONS_PER_UNIT = 4;
 

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import type { Point } from './geometry';
+import type { Point } from '@/design-system/drawing/geometry';
+
 import { decodeModel } from './model';
 import { recognizeCharacter } from './recognizeCharacter';
 import { readMedians } from '../../../../scripts/handwriting/characterData';

@@ -1,5 +1,6 @@
+import type { Point, Polyline } from '@/design-system/drawing/geometry';
+
 import { alignTemplate } from './alignTemplate';
-import type { Point, Polyline } from './geometry';
 import { estimateInkProbabilities } from './ligatures';
 import { matchSpans, type Drawing } from './matchSpans';
 import { getCharacter, getPinyin, getTemplate, type RecognizerModel } from './model';

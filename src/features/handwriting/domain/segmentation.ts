@@ -1,4 +1,5 @@
-import { measureDistance, measureLength, type Polyline } from './geometry';
+import { measureDistance, measureLength, type Polyline } from '@/design-system/drawing/geometry';
+
 import { describeShape, type SpanShape } from './spanShape';
 
 // Limits on a span that is only part of a stroke. They keep the span count linear.

@@ -1,5 +1,6 @@
+import type { Polyline } from '@/design-system/drawing/geometry';
+
 import { extractFeatures } from './features';
-import type { Polyline } from './geometry';
 import { getCharacter, type RecognizerModel } from './model';
 import { searchPrototypes } from './searchPrototypes';
 

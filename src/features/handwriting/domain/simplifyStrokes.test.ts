@@ -1,4 +1,5 @@
-import { measureLength, type Point } from './geometry';
+import { measureLength, type Point } from '@/design-system/drawing/geometry';
+
 import { simplifyStrokes } from './simplifyStrokes';
 import { createRandom } from '../../../../scripts/handwriting/random';
 import { simulateFinger } from '../../../../scripts/handwriting/simulateFinger';

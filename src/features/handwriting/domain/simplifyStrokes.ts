@@ -4,7 +4,7 @@ import {
   simplifyPolyline,
   type Point,
   type Polyline,
-} from './geometry';
+} from '@/design-system/drawing/geometry';
 
 /** These two limits bound the work on a scribble. No character has this many strokes. */
 const MAX_STROKE_COUNT = 64;

@@ -1,4 +1,5 @@
-import { measureDistance, type Vector } from './geometry';
+import { measureDistance, type Vector } from '@/design-system/drawing/geometry';
+
 import type { Span } from './segmentation';
 
 const CELL_SIZE = 0.1;

@@ -1,4 +1,9 @@
-import { computeCentroid, resamplePolyline, type Polyline, type Vector } from './geometry';
+import {
+  computeCentroid,
+  resamplePolyline,
+  type Polyline,
+  type Vector,
+} from '@/design-system/drawing/geometry';
 
 // How much curvature counts in a comparison, relative to the chord.
 const BEND_SCALE = 2;
