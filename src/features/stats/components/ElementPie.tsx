@@ -1,0 +1,80 @@
+import { arc, pie, type PieArcDatum } from 'd3-shape';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import type { FiveElement } from '@/catalog/vocabulary';
+import { AppText } from '@/design-system/components/AppText';
+import { CharacterCell } from '@/design-system/components/CharacterCell';
+import { Touchable } from '@/design-system/components/Touchable';
+import { useTheme } from '@/design-system/theme/ThemeContext';
+import { TOUCH_TARGET_SIZE } from '@/design-system/tokens/layout';
+import { SURNAME_COUNT } from '@/user-data/settings';
+
+import type { LabelledChartItem } from '../hooks/useChartItems';
+
+const RADIUS = 120;
+const DIAMETER = 2 * RADIUS;
+
+const createSlices = pie<LabelledChartItem>()
+  .sort(null)
+  .sortValues(null)
+  .padAngle(0.02)
+  .value(({ value }) => value);
+const sliceArc = arc<PieArcDatum<LabelledChartItem>>()
+  .innerRadius(RADIUS * 0.45)
+  .outerRadius(RADIUS)
+  .cornerRadius(6);
+
+export function ElementPie({ items }: { items: LabelledChartItem[] }): ReactElement {
+  const { t } = useTranslation('vocabulary');
+  const { colors } = useTheme();
+  const slices = createSlices(items);
+
+  return (
+    <View
+      className="my-3 items-center justify-center self-center"
+      style={{ width: DIAMETER, height: DIAMETER }}
+    >
+      <Svg
+        width={DIAMETER}
+        height={DIAMETER}
+        viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
+      >
+        {slices.map((slice) => (
+          <Path
+            key={slice.data.key}
+            d={sliceArc(slice) ?? ''}
+            fill={colors[slice.data.color]}
+            onPress={slice.data.openSurnames}
+          />
+        ))}
+      </Svg>
+      <AppText variant="title" className="absolute">
+        {SURNAME_COUNT}
+      </AppText>
+      {slices.map((slice) => {
+        const { key, label, value, openSurnames } = slice.data;
+        const [left, top] = sliceArc
+          .centroid(slice)
+          .map((offset) => RADIUS + offset - TOUCH_TARGET_SIZE / 2);
+        return (
+          <View key={key} className="absolute" style={{ left, top }}>
+            <Touchable
+              aria-label={`${label}, ${Math.round((100 * value) / SURNAME_COUNT)}%`}
+              onPress={openSurnames}
+            >
+              <CharacterCell
+                character={t(`element.${key as FiveElement}`, { lng: 'zh-Hans' })}
+                size={TOUCH_TARGET_SIZE}
+                face="serifBold"
+                color="card"
+              />
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
