@@ -1,3 +1,5 @@
+import './polyfillTextInputState';
+
 import { Asset } from 'expo-asset';
 
 import type { AppServices, AssetModule } from '@/platform/AppServices';

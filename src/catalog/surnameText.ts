@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 
-import type { Script } from '@/i18n/languages';
+import type { Script, UiLanguage } from '@/i18n/languages';
 import type { ReadingPreferences } from '@/user-data/readingPreferences';
 
 import { formatProperNoun } from './pinyin';
@@ -70,11 +70,12 @@ export function formatRank(i18n: I18n, surname: Surname, script: Script): string
 export function formatSpellingUsage(
   { t }: I18n,
   { languages = [], regions = [] }: Partial<Spelling>,
+  lng?: UiLanguage,
 ): string {
   const hasOnlyRegions =
     regions.length > 0 && languages.every((language) => language === 'mandarin');
   const names = hasOnlyRegions
-    ? regions.map((region) => t(`vocabulary:region.${region}`))
-    : languages.map((language) => t(`vocabulary:language.${language}`));
-  return names.join(t('common:listSeparator'));
+    ? regions.map((region) => t(`vocabulary:region.${region}`, { lng }))
+    : languages.map((language) => t(`vocabulary:language.${language}`, { lng }));
+  return names.join(t('common:listSeparator', { lng }));
 }

@@ -28,6 +28,7 @@ export function OptionList<Value>({
               onPress={() => onChange(option.value)}
               className="min-h-14 flex-row items-center gap-3 px-4 py-3"
             >
+              {option.leading}
               <View className="flex-1">
                 <AppText face={option.isUserText ? 'system' : undefined}>{option.label}</AppText>
                 {option.description !== undefined && (

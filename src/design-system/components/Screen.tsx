@@ -3,6 +3,8 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenFooter } from './ScreenFooter';
+
 interface ScreenProps {
   header: ReactNode;
   /** A `BottomBar`, which covers the bottom safe area itself. */
@@ -23,7 +25,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         <View className="flex-1" style={{ paddingBottom, paddingLeft: left, paddingRight: right }}>
           {children}
         </View>
-        {footer}
+        {footer && <ScreenFooter>{footer}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );

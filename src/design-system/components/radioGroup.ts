@@ -1,7 +1,10 @@
+import type { ReactNode } from 'react';
+
 export interface RadioOption<Value> {
   value: Value;
   label: string;
   description?: string;
+  leading?: ReactNode;
   /** True when the user typed `label`, which then renders in the system font. */
   isUserText?: boolean;
 }

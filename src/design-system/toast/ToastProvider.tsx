@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast, type ToastProps } from './Toast';
-import { ToastContext } from './ToastContext';
+import { FooterHeightContext, ToastContext } from './ToastContext';
 
 const TOAST_DURATION_MS = 5000;
-/** Clears the tab bar and the Detail action bar. */
-const BOTTOM_OFFSET = 72;
+const TAB_BAR_HEIGHT = 60;
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 
@@ -19,6 +18,7 @@ interface ToastProviderProps {
 
 export function ToastProvider({ persistentToasts, children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -34,10 +34,10 @@ export function ToastProvider({ persistentToasts, children }: ToastProviderProps
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
       <View
-        className="absolute w-full max-w-lg gap-2 self-center px-4"
-        style={[styles.overlay, { bottom: bottom + BOTTOM_OFFSET }]}
+        className="absolute w-full max-w-lg gap-2 self-center px-4 pb-3"
+        style={[styles.overlay, { bottom: Math.max(footerHeight, bottom + TAB_BAR_HEIGHT) }]}
       >
         {persistentToasts}
         {toast && (

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
-import { RowGroup } from '@/design-system/components/RowGroup';
+import { Card } from '@/design-system/components/Card';
+import { OptionList } from '@/design-system/components/OptionList';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { APP_ICONS } from '@/platform/SystemServices';
 
 import { AppIconImage } from './components/AppIconImage';
-import { AppIconOption } from './components/AppIconOption';
 import { IconPlaceholder } from './components/IconPlaceholder';
 import { UnavailableNotice } from './components/UnavailableNotice';
 import { useAppIcon } from './hooks/useAppIcon';
 
 const PREVIEW_SIZE = 104;
+const OPTION_SIZE = 56;
 
 export function AppIconScreen(): ReactElement {
   const { t } = useTranslation(['systemIntegration', 'common']);
@@ -31,19 +32,27 @@ export function AppIconScreen(): ReactElement {
           </View>
           <AppText variant="label">{t('common:appName')}</AppText>
         </View>
-        <View role="radiogroup" aria-label={t('icon.title')}>
-          <RowGroup footnote={Platform.OS === 'android' ? t('icon.androidNote') : undefined}>
-            {!isAvailable && <UnavailableNotice message={t('icon.previewOnly')} />}
-            {APP_ICONS.map((name) => (
-              <AppIconOption
-                key={name}
-                name={name}
-                isSelected={name === currentIcon}
-                onPress={() => selectIcon(name)}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        {!isAvailable && (
+          <Card>
+            <UnavailableNotice message={t('icon.previewOnly')} />
+          </Card>
+        )}
+        <OptionList
+          label={t('icon.title')}
+          options={APP_ICONS.map((name) => ({
+            value: name,
+            label: t(`icon.${name}.name`),
+            description: t(`icon.${name}.description`),
+            leading: <AppIconImage name={name} size={OPTION_SIZE} />,
+          }))}
+          value={currentIcon}
+          onChange={selectIcon}
+        />
+        {Platform.OS === 'android' && (
+          <AppText variant="caption" color="foregroundSubtle" className="-mt-3 px-1">
+            {t('icon.androidNote')}
+          </AppText>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -12,7 +12,8 @@ export const detail = defineMessages({
     fact: {
       rank: 'by population (2013)',
       countedWith: 'counted with it (2013)',
-      unrankedValue: '400+',
+      unrankedValue: 'Rare',
+      unranked: 'not in the top 400',
       classic: 'in the classic',
       extendedValue: 'Extended',
       extended: 'not in the classic',
@@ -117,7 +118,8 @@ export const detail = defineMessages({
     fact: {
       rank: '人口（2013）',
       countedWith: '人口计入此姓',
-      unrankedValue: '400+',
+      unrankedValue: '少见',
+      unranked: '未入前 400 位',
       classic: '百家姓',
       extendedValue: '增补',
       extended: '百家姓未收',
@@ -214,7 +216,8 @@ export const detail = defineMessages({
     fact: {
       rank: '人口（2013）',
       countedWith: '人口計入此姓',
-      unrankedValue: '400+',
+      unrankedValue: '少見',
+      unranked: '未入前 400 名',
       classic: '百家姓',
       extendedValue: '增補',
       extended: '百家姓未收',

@@ -18,7 +18,7 @@ interface ClanNameChipProps {
 export function ClanNameChip({ clanName, label, onPress }: ClanNameChipProps): ReactElement {
   const { mode } = useReadingPreferences();
   const text = createNamedText(clanName);
-  const textActionProps = useTextActionProps(text, mode === 'en' ? 'en' : 'zh');
+  const textActionProps = useTextActionProps(() => text, mode === 'en' ? 'en' : 'zh');
   return (
     <View className="max-w-full">
       <SpokenHighlight text={text} />

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { getChineseText } from '@/catalog/localizedText';
 import type { ClanName, Surname } from '@/catalog/types';
-import { AppText } from '@/design-system/components/AppText';
 import { Sheet } from '@/design-system/components/Sheet';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { Caption } from './Caption';
 import { ClanNameChip } from './ClanNameChip';
 import { ClanNameExplanation } from './ClanNameExplanation';
 import { ParagraphContext, useParagraphContext } from '../ParagraphContext';
@@ -44,9 +44,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
     <>
       {KINDS.filter((kind) => clanNames.some((clanName) => clanName.kind === kind)).map((kind) => (
         <View key={kind} className="gap-1">
-          <AppText variant="caption" color="foregroundSubtle">
-            {t(`clan.${kind}Hint`)}
-          </AppText>
+          <Caption formatMessage={(lng) => t(`clan.${kind}Hint`, { lng })} />
           <View className="flex-row flex-wrap gap-x-2">
             {clanNames
               .filter((clanName) => clanName.kind === kind)

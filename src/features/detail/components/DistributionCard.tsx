@@ -4,24 +4,32 @@ import { View } from 'react-native';
 
 import { useProvinceMap } from '@/catalog/queries';
 import type { SurnameDetail } from '@/catalog/types';
-import { AppText } from '@/design-system/components/AppText';
 import { Card } from '@/design-system/components/Card';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
 import { QueryContent } from '@/design-system/components/QueryContent';
 import { Tag } from '@/design-system/components/Tag';
+import type { UiLanguage } from '@/i18n/languages';
 
+import { Caption } from './Caption';
 import { DistributionLegend } from './DistributionLegend';
 import { DistributionMap } from './DistributionMap';
 import { PopulationNote } from './PopulationNote';
-import { useFormatSource } from '../hooks/useFormatSource';
+import { formatSource } from '../domain/paragraphs';
 
 export function DistributionCard({ detail }: { detail: SurnameDetail }): ReactElement {
-  const { t } = useTranslation('detail');
-  const formatSource = useFormatSource();
+  const { t, i18n } = useTranslation('detail');
   const mapQuery = useProvinceMap();
   const [periodIndex, setPeriodIndex] = useState(detail.distribution.length - 1);
   const distribution = detail.distribution[periodIndex]!;
   const hasShares = distribution.provinceGroups.some(({ share }) => share !== null);
+
+  function formatCaption(lng: UiLanguage): string {
+    return [
+      t(distribution.period === 'origin' ? 'map.originCaption' : 'map.caption', { lng }),
+      hasShares ? t('map.shareCaption', { lng }) : '',
+      t('map.source', { lng, source: formatSource(i18n, distribution.source, lng) }),
+    ].join('');
+  }
 
   return (
     <Card className="gap-3 p-4">
@@ -44,11 +52,7 @@ export function DistributionCard({ detail }: { detail: SurnameDetail }): ReactEl
         {(map) => <DistributionMap map={map} groups={distribution.provinceGroups} />}
       </QueryContent>
       <DistributionLegend distribution={distribution} />
-      <AppText variant="caption" color="foregroundSubtle">
-        {t(distribution.period === 'origin' ? 'map.originCaption' : 'map.caption') +
-          (hasShares ? t('map.shareCaption') : '') +
-          t('map.source', { source: formatSource(distribution.source) })}
-      </AppText>
+      <Caption formatMessage={formatCaption} />
       {detail.population && <PopulationNote population={detail.population} />}
     </Card>
   );

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SurnameDetail } from '@/catalog/types';
-import { AppText } from '@/design-system/components/AppText';
 import { Callout } from '@/design-system/components/Callout';
+import type { UiLanguage } from '@/i18n/languages';
 
+import { Caption } from './Caption';
 import { ClanNames } from './ClanNames';
 import { CoupletCard } from './CoupletCard';
 import { DistributionCard } from './DistributionCard';
@@ -23,7 +24,14 @@ interface EntrySectionsProps {
 
 export function EntrySections({ detail, registerSection }: EntrySectionsProps): ReactElement {
   const { t } = useTranslation(['detail', 'common']);
-  const missingTopics = listMissingSections(detail).map((name) => t(`missingTopic.${name}`));
+  const missingSections = listMissingSections(detail);
+
+  function formatMissingSections(lng: UiLanguage): string {
+    const topics = missingSections
+      .map((name) => t(`missingTopic.${name}`, { lng }))
+      .join(t('common:listSeparator', { lng }));
+    return t('nothingRecorded', { lng, topics });
+  }
 
   const contents: Record<SectionName, ReactNode> = {
     origins: (
@@ -52,11 +60,7 @@ export function EntrySections({ detail, registerSection }: EntrySectionsProps): 
     ),
     sources: (
       <>
-        {missingTopics.length > 0 && (
-          <AppText variant="label" color="foregroundMuted">
-            {t('nothingRecorded', { topics: missingTopics.join(t('common:listSeparator')) })}
-          </AppText>
-        )}
+        {missingSections.length > 0 && <Caption formatMessage={formatMissingSections} />}
         <SourceList sourceIds={detail.sources} />
       </>
     ),

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDetail } from '@/catalog/queries';
 import type { Surname } from '@/catalog/types';
 import { QueryContent } from '@/design-system/components/QueryContent';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
+import { useTheme } from '@/design-system/theme/ThemeContext';
 
 import { EntrySections } from './EntrySections';
 import { KeyFacts } from './KeyFacts';
@@ -22,6 +23,7 @@ import type { ReadAloud } from '../hooks/useReadAloud';
 import { useSectionScroll } from '../hooks/useSectionScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 64;
+const SIDEBAR_MIN_WINDOW_WIDTH = 1000;
 
 interface EntryViewProps {
   surname: Surname;
@@ -50,35 +52,53 @@ export function EntryView({
   const { viewportRef, contentStartRef, handleDragStart, handleDragEnd, scrollIntoView } =
     useHighlightScroll(scrollViewRef);
 
+  const hasSidebar =
+    useWindowDimensions().width / Math.max(1, useTheme().textScale) >= SIDEBAR_MIN_WINDOW_WIDTH;
+
+  const overview = (
+    <View className="gap-3">
+      <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
+      <KeyFacts surname={surname} />
+      {detailQuery.data && <SpellingList detail={detailQuery.data} />}
+      <NoteCard surnameId={surname.id} />
+    </View>
+  );
+
   return (
     <ParagraphProvider readAloud={readAloud} scrollIntoView={scrollIntoView}>
-      {!detailQuery.isError && (
-        <SectionLinks
-          sections={sections}
-          activeSection={activeSection}
-          onSelect={scrollToSection}
-        />
-      )}
-      <View ref={viewportRef} collapsable={false} className="flex-1">
-        <ScrollContent
-          ref={scrollViewRef}
-          onContentSizeChange={measureSections}
-          onScroll={updateActiveSection}
-          onScrollBeginDrag={handleDragStart}
-          onScrollEndDrag={handleDragEnd}
-          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        >
-          <View ref={contentStartRef} collapsable={false} className="gap-3">
-            <SurnameSummary surname={surname} />
-            <KeyFacts surname={surname} />
-            {detailQuery.data && <SpellingList detail={detailQuery.data} />}
+      <View className="flex-1 flex-row">
+        {hasSidebar && (
+          <View className="w-1/3 border-r border-outline">
+            <ScrollContent>{overview}</ScrollContent>
           </View>
-          <NoteCard surnameId={surname.id} />
-          <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
-            {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
-          </QueryContent>
-          <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
-        </ScrollContent>
+        )}
+        <View className="flex-1">
+          {!detailQuery.isError && (
+            <SectionLinks
+              sections={sections}
+              activeSection={activeSection}
+              onSelect={scrollToSection}
+            />
+          )}
+          <View ref={viewportRef} collapsable={false} className="flex-1">
+            <ScrollContent
+              ref={scrollViewRef}
+              onContentSizeChange={measureSections}
+              onScroll={updateActiveSection}
+              onScrollBeginDrag={handleDragStart}
+              onScrollEndDrag={handleDragEnd}
+              scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            >
+              <View ref={contentStartRef} collapsable={false}>
+                {!hasSidebar && overview}
+              </View>
+              <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
+                {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
+              </QueryContent>
+              <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
+            </ScrollContent>
+          </View>
+        </View>
       </View>
     </ParagraphProvider>
   );

@@ -3,56 +3,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSurname } from '@/catalog/surnames';
-import { getCharacters, getStrokeCount } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
-import { Card } from '@/design-system/components/Card';
+import { CARD_CLASS_NAME } from '@/design-system/components/Card';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
-import { useTheme } from '@/design-system/theme/ThemeContext';
-import type { ColorName } from '@/design-system/tokens/colors';
+import type { UiLanguage } from '@/i18n/languages';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-interface Fact {
-  value: string;
-  caption: string;
-  color?: ColorName;
-}
+import { MessageView } from './MessageView';
+import { listKeyFacts } from '../domain/listKeyFacts';
 
 export function KeyFacts({ surname }: { surname: Surname }): ReactElement {
-  const { t } = useTranslation(['detail', 'catalog', 'vocabulary']);
-  const { script } = useTheme();
+  const { t, i18n } = useTranslation('common');
+  const { script, uiLanguage } = useReadingPreferences();
   const isCompact = useIsCompact();
-  const { popRank, countedWithId, classicIndex, element } = surname;
-  const strokeCount = getStrokeCount(surname, script);
-  const formatPosition = (count: number): string => t('catalog:position', { count, ordinal: true });
 
-  const facts: Fact[] = [
-    countedWithId === null
-      ? {
-          value: popRank === null ? t('fact.unrankedValue') : formatPosition(popRank),
-          caption: t('fact.rank'),
-        }
-      : { value: getCharacters(getSurname(countedWithId), script), caption: t('fact.countedWith') },
-    classicIndex === null
-      ? { value: t('fact.extendedValue'), caption: t('fact.extended') }
-      : { value: formatPosition(classicIndex), caption: t('fact.classic') },
-    { value: String(strokeCount), caption: t('fact.strokes', { count: strokeCount }) },
-    {
-      value: t(`vocabulary:element.${element}`, { lng: 'zh-Hans' }),
-      caption: t('fact.element', { element: t(`vocabulary:element.${element}`) }),
-      color: element,
-    },
-  ];
+  function formatFacts(lng: UiLanguage): string {
+    return listKeyFacts(i18n, surname, script, lng)
+      .map(({ value, caption }) => `${value} ${caption}`)
+      .join(t('listSeparator', { lng }));
+  }
 
   return (
-    <Card className={clsx('flex-row gap-y-3 py-2.5', isCompact && 'flex-wrap')}>
-      {facts.map(({ value, caption, color }, index) => (
+    <MessageView
+      formatMessage={formatFacts}
+      className={clsx(CARD_CLASS_NAME, 'flex-row gap-y-3 py-2.5', isCompact && 'flex-wrap')}
+    >
+      {listKeyFacts(i18n, surname, script, uiLanguage).map(({ value, caption, color }, index) => (
         <View
           key={index}
-          accessible
           className={clsx(
-            'items-center border-outline px-2',
-            isCompact ? 'w-1/2' : 'shrink grow',
+            'items-center border-outline px-1.5',
+            isCompact ? 'w-1/2' : 'grow',
+            !isCompact && index < 2 && 'shrink',
             (isCompact ? index % 2 === 1 : index > 0) && 'border-l',
           )}
         >
@@ -64,6 +47,6 @@ export function KeyFacts({ surname }: { surname: Surname }): ReactElement {
           </AppText>
         </View>
       ))}
-    </Card>
+    </MessageView>
   );
 }

@@ -16,7 +16,7 @@ export function ParagraphView({
   className,
   children,
 }: ParagraphViewProps): ReactElement {
-  const textActionProps = useTextActionProps(text, language);
+  const textActionProps = useTextActionProps(() => text, language);
   return (
     <Pressable android_disableSound className={className} {...textActionProps}>
       <SpokenHighlight text={text} language={language} />

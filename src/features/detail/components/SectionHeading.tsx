@@ -17,7 +17,7 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
   const { mode, script, primaryLanguage } = useReadingPreferences();
   const text = createSectionText(i18n, name);
   const titles = { zh: getChineseText(text, script), en: text.en };
-  const textActionProps = useTextActionProps(text, mode === 'en' ? 'en' : 'zh');
+  const textActionProps = useTextActionProps(() => text, mode === 'en' ? 'en' : 'zh');
 
   return (
     <Pressable

@@ -5,34 +5,47 @@ import { ScrollView, View } from 'react-native';
 import { formatSpellingUsage } from '@/catalog/surnameText';
 import type { SurnameDetail } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import type { UiLanguage } from '@/i18n/languages';
+
+import { MessageView } from './MessageView';
 
 export function SpellingList({ detail }: { detail: SurnameDetail }): ReactElement {
   const { t, i18n } = useTranslation('detail');
+  const { isWide } = useWindowLayout();
   const items = [
     ...detail.spellings.map((spelling) => ({
       text: spelling.text,
-      usage: formatSpellingUsage(i18n, spelling),
+      formatUsage: (lng?: UiLanguage) => formatSpellingUsage(i18n, spelling, lng),
     })),
-    { text: detail.wadeGiles, usage: t('wadeGiles') },
-    ...detail.variantForms.map((text) => ({ text, usage: t('variantForm') })),
+    { text: detail.wadeGiles, formatUsage: (lng?: UiLanguage) => t('wadeGiles', { lng }) },
+    ...detail.variantForms.map((text) => ({
+      text,
+      formatUsage: (lng?: UiLanguage) => t('variantForm', { lng }),
+    })),
   ];
+  const chips = items.map(({ text, formatUsage }, index) => (
+    <MessageView
+      key={index}
+      formatMessage={(lng) => `${text} ${formatUsage(lng)}`}
+      className="rounded-lg border border-outline bg-card px-3 py-1"
+    >
+      <AppText variant="label" color="foregroundMuted">
+        <AppText variant="labelStrong">{text}</AppText>
+        {` ${formatUsage()}`}
+      </AppText>
+    </MessageView>
+  ));
 
+  if (isWide) return <View className="flex-row flex-wrap gap-2">{chips}</View>;
   return (
     <ScrollView
       horizontal
-      focusable
       showsHorizontalScrollIndicator={false}
       className="-mx-4"
       contentContainerClassName="gap-2 px-4"
     >
-      {items.map(({ text, usage }, index) => (
-        <View key={index} className="rounded-full border border-outline bg-card px-3 py-1">
-          <AppText variant="label" color="foregroundMuted">
-            <AppText variant="labelStrong">{text}</AppText>
-            {` ${usage}`}
-          </AppText>
-        </View>
-      ))}
+      {chips}
     </ScrollView>
   );
 }

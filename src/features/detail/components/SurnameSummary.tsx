@@ -18,12 +18,17 @@ import { createTitleText } from '../domain/paragraphs';
 const GRID_WIDTH_RATIOS = { beside: 0.39, stacked: 0.5 };
 const MAX_GRID_SIZE = 220;
 
-export function SurnameSummary({ surname }: { surname: Surname }): ReactElement {
+interface SurnameSummaryProps {
+  surname: Surname;
+  isInSidebar: boolean;
+}
+
+export function SurnameSummary({ surname, isInSidebar }: SurnameSummaryProps): ReactElement {
   const { t } = useTranslation(['detail', 'catalog', 'common']);
   const preferences = useReadingPreferences();
   const { script, showGlosses, phoneticSystem } = preferences;
   const { width, isWide } = useWindowLayout();
-  const isStacked = useIsCompact() || (surname.isCompound && !isWide);
+  const isStacked = useIsCompact() || isInSidebar || (surname.isCompound && !isWide);
   const gridSize = Math.min(
     width * GRID_WIDTH_RATIOS[isStacked ? 'stacked' : 'beside'],
     MAX_GRID_SIZE,

@@ -1,9 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 
+import { formatPopulation } from '@/catalog/formatPopulation';
 import type { Distribution, ProvinceGroup, SurnameDetail } from '@/catalog/types';
 import type { UiLanguage } from '@/i18n/languages';
-
-import { formatPopulation } from '@/catalog/formatPopulation';
 
 export type Population = NonNullable<SurnameDetail['population']>;
 

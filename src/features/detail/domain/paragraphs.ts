@@ -83,18 +83,11 @@ export function createPopulationText(i18n: I18n, population: Population): Locali
   return localizeMessage((lng) => formatPopulationNote(i18n, population, lng));
 }
 
-export function createSourceText({ t }: I18n, sourceId: string): LocalizedText {
+export function formatSource({ t }: I18n, sourceId: string, lng: UiLanguage): string {
   const { title, credit } = getSource(sourceId);
-
-  function formatCitation(lng: UiLanguage, script = selectScript(lng, 'simplified')): string {
-    return t('detail:sourceCitation', {
-      lng,
-      title: getLocalizedText(title, getContentLanguage(lng), script),
-      credit: getLocalizedText(credit, getContentLanguage(lng), script),
-    });
-  }
-
-  return { ...localizeMessage(formatCitation), enHant: formatCitation('en', 'traditional') };
+  const getText = (text: LocalizedText): string =>
+    getLocalizedText(text, getContentLanguage(lng), selectScript(lng, 'simplified'));
+  return t('detail:sourceCitation', { lng, title: getText(title), credit: getText(credit) });
 }
 
 /** Returns the paragraphs that Listen reads, in page order. It omits the sources and earlier maps. */

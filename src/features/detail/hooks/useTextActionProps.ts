@@ -14,14 +14,14 @@ type TextActionProps = Pick<
 
 /** Returns the props that open the text actions. `language` defaults to the interface language. */
 export function useTextActionProps(
-  text: LocalizedText,
+  getText: () => LocalizedText,
   language?: ContentLanguage,
 ): TextActionProps {
   const { t } = useTranslation('detail');
   const { uiLanguage } = useReadingPreferences();
   const { openTextActions } = useParagraphContext();
   const openActions = (): void =>
-    openTextActions({ text, language: language ?? getContentLanguage(uiLanguage) });
+    openTextActions({ text: getText(), language: language ?? getContentLanguage(uiLanguage) });
   return {
     onLongPress: openActions,
     accessibilityActions: [{ name: 'longpress', label: t('textActions.open') }],
