@@ -8,7 +8,6 @@
 白: { pinyin: bái, element: water }
 柏: { pinyin: bǎi, element: wood }
 邦: { pinyin: bāng, element: water }
-蓓: { pinyin: bèi, element: wood }
 北: { pinyin: běi, element: water }
 本: { pinyin: běn, element: wood }
 璧: { pinyin: bì, element: earth }
@@ -38,7 +37,6 @@
 程: { pinyin: chéng, element: fire }
 驰: { traditional: 馳, pinyin: chí, element: fire }
 崇: { pinyin: chóng, element: metal }
-翀: { pinyin: chōng, element: fire }
 楚: { pinyin: chǔ, element: metal }
 初: { pinyin: chū, element: metal }
 川: { pinyin: chuān, element: metal }
@@ -51,7 +49,6 @@
 达: { traditional: 達, pinyin: dá, element: fire }
 岱: { pinyin: dài, element: fire }
 黛: { pinyin: dài, element: fire }
-萏: { pinyin: dàn, element: wood }
 丹: { pinyin: dān, element: fire }
 道: { pinyin: dào, element: fire }
 德: { pinyin: dé, element: fire }
@@ -97,7 +94,6 @@
 汉: { traditional: 漢, pinyin: hàn, element: water }
 翰: { pinyin: hàn, element: water }
 瀚: { pinyin: hàn, element: water }
-菡: { pinyin: hàn, element: wood }
 航: { pinyin: háng, element: water }
 豪: { pinyin: háo, element: water }
 浩: { pinyin: hào, element: water }
@@ -121,7 +117,6 @@
 祜: { pinyin: hù, element: water }
 华: { traditional: 華, pinyin: huá, element: water }
 画: { traditional: 畫, pinyin: huà, element: earth }
-桦: { traditional: 樺, pinyin: huà, element: wood }
 怀: { traditional: 懷, pinyin: huái, element: water }
 焕: { traditional: 煥, pinyin: huàn, element: fire }
 欢: { traditional: 歡, pinyin: huān, element: water }
@@ -137,7 +132,6 @@
 家: { pinyin: jiā, element: wood }
 葭: { pinyin: jiā, element: wood }
 佳: { pinyin: jiā, element: wood }
-珈: { pinyin: jiā, element: wood }
 健: { pinyin: jiàn, element: wood }
 江: { pinyin: jiāng, element: water }
 捷: { pinyin: jié, element: metal }
@@ -147,7 +141,6 @@
 晋: { traditional: 晉, pinyin: jìn, element: fire }
 锦: { traditional: 錦, pinyin: jǐn, element: metal }
 瑾: { pinyin: jǐn, element: fire }
-槿: { pinyin: jǐn, element: wood }
 金: { pinyin: jīn, element: metal }
 衿: { pinyin: jīn, element: wood }
 静: { traditional: 靜, pinyin: jìng, element: metal }
@@ -188,7 +181,6 @@
 蕾: { pinyin: lěi, element: wood }
 黎: { pinyin: lí, element: fire }
 立: { pinyin: lì, element: fire }
-莉: { pinyin: lì, element: wood }
 礼: { traditional: 禮, pinyin: lǐ, element: fire }
 里: { variants: 裡裏, pinyin: lǐ, element: fire }
 莲: { traditional: 蓮, pinyin: lián, element: wood }
@@ -204,7 +196,6 @@
 凌: { variants: 淩, pinyin: líng, element: fire }
 铃: { traditional: 鈴, pinyin: líng, element: metal }
 玲: { pinyin: líng, element: fire }
-菱: { pinyin: líng, element: wood }
 令: { pinyin: lìng, element: fire }
 岭: { traditional: 嶺, pinyin: lǐng, element: earth }
 珑: { traditional: 瓏, pinyin: lóng, element: fire }
@@ -214,7 +205,6 @@
 璐: { pinyin: lù, element: fire }
 峦: { traditional: 巒, pinyin: luán, element: earth }
 萝: { traditional: 蘿, pinyin: luó, element: wood }
-珞: { pinyin: luò, element: fire }
 洛: { pinyin: luò, element: water }
 曼: { pinyin: màn, element: water }
 满: { traditional: 滿, pinyin: mǎn, element: water }
@@ -227,7 +217,6 @@
 苗: { pinyin: miáo, element: water }
 妙: { pinyin: miào, element: water }
 淼: { pinyin: miǎo, element: water }
-旻: { pinyin: mín, element: fire }
 敏: { pinyin: mǐn, element: water }
 鸣: { traditional: 鳴, pinyin: míng, element: water }
 明: { pinyin: míng, element: fire }
@@ -235,7 +224,6 @@
 铭: { traditional: 銘, pinyin: míng, element: metal }
 茗: { pinyin: míng, element: wood }
 墨: { pinyin: mò, element: water }
-茉: { pinyin: mò, element: wood }
 穆: { pinyin: mù, element: metal }
 沐: { pinyin: mù, element: water }
 木: { pinyin: mù, element: wood }
@@ -243,12 +231,10 @@
 南: { pinyin: nán, element: fire }
 楠: { pinyin: nán, element: wood }
 霓: { pinyin: ní, element: water }
-妮: { pinyin: nī, element: fire }
 年: { pinyin: nián, element: fire }
 念: { pinyin: niàn, element: fire }
 宁: { traditional: 寧, variants: 甯, pinyin: níng, element: fire }
 凝: { pinyin: níng, element: water }
-柠: { traditional: 檸, pinyin: níng, element: wood }
 暖: { pinyin: nuǎn, element: fire }
 诺: { traditional: 諾, pinyin: nuò, element: fire }
 鸥: { traditional: 鷗, pinyin: ōu, element: earth }
@@ -349,7 +335,6 @@
 水: { pinyin: shuǐ, element: water }
 舜: { pinyin: shùn, element: metal }
 硕: { traditional: 碩, pinyin: shuò, element: earth }
-烁: { traditional: 爍, pinyin: shuò, element: fire }
 铄: { traditional: 鑠, pinyin: shuò, element: metal }
 斯: { pinyin: sī, element: metal }
 思: { pinyin: sī, element: metal }
@@ -485,7 +470,6 @@
 垚: { pinyin: yáo, element: earth }
 曜: { pinyin: yào, element: fire }
 耀: { pinyin: yào, element: fire }
-窈: { pinyin: yǎo, element: fire }
 叶: { traditional: 葉, pinyin: yè, element: earth }
 烨: { traditional: 燁, pinyin: yè, element: fire }
 晔: { traditional: 曄, pinyin: yè, element: fire }
@@ -518,7 +502,6 @@
 茵: { pinyin: yīn, element: wood }
 莹: { traditional: 瑩, pinyin: yíng, element: wood }
 盈: { pinyin: yíng, element: water }
-滢: { traditional: 瀅, pinyin: yíng, element: water }
 映: { pinyin: yìng, element: fire }
 影: { pinyin: yǐng, element: earth }
 颖: { traditional: 穎, pinyin: yǐng, element: wood }
@@ -590,7 +573,6 @@
 正: { pinyin: zhèng, element: metal }
 峥: { traditional: 崢, pinyin: zhēng, element: earth }
 铮: { traditional: 錚, pinyin: zhēng, element: metal }
-筝: { traditional: 箏, pinyin: zhēng, element: wood }
 志: { pinyin: zhì, element: fire }
 致: { pinyin: zhì, element: fire }
 智: { pinyin: zhì, element: fire }

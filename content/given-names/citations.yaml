@@ -82,8 +82,8 @@
   names: [永言]
 - source: 诗经
   title: 大雅·文王有声
-  line: 诒厥孙谋，以燕翼子
-  en: He left plans for his heirs, to shelter his children.
+  line: 以燕翼子
+  en: To give his children peace and shelter.
   names: [子翼]
 - source: 诗经
   title: 大雅·棫朴
@@ -237,8 +237,8 @@
   names: [德茂]
 - source: 诗经
   title: 小雅·南有嘉鱼
-  line: 南有嘉鱼，烝然罩罩
-  en: In the south fine fish swim in shoals.
+  line: 南有嘉鱼
+  en: In the south there are fine fish.
   names: [南嘉]
 - source: 诗经
   title: 小雅·桑扈
@@ -427,8 +427,8 @@
   names: [辰良]
 - source: 楚辞
   title: 九歌·东皇太一
-  line: 抚长剑兮玉珥，璆锵鸣兮琳琅
-  en: Hand on the jade hilt, with pendants chiming.
+  line: 璆锵鸣兮琳琅
+  en: The pendants of fine jade ring and chime.
   names: [琳琅]
 - source: 楚辞
   title: 九歌·东皇太一
@@ -442,8 +442,8 @@
   names: [乐康, 君欣]
 - source: 楚辞
   title: 九歌·东皇太一
-  line: 蕙肴蒸兮兰藉，奠桂酒兮椒浆
-  en: We offer dishes on orchid leaves, with cassia wine and pepper drink.
+  line: 蕙肴蒸兮兰藉
+  en: We offer fragrant dishes on orchid leaves.
   names: [蕙兰]
 - source: 楚辞
   title: 九歌·东君
@@ -452,8 +452,8 @@
   names: [云霓]
 - source: 楚辞
   title: 九歌·东君
-  line: 翾飞兮翠曾，展诗兮会舞
-  en: Light as kingfishers, they sing the verses and dance.
+  line: 展诗兮会舞
+  en: They sing the verses and join in the dance.
   names: [展诗]
 - source: 楚辞
   title: 九歌·云中君
@@ -462,8 +462,8 @@
   names: [若英, 沐兰, 华采]
 - source: 楚辞
   title: 九歌·云中君
-  line: 灵连蜷兮既留，烂昭昭兮未央
-  en: The spirit lingers, shining without end.
+  line: 烂昭昭兮未央
+  en: The radiance shines without end.
   names: [未央]
 - source: 楚辞
   title: 九歌·云中君
@@ -897,8 +897,8 @@
   names: [林月]
 - source: 王维
   title: 新晴野望
-  line: 新晴原野旷，极目无氛垢
-  en: The sky has cleared, and the open fields are spotless to the horizon.
+  line: 新晴原野旷
+  en: The sky has cleared over the wide fields.
   names: [新晴]
 - source: 王维
   title: 终南别业
@@ -1137,8 +1137,8 @@
   names: [如蓝, 春江]
 - source: 贺知章
   title: 咏柳
-  line: 碧玉妆成一树高，万条垂下绿丝绦
-  en: The tall willow is dressed in jade, with ten thousand green ribbons.
+  line: 碧玉妆成一树高
+  en: The tall willow is dressed all in jade.
   names: [玉树, 玉成]
 - source: 韩愈
   title: 春雪
@@ -1192,8 +1192,8 @@
   names: [声远, 自远]
 - source: 王昌龄
   title: 采莲曲
-  line: 荷叶罗裙一色裁，芙蓉向脸两边开
-  en: Her skirt is the green of lotus leaves; the flowers open beside her face.
+  line: 荷叶罗裙一色裁
+  en: Her silk skirt is cut from the green of lotus leaves.
   names: [一荷]
 - source: 孟郊
   title: 登科后
@@ -1212,8 +1212,8 @@
   names: [知暖]
 - source: 张志和
   title: 渔父歌
-  line: 西塞山前白鹭飞，桃花流水鳜鱼肥
-  en: Egrets fly before the hill; peach blossom drifts and the perch are fat.
+  line: 西塞山前白鹭飞
+  en: White egrets fly before Xisai Hill.
   names: [鹭飞]
 - source: 祖咏
   title: 终南望余雪
@@ -1227,8 +1227,8 @@
   names: [云秀]
 - source: 张九龄
   title: 湖口望庐山瀑布泉
-  line: 灵山多秀色，空水共氤氲
-  en: The sacred hill is full of beauty; sky and water merge in mist.
+  line: 灵山多秀色
+  en: The sacred hill is full of beauty.
   names: [灵秀]
 - source: 李世民
   title: 赐萧瑀
@@ -1397,8 +1397,8 @@
   names: [千紫]
 - source: 朱熹
   title: 鹅湖寺和陆子寿
-  line: 旧学商量加邃密，新知培养转深沉
-  en: Old learning grows finer in discussion; new knowledge deepens with care.
+  line: 新知培养转深沉
+  en: New knowledge deepens as it is cultivated.
   names: [培新, 新知]
 - source: 朱熹
   title: 观书有感
@@ -1447,8 +1447,8 @@
   names: [晴柔]
 - source: 杨万里
   title: 小池
-  line: 小荷才露尖尖角，早有蜻蜓立上头
-  en: The young lotus has barely shown its tip when a dragonfly lands.
+  line: 小荷才露尖尖角
+  en: The young lotus has barely shown its tip.
   names: [小荷]
 - source: 杨万里
   title: 晓出净慈送林子方
@@ -1497,8 +1497,8 @@
   names: [又明]
 - source: 陆游
   title: 游山西村
-  line: 箫鼓追随春社近，衣冠简朴古风存
-  en: Pipes and drums announce the spring festival; plain dress keeps the old ways.
+  line: 衣冠简朴古风存
+  en: Their plain dress keeps the old ways alive.
   names: [存朴]
 - source: 陆游
   title: 杂感
@@ -1582,8 +1582,8 @@
   names: [冰清]
 - source: 曾巩
   title: 西楼
-  line: 朱楼四面钩疏箔，卧看千山急雨来
-  en: With the blinds raised all round, I lie and watch rain cross a thousand hills.
+  line: 卧看千山急雨来
+  en: I lie and watch the rain sweep over a thousand hills.
   names: [千山]
 - source: 张栻
   title: 立春日禊亭偶成
@@ -1602,8 +1602,8 @@
   names: [微漪]
 - source: 欧阳修
   title: 枨子
-  line: 嘉树团团俯可攀，压枝秋实渐斓斑
-  en: The fine round tree bends within reach, its boughs heavy with ripening fruit.
+  line: 压枝秋实渐斓斑
+  en: The boughs are heavy with ripening autumn fruit.
   names: [秋实]
 - source: 欧阳修
   title: 下牢溪

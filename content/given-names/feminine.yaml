@@ -4,7 +4,7 @@
   zh: 冰雪聪明
   en: Bright and clear as ice
 - name: 婵
-  zh: 姿态美好，如月皎洁
+  zh: 如明月般美好
   en: Lovely as the moon
 - name: 纯
   zh: 纯真无邪
@@ -58,13 +58,13 @@
   zh: 聪明灵动
   en: Quick and lively
 - name: 玲
-  zh: 玉声清脆
+  zh: 玉声清亮
   en: The tinkling of jade
 - name: 铃
-  zh: 清脆的铃声
+  zh: 悦耳的铃声
   en: A little bell
 - name: 珑
-  zh: 玲珑剔透
+  zh: 玲珑精巧
   en: Exquisite as carved jade
 - name: 璐
   zh: 光洁的美玉
@@ -72,9 +72,6 @@
 - name: 露
   zh: 晶莹的晨露
   en: Morning dew
-- name: 珞
-  zh: 串起的珠玉
-  en: A string of gems
 - name: 曼
   zh: 柔美曼妙
   en: Soft and graceful
@@ -82,7 +79,7 @@
   zh: 秀丽的峨嵋山
   en: The fair peaks of Emei
 - name: 萌
-  zh: 新芽初生
+  zh: 草木初生
   en: A new shoot
 - name: 妙
   zh: 美妙灵巧
@@ -106,7 +103,7 @@
   zh: 有花纹的丝绸
   en: Patterned silk
 - name: 倩
-  zh: 俏丽动人
+  zh: 秀丽动人
   en: Pretty and winning
 - name: 沁
   zh: 沁人心脾
@@ -115,10 +112,10 @@
   zh: 晴朗明媚
   en: Clear and sunny
 - name: 柔
-  zh: 温柔而有韧性
+  zh: 外柔内刚
   en: Gentle yet resilient
 - name: 蕊
-  zh: 娇嫩的花心
+  zh: 芬芳的花心
   en: The heart of a flower
 - name: 姗
   zh: 步态从容优美
@@ -246,9 +243,6 @@
 - name: 樱
   zh: 烂漫的樱花
   en: Cherry blossom
-- name: 滢
-  zh: 清澈的水
-  en: Crystal-clear water
 - name: 瑛
   zh: 美玉的光彩
   en: The gleam of jade
@@ -259,7 +253,7 @@
   zh: 充盈而轻盈
   en: Full, yet light
 - name: 莹
-  zh: 晶莹剔透
+  zh: 晶莹透亮
   en: Clear and sparkling
 - name: 颖
   zh: 聪颖出众
@@ -271,7 +265,7 @@
   zh: 圆满和美
   en: Whole and fulfilled
 - name: 媛
-  zh: 姿态美好
+  zh: 仪态美好
   en: Graceful in bearing
 - name: 悦
   zh: 喜悦常伴
@@ -285,9 +279,6 @@
 - name: 韵
   zh: 富有韵味
   en: Full of melody and charm
-- name: 筝
-  zh: 清越的筝声
-  en: The clear notes of a zither
 - name: 芷
   zh: 清香的白芷
   en: Sweet angelica
@@ -312,9 +303,6 @@
 - name: 傲霜
   zh: 不畏风霜
   en: Defying the frost
-- name: 蓓蕾
-  zh: 含苞待放的花
-  en: A flower in bud
 - name: 冰洁
   zh: 品行高洁
   en: Of spotless character
@@ -340,7 +328,7 @@
   zh: 雨后初晴
   en: The first sun after rain
 - name: 初蕊
-  zh: 初绽的花蕊
+  zh: 初开的花蕊
   en: A flower just opening
 - name: 初彤
   zh: 第一抹朝霞
@@ -378,9 +366,6 @@
 - name: 黛琳
   zh: 青黛色的美玉
   en: Deep blue jade
-- name: 丹妮
-  zh: 赤诚可爱的女孩
-  en: A warm-hearted girl
 - name: 丹桐
   zh: 丹山桐花，前程锦绣
   en: Paulownia in flower on the phoenix’s hill
@@ -421,14 +406,11 @@
   zh: 内心纯洁
   en: Holding the purity of snow
 - name: 含雨
-  zh: 如带雨桃花般娇美
+  zh: 如带雨桃花般柔美
   en: Blossom holding the rain
 - name: 晗玥
   zh: 天将明时的明珠
   en: A pearl in the last of the night
-- name: 菡萏
-  zh: 含苞的荷花
-  en: A lotus bud
 - name: 和铃
   zh: 铃声和谐悦耳
   en: Bells chiming together
@@ -489,15 +471,6 @@
 - name: 嘉悦
   zh: 美善带来喜悦
   en: The joy that goodness brings
-- name: 珈宁
-  zh: 珍贵而安宁
-  en: Precious and peaceful
-- name: 珈仪
-  zh: 端庄华美
-  en: Stately as a jewelled hairpin
-- name: 槿汐
-  zh: 木槿与晚潮，日日常新
-  en: Hibiscus and tide, new every day
 - name: 瑾萱
   zh: 怀瑾而忘忧
   en: Virtuous and carefree
@@ -619,7 +592,7 @@
   zh: 林间月色，安然自得
   en: Moonlight in the wood
 - name: 琳琅
-  zh: 美玉相击，清脆悦耳
+  zh: 美玉相击，清亮悦耳
   en: The chime of fine jade
 - name: 琳玥
   zh: 碧玉与明珠
@@ -717,9 +690,6 @@
 - name: 茗萱
   zh: 茶香与萱草
   en: Fragrant tea and daylilies
-- name: 茉莉
-  zh: 洁白芬芳的茉莉
-  en: Jasmine
 - name: 沐橙
   zh: 沐浴在橙色暖阳里
   en: Bathed in golden light
@@ -759,14 +729,11 @@
 - name: 宁萱
   zh: 安宁无忧
   en: Peaceful and free of worry
-- name: 柠月
-  zh: 清新如柠檬色的月光
-  en: Fresh as lemon moonlight
 - name: 暖晴
   zh: 温暖晴朗
   en: Warm and sunny
 - name: 盼兮
-  zh: 双眸清亮，顾盼有神
+  zh: 双目清亮，顾盼有神
   en: Clear, expressive eyes
 - name: 佩琪
   zh: 身佩美玉
@@ -790,7 +757,7 @@
   zh: 洁白恒久
   en: Snow of a thousand years
 - name: 千紫
-  zh: 万紫千红，多姿多彩
+  zh: 万紫千红，丰富多彩
   en: All the colours of spring
 - name: 巧倩
   zh: 灵巧而爱笑
@@ -799,7 +766,7 @@
   zh: 清新自然
   en: Refreshingly natural
 - name: 沁雪
-  zh: 清冽如雪
+  zh: 清新如初雪
   en: Fresh as new snow
 - name: 沁瑶
   zh: 清凉温润的美玉
@@ -874,7 +841,7 @@
   zh: 如白鹭直上青天
   en: An egret climbing a blue sky
 - name: 青萝
-  zh: 青翠柔韧
+  zh: 青翠而有生命力
   en: A green and supple vine
 - name: 琼华
   zh: 美玉的光华
@@ -940,7 +907,7 @@
   zh: 如碧玉般温润
   en: Like smooth green jade
 - name: 若楠
-  zh: 如楠木般坚韧
+  zh: 如楠木般坚实
   en: Resilient as nanmu
 - name: 若晴
   zh: 如晴天般明朗
@@ -949,7 +916,7 @@
   zh: 如朝霞般红润
   en: Rosy as the dawn
 - name: 若薇
-  zh: 如蔷薇般柔美坚韧
+  zh: 如蔷薇般柔美而顽强
   en: Soft and hardy as a wild rose
 - name: 若曦
   zh: 如晨光般明亮
@@ -1038,9 +1005,6 @@
 - name: 舒颜
   zh: 笑颜舒展
   en: An untroubled face
-- name: 舒窈
-  zh: 体态舒缓优美
-  en: Moving with easy grace
 - name: 舒悦
   zh: 舒心愉悦
   en: Comfortable and glad
@@ -1048,10 +1012,10 @@
   zh: 清灵如水中明月
   en: The moon held in water
 - name: 舜华
-  zh: 容颜如木槿花开
+  zh: 容颜如花朵盛开
   en: Fair as a hibiscus flower
 - name: 舜英
-  zh: 如木槿初绽般清丽
+  zh: 如花朵初开般清丽
   en: Fresh as a hibiscus just opened
 - name: 思涵
   zh: 思想深沉，待人包容
@@ -1069,7 +1033,7 @@
   zh: 思维敏捷出众
   en: A quick, original thinker
 - name: 思雨
-  zh: 情思细腻如雨
+  zh: 情思如细雨绵长
   en: Thoughts as fine as rain
 - name: 思悦
   zh: 所思皆是喜悦
@@ -1426,7 +1390,7 @@
   zh: 美好而安宁
   en: Lovely and serene
 - name: 依晨
-  zh: 依偎着晨光
+  zh: 与晨光相伴
   en: Close to the morning light
 - name: 依琳
   zh: 可亲如温玉
@@ -1606,7 +1570,7 @@
   zh: 以云为衣，轻盈飘逸
   en: Dressed in clouds
 - name: 云锦
-  zh: 如彩云织成的锦缎
+  zh: 如彩云织成的锦绣
   en: A brocade of clouds
 - name: 云霓
   zh: 如云霞彩虹般绚烂
@@ -1657,7 +1621,7 @@
   zh: 恩泽如清露般丰厚
   en: Generous as heavy dew
 - name: 朝雨
-  zh: 清晨细雨，洗净尘埃
+  zh: 清晨细雨，洗净轻尘
   en: Morning rain
 - name: 之瑶
   zh: 以美玉回报真情
@@ -1666,7 +1630,7 @@
   zh: 最先感知春意
   en: First to sense the spring
 - name: 知荷
-  zh: 心思细腻，清雅如荷
+  zh: 心思细密，清雅如荷
   en: Noticing a lotus stir
 - name: 知暖
   zh: 体贴而温暖
@@ -1735,17 +1699,14 @@
   zh: 茁壮而秀美
   en: Strong and fair
 - name: 紫菲
-  zh: 姹紫嫣红
+  zh: 红紫芳菲，春意正浓
   en: A flourish of purple blossom
 - name: 紫涵
   zh: 高贵而含蓄
   en: Noble and reserved
-- name: 紫菱
-  zh: 水上的紫菱
-  en: A purple water chestnut flower
 - name: 紫萱
   zh: 紫色的忘忧草
   en: A purple daylily
 - name: 紫嫣
-  zh: 姹紫嫣红，明艳动人
+  zh: 如紫花盛开，明艳动人
   en: Vivid as a garden in bloom

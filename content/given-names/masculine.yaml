@@ -31,14 +31,11 @@
   zh: 真诚守信
   en: Sincere
 - name: 驰
-  zh: 驰骋四方
+  zh: 奔向四方
   en: Galloping far
 - name: 崇
   zh: 崇高可敬
   en: Held in high esteem
-- name: 翀
-  zh: 一飞冲天
-  en: Flying straight up
 - name: 川
   zh: 如江河奔流不息
   en: A river that never stops
@@ -174,9 +171,6 @@
 - name: 舜
   zh: 以仁孝著称的古代贤君
   en: A sage king, known for his kindness
-- name: 烁
-  zh: 光芒闪烁
-  en: Glittering
 - name: 硕
   zh: 学识丰厚，成果丰硕
   en: Great in learning and achievement
@@ -226,7 +220,7 @@
   zh: 建立功勋
   en: Distinguished by merit
 - name: 岩
-  zh: 坚如磐石
+  zh: 坚如山石
   en: Solid as rock
 - name: 彦
   zh: 有才学的人
@@ -517,13 +511,13 @@
   zh: 文采浩瀚
   en: Vast in learning
 - name: 瀚宇
-  zh: 浩瀚的宇宙
+  zh: 浩瀚的天宇
   en: The immense universe
 - name: 翰飞
   zh: 振翅高飞，直上云天
   en: Flying high on strong wings
 - name: 翰林
-  zh: 文士荟萃
+  zh: 文士云集
   en: A forest of writing brushes
 - name: 昊霖
   zh: 天降甘霖
@@ -556,7 +550,7 @@
   zh: 如海洋般浩荡
   en: Boundless as the ocean
 - name: 浩宇
-  zh: 胸怀如宇宙般广大
+  zh: 胸怀如天宇般广大
   en: A mind as vast as the universe
 - name: 浩泽
   zh: 恩泽广大
@@ -709,7 +703,7 @@
   zh: 华美而仁厚
   en: Splendid and generous
 - name: 劲诚
-  zh: 坚韧而忠诚
+  zh: 坚强而忠诚
   en: Strong and loyal
 - name: 敬熙
   zh: 恭敬而光明
@@ -784,7 +778,7 @@
   zh: 杰出的才士
   en: An eminent scholar
 - name: 俊逸
-  zh: 才华出众，洒脱不凡
+  zh: 才华出众，飘逸不凡
   en: Gifted and dashing
 - name: 俊哲
   zh: 才智卓越
@@ -916,7 +910,7 @@
   zh: 明理而谦逊
   en: Sensible and modest
 - name: 明泉
-  zh: 月下清泉，明净不竭
+  zh: 月下清泉，明净长流
   en: A bright, unfailing spring
 - name: 明睿
   zh: 聪明睿智
@@ -1174,7 +1168,7 @@
   zh: 做事认真恭敬
   en: Attentive in every task
 - name: 思明
-  zh: 观察明晰
+  zh: 观察细致明白
   en: Seeking to see clearly
 - name: 思贤
   zh: 仰慕贤德
@@ -1327,7 +1321,7 @@
   zh: 破晓的光芒
   en: The light of dawn
 - name: 骁然
-  zh: 勇健洒脱
+  zh: 勇健从容
   en: Valiant and at ease
 - name: 信成
   zh: 以诚信成事
@@ -1417,7 +1411,7 @@
   zh: 卓然不群
   en: A single crane, soaring
 - name: 一鸣
-  zh: 一展歌喉，引人瞩目
+  zh: 一鸣惊人
   en: One song that makes all listen
 - name: 以成
   zh: 有始有终
@@ -1471,7 +1465,7 @@
   zh: 才能超群
   en: Standing out from the crowd
 - name: 逸轩
-  zh: 洒脱而轩昂
+  zh: 飘逸而轩昂
   en: Easy and self-assured
 - name: 逸舟
   zh: 一叶扁舟，自在远行
@@ -1501,7 +1495,7 @@
   zh: 扬帆驶向广阔天地
   en: Sailing into a wide world
 - name: 宇航
-  zh: 遨游天宇
+  zh: 远航于天宇
   en: Voyaging through the heavens
 - name: 宇恒
   zh: 如天宇般恒久
@@ -1534,7 +1528,7 @@
   zh: 如玉经雕琢而成器
   en: Shaped to perfection, like jade
 - name: 玉树
-  zh: 风姿挺秀
+  zh: 如玉树般挺秀
   en: A tree of jade
 - name: 玉章
   zh: 文质兼美
@@ -1582,13 +1576,13 @@
   zh: 如鹤凌云，昂扬向上
   en: A crane above the clouds
 - name: 云起
-  zh: 豁达从容，总见转机
+  zh: 旷达从容，总见转机
   en: Rising clouds, a new start at every end
 - name: 云生
   zh: 生于白云深处，志趣高远
   en: Born where the clouds form
 - name: 云涛
-  zh: 云海波涛，气势磅礴
+  zh: 云海波涛，气势雄浑
   en: Billowing clouds
 - name: 云望
   zh: 站得高，看得远

@@ -66,9 +66,6 @@
 - name: 泓
   zh: 水深而清
   en: Deep, clear water
-- name: 桦
-  zh: 挺拔的白桦
-  en: A straight birch
 - name: 焕
   zh: 焕然生光
   en: Shining anew
@@ -129,14 +126,11 @@
 - name: 淼
   zh: 水面辽阔
   en: A wide expanse of water
-- name: 旻
-  zh: 秋日的天空
-  en: The autumn sky
 - name: 明
   zh: 光明而聪慧
   en: Bright in every sense
 - name: 茗
-  zh: 清香的嫩茶
+  zh: 清香的新茶
   en: Fragrant young tea
 - name: 墨
   zh: 富有文墨
@@ -268,7 +262,7 @@
   zh: 破晓，也指明白事理
   en: Dawn, and understanding
 - name: 潇
-  zh: 潇洒自在
+  zh: 自在不拘
   en: Free and easy
 - name: 新
   zh: 清新而常新
@@ -313,7 +307,7 @@
   zh: 山势高峻
   en: High ground
 - name: 遥
-  zh: 逍遥而高远
+  zh: 自在而高远
   en: Free to roam far
 - name: 叶
   zh: 枝繁叶茂
@@ -337,7 +331,7 @@
   zh: 多才多艺
   en: Artistic
 - name: 逸
-  zh: 洒脱出众
+  zh: 飘逸出众
   en: Free-spirited and exceptional
 - name: 优
   zh: 优秀而从容
@@ -445,7 +439,7 @@
   zh: 清晨的星星
   en: A star at dawn
 - name: 成蹊
-  zh: 以德行吸引他人
+  zh: 以德行感召他人
   en: Drawing others by example
 - name: 初晨
   zh: 如清晨第一缕阳光
@@ -598,7 +592,7 @@
   zh: 快乐而安宁
   en: Joyful and at peace
 - name: 乐天
-  zh: 乐观豁达
+  zh: 天性乐观
   en: An optimist by nature
 - name: 乐熙
   zh: 欢乐和煦
@@ -691,7 +685,7 @@
   zh: 楠木与清溪
   en: Nanmu trees by a brook
 - name: 念安
-  zh: 惦念平安
+  zh: 时时挂念平安
   en: Always wished well
 - name: 念恩
   zh: 不忘恩情
@@ -742,7 +736,7 @@
   zh: 眉目清朗，神采飞扬
   en: Clear-eyed and spirited
 - name: 清越
-  zh: 清脆悠扬，超凡脱俗
+  zh: 清亮悠扬，超凡脱俗
   en: Clear and carrying
 - name: 轻舟
   zh: 轻快地越过难关
@@ -856,7 +850,7 @@
   zh: 向贤者看齐
   en: Eager to match the best
 - name: 思然
-  zh: 才思洒脱
+  zh: 才思飘逸
   en: Free and original in thought
 - name: 思睿
   zh: 思维睿智

@@ -16,15 +16,17 @@ import { parseSyllable } from '../phonetics/parseSyllable';
 
 function buildCharacters({ characters }: NameContent): Record<string, NameCharacter> {
   return Object.fromEntries(
-    Object.entries(characters).map(
-      ([hans, { traditional: hant = hans, variants = '', pinyin, element }]) => {
-        const writtenForms = [...new Set(hans + hant + variants)];
-        return [
-          hans,
-          { hans, hant, writtenForms, pinyin, zhuyin: convertToZhuyin(pinyin), element },
-        ];
+    Object.entries(characters).map(([hans, { traditional, variants = '', pinyin, element }]) => [
+      hans,
+      {
+        hans,
+        hant: traditional ?? hans,
+        variants: [...variants],
+        pinyin,
+        zhuyin: convertToZhuyin(pinyin),
+        element,
       },
-    ),
+    ]),
   );
 }
 
@@ -73,7 +75,7 @@ export function buildNameList(content: NameContent, surnames: readonly Surname[]
     names: content.names.map(({ name, gender, zh, en }) => [
       name,
       gender,
-      [zh, localizer.localizeChinese(zh).hant, en],
+      localizer.localizeText({ zh, en }),
       citationIndexByName.get(name) ?? null,
     ]),
     characters: buildCharacters(content),

@@ -49,16 +49,20 @@ export function validateAvoidedText(criteria: NameCriteria): CriteriaError | nul
     : null;
 }
 
+function isWrittenAs({ hans, hant, variants }: NameCharacter, form: string): boolean {
+  return form === hans || form === hant || variants.includes(form);
+}
+
 export function createNameFilter(criteria: NameCriteria): (name: GivenName) => boolean {
   const { gender, element, givenNameLength, generationIndex } = criteria;
   const [generationCharacter = ''] = extractHanCharacters(criteria.generationText);
-  const avoidedCharacters = new Set(extractHanCharacters(criteria.avoidedText));
+  const avoidedCharacters = [...new Set(extractHanCharacters(criteria.avoidedText))];
 
-  const isGenerationCharacter = ({ writtenForms }: NameCharacter, index: number): boolean =>
+  const isGenerationCharacter = (character: NameCharacter, index: number): boolean =>
     (generationIndex === null || index === generationIndex) &&
-    writtenForms.includes(generationCharacter);
-  const isAvoided = ({ writtenForms }: NameCharacter): boolean =>
-    writtenForms.some((form) => avoidedCharacters.has(form));
+    isWrittenAs(character, generationCharacter);
+  const isAvoided = (character: NameCharacter): boolean =>
+    avoidedCharacters.some((form) => isWrittenAs(character, form));
 
   return (name) =>
     (gender === null || name.gender === gender || name.gender === 'neutral') &&

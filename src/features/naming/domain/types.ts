@@ -13,8 +13,8 @@ export interface SyllableSound {
 }
 
 export interface NameCharacter extends ChineseText {
-  /** Each form that a user may type: `hans`, `hant` and variants such as 峯 for 峰. */
-  writtenForms: string[];
+  /** Other forms that a user may type, such as 峯 for 峰. */
+  variants: string[];
   pinyin: string;
   zhuyin: string;
   element: FiveElement;
@@ -28,11 +28,11 @@ export interface Citation {
   title: ChineseText;
 }
 
-/** A tuple, because repeated property names would be a fifth of the asset. */
+/** A tuple, so that the asset does not repeat property names. */
 type GivenNameRecord = [
   hanzi: string,
   gender: Gender,
-  meaning: [hans: string, hant: string, en: string],
+  meaning: LocalizedText,
   citationIndex: number | null,
 ];
 
