@@ -10,8 +10,7 @@ population: { count: 146000, year: 2013, topProvince: CN-HA, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: null
-spellings:
-  - { text: Chiu, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 西汉晁错能言善辩、足智多谋，太子家里的人都叫他“智囊”。
   en: Chao Cuo was so quick in argument that the Han crown prince’s household called him the “bag of wisdom”, still the Chinese term for a trusted adviser.
