@@ -57,8 +57,8 @@ figures:
   - name: { zh: 武攸绪, en: Wu Youxu }
     era: tang
     note:
-      zh: 武则天的族侄，隐居嵩山，屡召不出。
-      en: Kinsman of Wu Zetian who became a hermit on Mount Song and turned down high office.
+      zh: 武则天的族侄，辞去高官，隐居嵩山。
+      en: Kinsman of Wu Zetian who gave up high office to live as a hermit on Mount Song.
   - name: { zh: 武元衡, en: Wu Yuanheng }
     era: tang
     note:

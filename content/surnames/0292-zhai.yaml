@@ -31,7 +31,7 @@ halls:
   - name: 宠畏堂
 migration:
   - zh: 据《古今姓氏书辩证》，翟氏先居北地，后迁西河，秦统一后散居晋地和江南。两汉时见于陕西、河南、四川，宋代多在河南、山东、广东、江苏。明初又有山西翟姓外迁，如今以河南、河北、山东为多。
-    en: The Gujin Xingshi Shu Bianzheng has the family moving from the far north to Xihe, then scattering through Shanxi and the south after the Qin unification. Han bearers lived in Shaanxi, Henan and Sichuan, and Song ones mainly in Henan, Shandong, Guangdong and Jiangsu. More left Shanxi in the early Ming. Henan, Hebei and Shandong now have the most.
+    en: The Gujin Xingshi Shu Bianzheng has the family moving from Beidi to Xihe, both in the north, then scattering through Shanxi and the south after the Qin unification. Han bearers lived in Shaanxi, Henan and Sichuan, and Song ones mainly in Henan, Shandong, Guangdong and Jiangsu. More left Shanxi in the early Ming. Henan, Hebei and Shandong now have the most.
 figures:
   - name: { zh: 翟璜, en: Zhai Huang }
     era: warringStates

@@ -28,8 +28,8 @@ commanderies:
 halls:
   - name: 敦煌堂
 migration:
-  - zh: 容氏以敦煌为郡望，宋代有一支南迁广东，在新会繁衍，又分迁东莞。明代的香山和安徽安庆都有容氏以孝行见于方志，湖南、广西也有支派。如今容姓以广东最多。
-    en: The family’s old seat was Dunhuang in the far north-west. In the Song a branch moved to Guangdong, flourished in Xinhui and spread to Dongguan. Ming local histories praise devoted sons of the name in Xiangshan and at Anqing in Anhui, and there are branches in Hunan and Guangxi. Guangdong has the most bearers today.
+  - zh: 容氏以敦煌为郡望，相传宋代有一支南迁广东，在新会繁衍，又分迁东莞。明代的香山和安徽安庆都有容氏以孝行见于方志，湖南、广西也有支派。如今容姓以广东最多。
+    en: The family’s old seat was Dunhuang in the far north-west. A branch is said to have moved to Guangdong in the Song, flourished in Xinhui and spread to Dongguan. Ming local histories praise devoted sons of the name in Xiangshan and at Anqing in Anhui, and there are branches in Hunan and Guangxi. Guangdong has the most bearers today.
 figures:
   - name: { zh: 容悌与, en: Rong Tiyu }
     era: ming

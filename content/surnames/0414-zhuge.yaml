@@ -42,8 +42,8 @@ figures:
   - name: { zh: 诸葛亮, en: Zhuge Liang }
     era: threeKingdoms
     note:
-      zh: 蜀汉丞相（181—234），字孔明，他的名字在民间成了智慧的代称。
-      en: Chancellor of Shu (181–234), whose name has become a Chinese byword for wisdom.
+      zh: 字孔明，蜀汉丞相，他的名字在民间成了智慧的代称。
+      en: Chancellor of Shu, whose name has become a Chinese byword for wisdom.
   - name: { zh: 诸葛瞻, en: Zhuge Zhan }
     era: threeKingdoms
     note:
