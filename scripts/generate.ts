@@ -7,7 +7,7 @@ import { OUTPUT_DIRECTORY, writeAsset } from './assets/outputFiles';
 import { listFiles } from './listFiles';
 
 const FINGERPRINT_FILE = path.join(OUTPUT_DIRECTORY, 'fingerprint.txt');
-const INPUT_DIRECTORIES = ['content', 'scripts', 'src/catalog'];
+const INPUT_DIRECTORIES = ['content', 'scripts', 'src/catalog', 'src/features/handwriting/domain'];
 
 /** Hashes the inputs and the names of the outputs, so that a stale or missing output is detected. */
 function computeFingerprint(): string {

@@ -35,11 +35,14 @@ test('the progress card shows the Known count', async () => {
   expect(screen.getByRole('button', { name: 'Progress, 1 of 967 known' })).toBeVisible();
 });
 
-test.each(['Recite', 'Academy', 'Progress'])('the %s card opens its screen', async (title) => {
-  const { user } = await renderApp({ path: 'study' });
+test.each(['Recite', 'Academy', 'Progress', 'Naming'])(
+  'the %s card opens its screen',
+  async (title) => {
+    const { user } = await renderApp({ path: 'study' });
 
-  await user.press(screen.getByRole('button', { name: new RegExp(`^${title},`) }));
+    await user.press(screen.getByRole('button', { name: new RegExp(`^${title},`) }));
 
-  expect(await screen.findByRole('button', { name: 'Back' })).toBeVisible();
-  expect(screen.getByRole('heading', { name: title })).toBeVisible();
-});
+    expect(await screen.findByRole('button', { name: 'Back' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: title })).toBeVisible();
+  },
+);

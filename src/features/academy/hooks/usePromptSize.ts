@@ -1,9 +1,14 @@
-import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import { useWindowDimensions } from 'react-native';
 
-const WINDOW_HEIGHT_RATIO = 0.2;
+/** Leaves room for the options below the prompt. */
+const MAX_HEIGHT_RATIO = 0.2;
+/** Keeps a compound surname inside a flashcard in a narrow window. */
+const MAX_WIDTH_RATIO = 0.45;
 const MIN_PROMPT_SIZE = 120;
 
-/** Returns the side of a question's practice grid, which leaves room for the options below it. */
+/** Returns the side of a question's practice grid. */
 export function usePromptSize(): number {
-  return Math.max(MIN_PROMPT_SIZE, Math.round(useWindowLayout().height * WINDOW_HEIGHT_RATIO));
+  const { width, height } = useWindowDimensions();
+  const availableSize = Math.min(height * MAX_HEIGHT_RATIO, width * MAX_WIDTH_RATIO);
+  return Math.max(MIN_PROMPT_SIZE, Math.round(availableSize));
 }
