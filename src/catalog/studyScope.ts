@@ -1,5 +1,5 @@
 import { listFavouriteLists } from '@/user-data/favourites';
-import { DEFAULT_LIST_ID } from '@/user-data/records';
+import { DEFAULT_LIST_ID, type Records } from '@/user-data/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/user-data/settings';
 import { getSetting, type UserData } from '@/user-data/userData';
 
@@ -18,6 +18,16 @@ export function getStudyScope(data: UserData): StudyScope {
   return isListDeleted ? DEFAULT_SETTINGS.studyScope : scope;
 }
 
+function listFavouriteSurnames(listId: string, { lists, favourites }: StudyScopeData): Surname[] {
+  // The favourites of the user's other lists are omitted, because sorting them can exceed a frame.
+  const candidates = new Map<string, Records['favourites']>();
+  favourites.forEach((favourite, key) => {
+    if (favourite.listId === listId || !lists.has(favourite.listId)) candidates.set(key, favourite);
+  });
+  const allLists = listFavouriteLists({ lists, favourites: candidates }, '');
+  return allLists.find(({ id }) => id === listId)?.surnameIds.map(getSurname) ?? [];
+}
+
 export function listScopeSurnames(scope: StudyScope, data: StudyScopeData): readonly Surname[] {
   switch (scope.kind) {
     case 'top100':
@@ -30,9 +40,7 @@ export function listScopeSurnames(scope: StudyScope, data: StudyScopeData): read
       return CLASSIC_LINES.filter(({ lineNumber }) => data.marks.has(String(lineNumber)))
         .flatMap(({ surnameIds }) => surnameIds)
         .map(getSurname);
-    case 'list': {
-      const list = listFavouriteLists(data, '').find(({ id }) => id === scope.listId);
-      return list?.surnameIds.map(getSurname) ?? [];
-    }
+    case 'list':
+      return listFavouriteSurnames(scope.listId, data);
   }
 }
