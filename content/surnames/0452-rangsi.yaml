@@ -14,8 +14,8 @@ trivia:
   zh: 孔子周游列国没有到过秦国，门下却有一位来自秦国的弟子，名叫壤驷赤。
   en: Confucius never travelled as far west as Qin, yet one of his disciples, Rangsi Chi, came from there.
 origins:
-  - zh: 壤驷是先秦的复姓，来源已无从查考。《广韵》《通志》都只举出一个人，即孔子的弟子、秦国人壤驷赤。今本《元和姓纂》虽有一段得姓的说法，校勘者已指出文字有脱误，不足为据。
-    en: Rangsi is an ancient surname whose origin is lost. The Guangyun and the Tongzhi each cite just one bearer, Confucius’s disciple Rangsi Chi, a man of Qin. The surviving text of the Yuanhe Xingzuan does offer an account, but its editors warn that the passage is corrupt.
+  - zh: 壤驷是先秦的复姓，来源已无从查考。《广韵》《通志》都只举出一个人，即孔子的弟子、秦国人壤驷赤。当时的秦国地跨今陕西和甘肃东部。今本《元和姓纂》虽有一段得姓的说法，校勘者已指出文字有脱误，不足为据。
+    en: Rangsi is an ancient surname whose origin is lost. The Guangyun and the Tongzhi each cite just one bearer, Confucius’s disciple Rangsi Chi, a man of Qin, a state that then spanned parts of Shaanxi and eastern Gansu. The surviving text of the Yuanhe Xingzuan does offer an account, but its editors warn that the passage is corrupt.
 commanderies: []
 halls: []
 migration: []
@@ -29,7 +29,7 @@ distribution:
   - period: origin
     source: tongzhi
     provinceGroups:
-      - { tier: main, provinces: [CN-SN], share: null }
+      - { tier: main, provinces: [CN-SN, CN-GS], share: null }
 couplets:
   - firstLine: 家在秦川怀远志
     secondLine: 名登孔庙列先贤

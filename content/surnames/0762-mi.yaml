@@ -21,7 +21,7 @@ commanderies:
 halls: []
 migration:
   - zh: 汉代弭姓见于关中。宋代以后的人物多在华北，如宋代的沧州、元代的房山，以及明代山东的章丘、历城。
-    en: 'In the Han the name is found in central Shaanxi. Later bearers came mostly from further east: Cangzhou in Hebei in the Song, Fangshan near Beijing in the Yuan, and Zhangqiu and Licheng in Shandong in the Ming.'
+    en: 'In the Han the name is found in central Shaanxi. Later bearers came mostly from northern China: Cangzhou in Hebei in the Song, Fangshan near Beijing in the Yuan, and Zhangqiu and Licheng in Shandong in the Ming.'
 figures:
   - name: { zh: 弭仲叔, en: Mi Zhongshu }
     era: easternHan
