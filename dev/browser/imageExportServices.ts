@@ -13,7 +13,8 @@ export const imageExportServices: ImageExportServices = {
     uri: await rasterizeElement(view as unknown as HTMLElement, pixelSize),
     fileName,
   }),
-  requestPhotosPermission: async () => true,
+  // To preview a denial, run `sessionStorage.photosPermission = 'denied'` in the console.
+  requestPhotosPermission: async () => sessionStorage.getItem('photosPermission') !== 'denied',
   saveImageToPhotos: downloadImage,
   shareImage: downloadImage,
   shareText: async (text) => window.alert(`On a phone, this shares:\n\n${text}`),

@@ -29,6 +29,7 @@ interface ImageExport {
   pendingAction: ExportAction | null;
   /** True when the latest `saveImage` was denied access to Photos. */
   isPermissionDenied: boolean;
+  clearPermissionDenial: () => void;
   saveImage: (image: ExportableImage) => Promise<void>;
   shareImage: (image: ExportableImage) => Promise<void>;
 }
@@ -88,6 +89,7 @@ export function useImageExport(): ImageExport {
     captureRequest,
     pendingAction,
     isPermissionDenied,
+    clearPermissionDenial: () => setIsPermissionDenied(false),
     saveImage: (image) => runAction('save', () => saveImage(image)),
     shareImage: (image) => runAction('share', () => shareImage(image)),
   };

@@ -1,0 +1,52 @@
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BookCard } from './BookCard';
+import type { CardProps } from './cardLayout';
+import { CopybookCard } from './CopybookCard';
+import { CoupletCard } from './CoupletCard';
+import { LandscapeCard } from './LandscapeCard';
+import { PALETTES } from './palettes';
+import { PaperCard } from './PaperCard';
+import { PorcelainCard } from './PorcelainCard';
+import { PosterCard } from './PosterCard';
+import { RubbingCard } from './RubbingCard';
+import { CARD_SIZES, type CardStyle } from '../domain/cardFormats';
+
+const CARD_COMPONENTS: Record<CardStyle, ComponentType<CardProps>> = {
+  paper: PaperCard,
+  rubbing: RubbingCard,
+  couplet: CoupletCard,
+  landscape: LandscapeCard,
+  porcelain: PorcelainCard,
+  book: BookCard,
+  copybook: CopybookCard,
+  poster: PosterCard,
+};
+
+export interface ShareCardProps extends CardProps {
+  cardStyle: CardStyle;
+}
+
+/** One card. The thumbnail, the preview and the exported image differ only in `scale`. */
+export const ShareCard = memo(function ShareCard({
+  cardStyle,
+  content,
+  ratio,
+  scale,
+}: ShareCardProps): ReactElement {
+  const CardComponent = CARD_COMPONENTS[cardStyle];
+  const { width, height } = CARD_SIZES[ratio];
+  return (
+    <View
+      className="pointer-events-none overflow-hidden"
+      style={{
+        width: width * scale,
+        height: height * scale,
+        backgroundColor: PALETTES[cardStyle].background,
+      }}
+    >
+      <CardComponent content={content} ratio={ratio} scale={scale} />
+    </View>
+  );
+});
