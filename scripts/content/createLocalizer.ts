@@ -9,7 +9,7 @@ import type { Content } from './loadContent';
 type PhraseMap = ReadonlyMap<string, string>;
 
 export interface Localizer {
-  /** `entry` is the entry that contains the text; its surname is protected in more contexts. */
+  /** `entry` is the entry that contains the text; its surname and its overrides take precedence. */
   localizeChinese: (text: string, entry?: Entry) => ChineseText;
   localizeText: (text: AuthoredText, entry?: Entry) => LocalizedText;
 }
@@ -18,15 +18,41 @@ const convertWithOpenCc = Converter({ from: 'cn', to: 'tw' });
 
 const TRADITIONAL_QUOTES: Record<string, string> = { '“': '「', '”': '」', '‘': '『', '’': '』' };
 
-function listSurnamePhrases({ hanzi, traditional }: Entry, patterns: readonly string[]): [string, string][] {
-  return patterns.map((pattern) => [pattern.replace('*', hanzi), pattern.replace('*', traditional)]);
+/** Matches English that compares the two scripts, whose quoted characters must stay as authored. */
+const SCRIPT_COMPARISON_PATTERN = /simplifi(ed|cation)|traditional (script|form|character)/i;
+
+function listSurnamePhrases(
+  { hanzi, traditional }: Entry,
+  patterns: readonly string[],
+): [string, string][] {
+  return patterns.map((pattern) => [
+    pattern.replace('*', hanzi),
+    pattern.replace('*', traditional),
+  ]);
 }
 
-/** Converts `text`, then overwrites each occurrence of a phrase, longer phrases last. */
-function convertText(text: string, phraseMaps: readonly PhraseMap[], maxPhraseLength: number): string {
+/** Returns the phrases that apply only to the text of `entry`, in ascending order of precedence. */
+function listEntryPhraseMaps(entry: Entry): PhraseMap[] {
+  return [
+    new Map(listSurnamePhrases(entry, ['*', '*姓', '*氏'])),
+    new Map(Object.entries(entry.traditionalOverrides ?? {})),
+  ];
+}
+
+/**
+ * Converts `text`, then overwrites each occurrence of a phrase. Where phrases overlap, precedence
+ * goes to the longer phrase, then to the one that starts later, then to the later map.
+ */
+function convertText(
+  text: string,
+  phraseMaps: readonly PhraseMap[],
+  maxPhraseLength: number,
+): string {
   const source = [...text];
   const result = [...convertWithOpenCc(text)];
-  if (result.length !== source.length) throw new Error(`Conversion changed the length of "${text}"`);
+  if (result.length !== source.length) {
+    throw new Error(`Conversion changed the length of "${text}"`);
+  }
 
   const matches: { index: number; replacement: string[] }[] = [];
   for (let index = 0; index < source.length; index += 1) {
@@ -40,7 +66,9 @@ function convertText(text: string, phraseMaps: readonly PhraseMap[], maxPhraseLe
     }
   }
   matches.sort((first, second) => first.replacement.length - second.replacement.length);
-  for (const { index, replacement } of matches) result.splice(index, replacement.length, ...replacement);
+  for (const { index, replacement } of matches) {
+    result.splice(index, replacement.length, ...replacement);
+  }
   return result.join('');
 }
 
@@ -50,8 +78,13 @@ export function createLocalizer({
   traditionalOverrides,
 }: Pick<Content, 'traditionalOverrides'> & { entries: readonly Entry[] }): Localizer {
   const overrides = new Map(Object.entries(traditionalOverrides));
-  const figureNames = entries.flatMap(({ figures }) => figures.map(({ name }) => name.zh));
-  const maxPhraseLength = Math.max(4, ...[...overrides.keys(), ...figureNames].map(({ length }) => length));
+  const entryPhrases = entries.flatMap((entry) => [
+    ...entry.figures.map(({ name }) => name.zh),
+    ...listEntryPhraseMaps(entry).flatMap((phrases) => [...phrases.keys()]),
+  ]);
+  const maxPhraseLength = Math.max(
+    ...[...overrides.keys(), ...entryPhrases].map(({ length }) => length),
+  );
 
   const names = new Map<string, string>();
   for (const entry of entries) {
@@ -59,25 +92,28 @@ export function createLocalizer({
     for (const [simplified, traditional] of listSurnamePhrases(entry, patterns)) {
       if (!names.has(simplified)) names.set(simplified, traditional);
     }
-    for (const { name } of entry.figures.filter((figure) => figure.name.zh.startsWith(entry.hanzi))) {
-      const givenName = convertText(name.zh, [overrides], maxPhraseLength).slice(entry.hanzi.length);
-      names.set(name.zh, entry.traditional + givenName);
+    for (const { name } of entry.figures) {
+      const phraseMaps = [overrides, ...listEntryPhraseMaps(entry)];
+      names.set(name.zh, convertText(name.zh, phraseMaps, maxPhraseLength));
     }
   }
 
   function convertEntryText(text: string, entry?: Entry): string {
     if (!/\p{Script=Han}/u.test(text)) return text;
-    const ownPhrases = new Map(entry && listSurnamePhrases(entry, ['*姓', '*氏', '姓*', '“*”']));
-    return convertText(text, [names, ownPhrases, overrides], maxPhraseLength);
+    const entryPhraseMaps = entry ? listEntryPhraseMaps(entry) : [];
+    return convertText(text, [names, overrides, ...entryPhraseMaps], maxPhraseLength);
   }
 
   function localizeChinese(text: string, entry?: Entry): ChineseText {
-    const hant = convertEntryText(text, entry).replace(/[“”‘’]/g, (quote) => TRADITIONAL_QUOTES[quote] ?? quote);
+    const hant = convertEntryText(text, entry).replace(
+      /[“”‘’]/g,
+      (quote) => TRADITIONAL_QUOTES[quote] ?? quote,
+    );
     return { hans: text, hant };
   }
 
   function localizeText({ zh, en }: AuthoredText, entry?: Entry): LocalizedText {
-    const enHant = convertEntryText(en, entry);
+    const enHant = SCRIPT_COMPARISON_PATTERN.test(en) ? en : convertEntryText(en, entry);
     return { ...localizeChinese(zh, entry), en, ...(enHant !== en && { enHant }) };
   }
 

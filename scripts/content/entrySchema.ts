@@ -100,6 +100,8 @@ export const entrySchema = z.strictObject({
     )
     .min(1),
   culturalNote: authoredTextSchema,
+  /** As `content/traditional-overrides.yaml`, for the text of this entry only. */
+  traditionalOverrides: z.record(z.string(), z.string()).optional(),
   sources: z.array(z.string()).min(1),
 });
 export type Entry = z.infer<typeof entrySchema>;

@@ -119,6 +119,19 @@ function* validateDepth(entry: Entry): Generator<FieldError> {
   }
 }
 
+function* validateOverrides({ traditionalOverrides = {}, ...fields }: Entry): Generator<FieldError> {
+  const entryText = JSON.stringify(fields);
+  for (const [simplified, traditional] of Object.entries(traditionalOverrides)) {
+    const field = `traditionalOverrides.${simplified}`;
+    if (countCharacters(simplified) !== countCharacters(traditional)) {
+      yield { field, message: `"${traditional}" has a different length` };
+    }
+    if (!entryText.includes(simplified)) {
+      yield { field, message: `"${simplified}" does not occur in the entry` };
+    }
+  }
+}
+
 /** Checks the rules that relate several fields of one entry. */
 export function validateEntry(entry: Entry, sourceIds: ReadonlySet<string>): FieldError[] {
   return [
@@ -131,5 +144,6 @@ export function validateEntry(entry: Entry, sourceIds: ReadonlySet<string>): Fie
     ...validateSources(entry, sourceIds),
     ...validateUniqueItems(entry),
     ...validateDepth(entry),
+    ...validateOverrides(entry),
   ];
 }
