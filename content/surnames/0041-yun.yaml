@@ -18,7 +18,7 @@ trivia:
   zh: 少年李世民应募从军，投在隋将云定兴帐下。云定兴采纳他多设旗鼓的疑兵之计，突厥解围而去。
   en: The future Emperor Taizong of Tang enlisted under Yun Dingxing, who took the youth’s advice to fake a huge army with flags and drums. The Turks withdrew.
 origins:
-  - zh: 云姓相传是缙云氏的后代。传说黄帝用云来命名官职，缙云是其中之一，子孙便以官为氏，繁体作“雲”。古时另有一个不带雨字头的云姓，相传是祝融之后，由妘姓省去女旁而来；两姓今天写法相同。
+  - zh: 云姓相传是缙云氏的后代。传说黄帝用云来命名官职，缙云是其中之一，子孙便以官为氏，繁体作“雲”。古时另有一个不带雨字头的云姓，相传是祝融之后，由妘姓省去女旁而来；两姓简化后都写作“云”。
     en: Tradition makes the Yun descendants of the Jinyun clan. The Yellow Emperor is said to have named his offices after clouds, Jinyun among them, and the holder’s heirs took the word for cloud as their name. A separate Yun surname, traced to the fire lord Zhurong, arose by shortening the ancient clan name 妘. In simplified script the two are written alike.
   - zh: 北魏时，宥连氏、牒云氏改为云氏。近代内蒙古土默特的蒙古族取汉姓，也有许多人家选用云字。
     en: Under the Northern Wei the Youlian and Dieyun clans of the north became Yun. In more recent times many Tümed Mongols of Inner Mongolia chose it when they took Chinese surnames.
@@ -70,3 +70,6 @@ culturalNote:
   zh: 名儒吴章被王莽处死后，他的一千多名弟子怕受牵连，纷纷改称别人的学生。云敞却自报是吴章的弟子，把老师的遗体抱回安葬，受到京城人的称赞。
   en: When Wang Mang executed the scholar Wu Zhang, his thousand and more pupils saved their careers by claiming other masters. Yun Chang declared himself Wu’s student, carried the body home and buried it, to the admiration of the capital.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, shizu-dian, hanshu, weishu, jiu-tangshu, hall-lists, surname-compilations, cc-cedict, fuxi-2013, wikipedia]
+traditionalOverrides:
+  雨字头的云姓: 雨字頭的云姓
+  写作“云”: 寫作“云”

@@ -110,3 +110,5 @@ culturalNote:
   zh: “罗”的本义是捕鸟的网，繁体作“羅”：上面是网，下面是丝和一只短尾鸟。“门可罗雀”“天罗地网”用的都是这个意思。
   en: Luo first meant a net for catching birds. Its traditional form, 羅, still shows a net above a silk thread and a bird, and a house with no visitors is said to be so quiet that “you could net sparrows at the door”.
 sources: [gujin-xingshi-shu, tongzhi, yuanhe-xingzuan, baijiaxing-kaolue, zuozhuan, jinshu, weishu, songshi, mingshi, qingshi-gao, shizu-daquan, shizu-dian, cc-cedict, hall-lists, surname-compilations, wikipedia, yuan-yida, fuxi-2013]
+traditionalOverrides:
+  “罗”的本义: “罗”的本義

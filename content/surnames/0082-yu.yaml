@@ -102,3 +102,5 @@ culturalNote:
   zh: 作介词的“于”，繁体通常写作“於”；作姓的“于”却从来不变。《百家姓》里另有一个“於”姓，与于姓来源不同，写名字时不能互换。
   en: In traditional script the everyday word 于 is usually written 於, but the surname never changes. The Hundred Family Surnames lists 於 as a separate family with its own origin, so the two cannot be swapped in a name.
 sources: [yuanhe-xingzuan, tongzhi, baijiaxing-kaolue, shizu-dian, hanshu, weishu, mingshi, qingshi-gao, cc-cedict, hall-lists, surname-compilations, wikipedia, yuan-yida, fuxi-2013]
+traditionalOverrides:
+  出于: 出於

@@ -99,3 +99,5 @@ culturalNote:
   zh: 余姓的“余”在古文里是“我”的意思，繁体也写作“余”。表示剩余的那个字繁体作“餘”，在古代姓氏书里是另一个姓，简繁转换时常被弄混。
   en: The surname is the classical word for “I”, and is written 余 in traditional script too. The word for “surplus”, traditionally 餘, appears in the old books as a different surname. Simplified script merged the two, so automatic converters often get the name wrong.
 sources: [yuanhe-xingzuan, tongzhi, baijiaxing-kaolue, shizu-dian, shiji, songshi, yuanshi, mingshi, cc-cedict, hall-lists, surname-compilations, mps-2021, wikipedia, fuxi-2013]
+traditionalOverrides:
+  剩余: 剩餘

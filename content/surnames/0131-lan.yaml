@@ -87,3 +87,5 @@ culturalNote:
   zh: 已经废止的第二批简化字曾把“蓝”写成“兰”，不少人的户籍就此沿用下来。蓝、兰本是两个姓，如今却有同一祠堂、甚至同一家人两种写法的情形。
   en: A second round of character simplification, later withdrawn, wrote 蓝 as 兰, “orchid”, which is a separate surname. Many people’s papers were never changed back, so members of one family may now write their name in two ways.
 sources: [baijiaxing-kaolue, tongzhi, wanxing-tongpu, guoyu, shizu-daquan, mingshi, qingshi-gao, shizu-dian, surname-compilations, yuan-yida, han-sample, hall-lists, wikipedia, fuxi-2013]
+traditionalOverrides:
+  写成“兰”: 寫成“兰”

@@ -109,3 +109,7 @@ culturalNote:
   zh: 古诗里用“南冠”“楚囚”指囚徒，典故来自钟仪。他被关在晋国，仍戴着南方的帽子；晋侯给他一张琴，他弹的也是楚国的曲调。
   en: Chinese poets call a prisoner a “southern cap” because of Zhong Yi. Held captive in Jin, he went on wearing the cap of his native Chu, and when the ruler handed him a zither he played the tunes of home.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, wanxing-tongpu, shizu-dian, zuozhuan, lvshi-chunqiu, jinshu, liangshu, xin-tangshu, mingshi, cc-cedict, hall-lists, surname-compilations, wikipedia, yuan-yida, fuxi-2013]
+traditionalOverrides:
+  钟鼓: 鐘鼓
+  写作“钟”: 寫作“钟”
+  锺: 锺

@@ -11,7 +11,7 @@ otherOriginTags: [state, residence]
 englishMeaning: lush; melancholy
 spellings: []
 trivia:
-  zh: 这个姓繁体作“鬱”，足足二十九画，简化以后只剩八画。
+  zh: 这个姓繁体作“鬱”，足足二十九画，简化成“郁”以后只剩八画。
   en: In traditional script this surname is 鬱, a thicket of twenty-nine strokes. Simplification cut it to eight.
 origins:
   - zh: 这个姓繁体作“鬱”，相传出自郁林氏。《百家姓考略》说，楚国攻打郁林，把当地百姓迁到都城郢，他们便以郁为氏。更早的《元和姓纂》和《通志》只注明“见《姓苑》”，没有交代来历；《万姓统谱》则说它与蔚姓相通。
@@ -39,3 +39,5 @@ culturalNote:
   zh: 这个字不只表示忧愁，也形容树木丛生，“郁郁葱葱”用的就是它。《诗经》里的“六月食郁及薁”，说的又是一种夏天吃的果子。
   en: The character is familiar from words for gloom, but it also describes trees growing thickly, as in yuyu congcong, “lush and green”. In the Book of Songs it even names a fruit, eaten in the sixth month.
 sources: [baijiaxing-kaolue, yuanhe-xingzuan, tongzhi, wanxing-tongpu, guangyun, cc-cedict, hall-lists]
+traditionalOverrides:
+  简化成“郁”: 簡化成“郁”

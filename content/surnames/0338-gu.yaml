@@ -68,3 +68,5 @@ culturalNote:
   zh: 客家之乡梅州有句老话：“未有梅州，先有杨、古、卜。”意思是还没有梅州这个地名时，这三姓人家就已住在那里了。
   en: In Meizhou, the Hakka heartland of Guangdong, an old saying runs, “Before there was Meizhou, there were the Yang, the Gu and the Bu.” It honours the three families as the district’s earliest settlers.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, baijiaxing-kaolue, weishu, mingshi, shizu-dian, hall-lists, surname-compilations, han-sample, fuxi-2013]
+traditionalOverrides:
+  古朴: 古朴

@@ -45,3 +45,6 @@ culturalNote:
   zh: 广姓的繁体作“廣”。在古代，三笔的“广”是另一个字，读 yǎn，指靠着山崖盖的房子；“店”“库”“府”用的就是这个偏旁。
   en: The traditional form of the surname is 廣. Before simplification, the three-stroke 广 was a different character, read yǎn, meaning a house built against a cliff. It still forms the roof of the characters for shop, storehouse and mansion.
 sources: [yuanhe-xingzuan, tongzhi, baijiaxing-kaolue, wanxing-tongpu, guangyun, shiji, shizu-dian, cc-cedict]
+traditionalOverrides:
+  广姓的繁体: 广姓的繁體
+  三笔的“广”: 三筆的“广”

@@ -56,3 +56,5 @@ culturalNote:
   zh: 须贾曾害得范雎几乎丧命。范雎做了秦相后，故意穿着破衣去见他，须贾不知底细，可怜他受冻，送了一件粗绸袍子，范雎因此饶他不死。后人便用“绨袍”比喻不忘旧情。
   en: Xu Jia once nearly caused Fan Ju’s death. Years later Fan, by then chancellor of Qin, called on him disguised in rags, and Xu in pity gave him a thick silk robe. The gift saved Xu’s life, and “the silk robe” became a byword for remembering an old friend.
 sources: [yuanhe-xingzuan, baijiaxing-kaolue, wanxing-tongpu, guangyun, zuozhuan, shiji, lushi, shizu-dian, cc-cedict, wikipedia]
+traditionalOverrides:
+  胡须: 鬍鬚

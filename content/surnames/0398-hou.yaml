@@ -54,3 +54,7 @@ culturalNote:
   zh: “后”在上古指君主，后来才专指帝王的正妻。人们发誓时说的“皇天后土”，就是对天和地的尊称。
   en: In the earliest texts hou means a ruler, and only later the ruler’s wife. The old sense survives in the solemn oath by huangtian houtu, “August Heaven and Sovereign Earth”.
 sources: [gujin-xingshi-shu, baijiaxing-kaolue, wanxing-tongpu, guangyun, xingshi-jijiu-pian, zuozhuan, shiji, hanshu, cc-cedict]
+traditionalOverrides:
+  后代: 後代
+  后来: 後來
+  死后: 死後

@@ -12,7 +12,7 @@ otherOriginTags: []
 englishMeaning: to walk cautiously; to wander
 spellings: []
 trivia:
-  zh: “逯”读 lù，里面是“记录”的“录”，一不留神就会被看成“逮”。
+  zh: “逯”读 lù，里面是简体的“录”字，一不留神就会被看成“逮”。
   en: The surname 逯, read lù, is easily mistaken for the far commoner 逮, “to catch”. The two differ only at the top.
 origins:
   - zh: 逯姓以封邑为氏。《百家姓考略》说它出自嬴姓：秦国一位公族大夫受封于逯，后人便以逯为姓，至于逯邑在哪里，书中没有交代。西汉末年已有逯并封侯拜将，事见《汉书》。《通志》注这个姓音“绿”，又说当时也有人读作“禄”，后者就是今天的读音。
@@ -64,3 +64,5 @@ culturalNote:
   zh: 要查唐代以前的诗，学者常翻《先秦汉魏晋南北朝诗》。这部总集由逯钦立独力编成，从1940年动手，到1964年才定稿。
   en: Anyone looking for a Chinese poem older than the Tang turns to the great collection that Lu Qinli compiled single-handed. He began it in 1940 and finished in 1964.
 sources: [baijiaxing-kaolue, tongzhi, gujin-xingshi-shu, hanshu, jinshu, yuanshi, mingshi, shizu-dian, surname-compilations, fuxi-2013]
+traditionalOverrides:
+  简体的“录”: 簡體的“录”

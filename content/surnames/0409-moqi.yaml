@@ -70,3 +70,5 @@ culturalNote:
   zh: 万俟丑奴称帝时，正好截获了西域进贡给北魏的狮子，于是把年号定为“神兽”。
   en: Just as Moqi Chounu was making himself emperor, he captured a lion on its way from the west as tribute to the Wei court. He named his reign Shenshou, “Divine Beast”, after it.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, baijiaxing-kaolue, guangyun, shizu-dian, bei-qishu, beishi, songshi, hall-lists, surname-compilations]
+traditionalOverrides:
+  “万”: “万”

@@ -69,3 +69,5 @@ culturalNote:
   zh: 齐威王不理朝政，淳于髡给他出了个谜：王宫里有只大鸟，三年不飞也不叫，是什么鸟？威王答道：“不鸣则已，一鸣惊人。”从此振作起来。成语“一鸣惊人”就见于《史记》的这段故事。
   en: When King Wei of Qi was neglecting his realm, Chunyu Kun asked him a riddle. What great bird has sat in the palace for three years without flying or singing? “Once it does sing,” said the king, “it will astonish everyone,” and he set to work. “One cry astonishes all” is still the idiom for a sudden, brilliant success.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, baijiaxing-kaolue, zuozhuan, shiji, shizu-dian, hall-lists]
+traditionalOverrides:
+  改姓于: 改姓于

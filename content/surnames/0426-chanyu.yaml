@@ -36,3 +36,6 @@ culturalNote:
   zh: 《汉书》记下了单于的全称“撑犁孤涂单于”：匈奴话把天叫“撑犁”，把儿子叫“孤涂”，“单于”是广大的样子，合起来就是像天一样广大的天之子。
   en: The History of the Han preserves the title in full as chengli gutu chanyu. It explains that chengli was the Xiongnu word for heaven, gutu meant son, and chanyu meant vast. The ruler was Heaven’s son, as boundless as the sky.
 sources: [baijiaxing-kaolue, hanshu, hou-hanshu, hall-lists, cc-cedict]
+traditionalOverrides:
+  服于: 服于
+  恭奴善于: 恭奴善于

@@ -66,3 +66,5 @@ culturalNote:
   zh: 唐代鲜于仲通、叔明兄弟先后担任京兆尹，长安人编了歌谣称赞：“前尹赫赫”，“后尹熙熙”。叔明后来获准改用皇家的李姓，所以史书里他的传题作“李叔明”。
   en: The brothers Xianyu Zhongtong and Shuming each governed the Tang capital, and a street song praised “the first governor, splendid” and “the later governor, kindly”. Shuming was afterwards allowed the imperial surname, so the histories file his life under Li Shuming.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, weishu, xin-tangshu, songshi, shizu-daquan, shizu-dian, hall-lists, wikipedia]
+traditionalOverrides:
+  以于地: 以于地

@@ -41,3 +41,6 @@ culturalNote:
   zh: 孔夫人的姓究竟怎么写，古书并不一致，有“亓官”“丌官”“并官”等写法。清代校订《古今姓氏书辩证》的学者也承认，无法断定哪一个才对。
   en: Old books disagree on how to write the surname of Confucius’s wife, giving its first character as 亓, 丌 or 并 among others. The Qing editors of one surname book admitted that they could not tell which was right.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, guangyun, xingshi-jijiu-pian, songshi, surname-compilations]
+traditionalOverrides:
+  并官: 并官
+  or 并: or 并

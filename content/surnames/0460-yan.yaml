@@ -64,3 +64,5 @@ culturalNote:
   zh: “闫”字是门里一个三，除了作姓没有别的用处。有一副闫氏祠联就拿字形做文章：“门庭若市兴旺久，三星并临福泽长”，两句的头一个字合起来正是“闫”。
   en: The character 闫 is a gate, 门, with the numeral three, 三, inside, and is used only as a surname. An ancestral hall couplet plays on this. One line begins “Our gate is busy as a market” and the other “Three lucky stars shine down”, so that their first characters build the name.
 sources: [wanxing-tongpu, yuanhe-xingzuan, tongzhi, shizu-dian, mingshi, cc-cedict, fuxi-2013, surname-compilations, hall-lists, wikipedia]
+traditionalOverrides:
+  以“闫”代“阎”: 以“闫”代“阎”

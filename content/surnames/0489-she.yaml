@@ -65,3 +65,5 @@ culturalNote:
   zh: 许多人认识“佘”字，是因为杨家将故事里的佘太君。在小说和戏曲中，她是杨继业的妻子，丈夫殉国后，仍率领杨门女将出征。这些情节属于民间传说。
   en: Most Chinese know the character from Dowager She, matriarch in the tales of the Yang family generals. In novels and operas she leads the widows of the house to war after her husband, Yang Jiye, dies for the Song. These exploits belong to folklore.
 sources: [gujin-xingshi-shu, tongzhi, wanxing-tongpu, xin-tangshu, surname-compilations, hall-lists, han-sample, wikipedia, fuxi-2013]
+traditionalOverrides:
+  余: 余

@@ -63,3 +63,5 @@ culturalNote:
   zh: 兰有“国香”的美称，出处正是兰姓的起源故事。《左传》记燕姞梦见天使赠兰，对她说“兰有国香”，人们会像喜爱兰草一样喜爱她。
   en: The orchid’s poetic title, “fragrance of the nation”, comes from this surname’s founding story. In the Zuo Zhuan a heavenly messenger gives the plant to the duke’s mother, Yan Ji, in a dream, saying that its scent is the finest in the land and that she will be loved as it is.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, wanxing-tongpu, zuozhuan, hou-hanshu, weishu, shizu-dian, hall-lists, surname-compilations, yuan-yida, fuxi-2013]
+traditionalOverrides:
+  简写成“兰”: 簡寫成“兰”

@@ -57,3 +57,5 @@ culturalNote:
   zh: “朴”在“朴实”里读 pǔ，作姓读 piáo，台湾也读 pú。这个姓写成繁体仍是“朴”，不要转成“樸”。
   en: The character is read pǔ when it means “plain”, but piáo as a surname, or also pú in Taiwan. In traditional script the surname stays 朴; it should not be converted to 樸.
 sources: [gujin-xingshi-shu, tongzhi, sanguo-zhi, xin-tangshu, baqi-manzhou-shizu-tongpu, shizu-dian, cc-cedict, wikipedia, surname-compilations, fuxi-2013]
+traditionalOverrides:
+  朴实: 樸實

@@ -59,3 +59,5 @@ culturalNote:
   zh: “尧”繁体作“堯”，上面叠着三个“土”。《风俗通义》解释说“尧者，高也”。它与姚姓同音，却是两个不同的姓。
   en: The traditional form 堯 piles up three signs for “earth”, and a Han work explains the word as “lofty”. It sounds the same as the much commoner surname 姚, but the two are distinct.
 sources: [gujin-xingshi-shu, tongzhi, weishu, suishu, fengsu-tongyi, shizu-dian, fuxi-2013]
+traditionalOverrides:
+  “尧”繁体: “尧”繁體

@@ -53,3 +53,5 @@ culturalNote:
   zh: “闭”作姓时就读关闭的 bì，繁体作“閉”，外面是一座门。它与毕姓同音，拼音都写作 Bi，却不是同一个姓。
   en: The surname is said just like the everyday word for “shut”, and its traditional form 閉 is framed by a gate. It shares the spelling Bi with 毕, a different surname.
 sources: [xingshi-jijiu-pian, wanxing-tongpu, shizu-dian, cc-cedict, fuxi-2013]
+traditionalOverrides:
+  “闭”作姓: “闭”作姓

@@ -48,3 +48,5 @@ culturalNote:
   zh: “占”作姓读第一声zhān，与“占卜”同音，不读“占领”的zhàn。写繁体字时，这个姓也不加单人旁。
   en: As a surname 占 is zhān, with a level tone, as in the word for divination, rather than zhàn, “to occupy”. Traditional script can add a “person” element for the second sense, but the surname does not take it.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, guangyun, zuozhuan, shizu-dian, surname-compilations]
+traditionalOverrides:
+  占领: 佔領

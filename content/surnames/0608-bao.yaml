@@ -46,3 +46,5 @@ culturalNote:
   zh: “宝”的繁体作“寶”，屋顶下放着玉、缶和贝，像一间藏满财物的屋子。简化以后，屋里只留下了那块玉。
   en: The traditional character, 寶, shows jade, a jar and a cowrie shell, the money of ancient China, under one roof. The simplified form, 宝, keeps just the roof and the jade.
 sources: [guangyun, tongzhi, wanxing-tongpu, shizu-dian, qingshi-gao, surname-compilations]
+traditionalOverrides:
+  “宝”的繁体: “宝”的繁體

@@ -47,3 +47,6 @@ culturalNote:
   zh: 莆田有个传说：一位李家寡妇被族叔赶出门，还被骂作“虫”，连儿子也不许姓李。塾师说，他不仁，你有义，“虫”加“义”就是“蚁”，方言里又与“李”谐音，孩子从此便姓了蚁。
   en: A Putian legend tells of a widow whose in-law drove her out, called her vermin and forbade her son the name Li. The schoolmaster praised her loyalty and joined 虫, “insect”, to 义, “righteousness”. The result, 蚁, sounded like Li in the local speech and became the boy’s surname.
 sources: [shizu-dian, guangyun, surname-compilations, wikipedia]
+traditionalOverrides:
+  “虫”加: “虫”加
+  joined 虫: joined 虫

@@ -14,9 +14,9 @@ trivia:
   zh: 相传楚国令尹子文是吃虎奶活下来的，他的名字“穀於菟”在楚语里就是“虎喂奶”。
   en: Ziwen, chief minister of Chu, is said to have been abandoned as a baby and saved by a tigress. His name, Gouwutu, meant “suckled by a tiger” in the Chu tongue.
 origins:
-  - zh: 斗姓出自楚国的芈姓，读 dòu，古书写作“鬭”。楚君若敖的儿子伯比别立为斗氏，子孙世代担任令尹，执掌楚国国政。《通志》推断“斗”是封邑的名字，但已不知在哪里。
+  - zh: 这个姓出自楚国的芈姓，读 dòu，古书写作“鬭”。楚君若敖的儿子伯比别立为斗氏，子孙世代担任令尹，执掌楚国国政。《通志》推断“斗”是封邑的名字，但已不知在哪里。
     en: The Dou, written 鬭 in old books, are a branch of the Mi, the ruling house of Chu. Bobi, a son of the ruler Ruo’ao, founded the line, and his descendants served as chief ministers for generations. The Tongzhi reasons that Dou must have been the name of a fief, though its site was unknown.
-  - zh: 宋、明两代的记载里另有几位官员和举人，姓的是读 dǒu、表示量器的那个字，来历不详。两个字简化后写法相同，原本并不是一个姓。
+  - zh: 宋、明两代的记载里另有几位官员和举人，姓的是读 dǒu、表示量器的那个字，来历不详。两个字简化后都写作“斗”，原本并不是一个姓。
     en: A few Song and Ming officials and graduates bore a different name, read Dǒu and meaning a measure of grain, whose origin is unknown. The two surnames came to look the same only when the script was simplified.
 commanderies: []
 halls: []
@@ -56,3 +56,5 @@ culturalNote:
   zh: 成语“毁家纾难”出自子文的故事。《左传》记载，他在楚国内乱之后出任令尹，拿出自己的家产来解救国家的困难。
   en: The idiom huijia shunan, “to ruin one’s house to relieve a crisis”, comes from Ziwen. The Zuo Zhuan records that on becoming chief minister after civil strife in Chu, he gave up his family’s wealth to save the state.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, wanxing-tongpu, shizu-dian, zuozhuan, lunyu, guangyun]
+traditionalOverrides:
+  写作“斗”: 寫作“斗”

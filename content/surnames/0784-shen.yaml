@@ -50,3 +50,5 @@ culturalNote:
   zh: 审与沈今天都读 shěn，却是两个不同的姓。审的繁体作“審”，加上三点水是沈阳的“瀋”；沈姓则无论繁简都写作“沈”。
   en: This Shen sounds exactly like the common surname 沈 but is a different name. Its traditional form is 審. With the water sign added that becomes 瀋, the Shen of the city of Shenyang, while the common surname is 沈 in both scripts.
 sources: [yuanhe-xingzuan, tongzhi, xingshi-jijiu-pian, shiji, hou-hanshu, sanguo-zhi, shizu-dian]
+traditionalOverrides:
+  审的繁体: 审的繁體

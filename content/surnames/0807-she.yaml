@@ -46,3 +46,5 @@ culturalNote:
   zh: “舍”是住宿的房屋，人们至今把自己的家谦称为“寒舍”。古代行军三十里住一宿，所以三十里也叫一舍，成语“退避三舍”说的就是后退九十里。
   en: A she is a place to lodge, and people still modestly call their home a “cold she”. An ancient army camped after marching thirty li, so the word also became a measure of distance. The idiom “to retreat three she” means to give someone a very wide berth.
 sources: [yuanhe-xingzuan, tongzhi, shizu-dian, surname-compilations, cc-cedict]
+traditionalOverrides:
+  “舍得”的舍: “捨得”的捨

@@ -52,3 +52,5 @@ culturalNote:
   zh: 汉末军粮奇缺，袁绍的兵靠桑葚充饥，袁术的兵捞河蚌度日。曹操采纳枣祗等人的建议，招募百姓在许都附近屯田，收得粮食百万斛。这个办法推行到各州郡，成了他平定北方的本钱。
   en: At the end of the Han food was so short that one warlord’s troops lived on mulberries and another’s on shellfish. On the advice of Zao Zhi and others, Cao Cao recruited farmers to work state land near his capital at Xu and harvested a million measures of grain. Extended to other districts, the scheme fed his conquest of the north.
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, guangyun, jinshu, sanguo-zhi, lunyu, shizu-dian]
+traditionalOverrides:
+  枣的繁体: 枣的繁體
