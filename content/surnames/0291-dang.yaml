@@ -74,6 +74,7 @@ culturalNote:
   en: General Dang Jin could not read. Officers had their troop numbers written on a staff, and when the emperor asked how many men he led, he simply held his up and said, “It’s all on here.” The emperor liked him the better for it.
 sources: [yuanhe-xingzuan, tongzhi, baijiaxing-kaolue, wanxing-tongpu, xingshi-jijiu-pian, zuozhuan, songshi, jinshi, shizu-dian, hall-lists, surname-compilations, yuan-yida, fuxi-2013]
 traditionalOverrides:
+  另有党氏: 另有党氏
   写作“党”: 寫作“党”
   辛党: 辛党
   党耐虎: 党耐虎
