@@ -64,3 +64,5 @@ culturalNote:
   zh: 元军逼近临安时，丞相发文命各地献城投降，唯独家铉翁不肯署名。后来他被留在北方，在河间教《春秋》，还倾尽积蓄，赎出了受牵连的文天祥之妹。
   en: With the Mongols at the gates of the Song capital, Jia Xuanweng alone refused to sign the order telling every city to surrender. Detained in the north, he taught the classics at Hejian, and emptied his purse to ransom the sister of the loyalist hero Wen Tianxiang.
 sources: [tongzhi, baijiaxing-kaolue, wanxing-tongpu, mingxian-shizu-yanxing-leigao, zuozhuan, songshi, shizu-dian, surname-compilations, wikipedia]
+traditionalOverrides:
+  家愿: 家愿

@@ -42,3 +42,5 @@ culturalNote:
   zh: “羲”字几乎只用在名字里，人们最熟悉的是传说中的伏羲和“书圣”王羲之。它与“西”同音，不要认成“义”的繁体“義”。
   en: The character 羲 is hardly used except in names, most famously those of the mythical Fuxi and the great calligrapher Wang Xizhi. It is easily mistaken for 義, the traditional form of the character for “righteousness”.
 sources: [yuanhe-xingzuan, tongzhi, gujin-xingshi-shu, guangyun, shiji, shizu-dian, cc-cedict]
+traditionalOverrides:
+  “义”的繁体: “义”的繁體

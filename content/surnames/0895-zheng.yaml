@@ -49,3 +49,6 @@ culturalNote:
   zh: 征崇教书坚持只收几个学生，人数一够就不再收。《三国志》注引《吴录》说，他是要让每个人的学业都确有所成。
   en: Zheng Chong believed in small classes. An account quoted in the commentary to the Records of the Three Kingdoms says that he stopped at a handful of pupils, so that each would be sure to master the subject.
 sources: [gujin-xingshi-shu, tongzhi, wanxing-tongpu, shizu-dian, hanshu, sanguo-zhi, beishi]
+traditionalOverrides:
+  二征将军: 二徵將軍
+  征崇: 徵崇

@@ -44,3 +44,5 @@ culturalNote:
   zh: 古代有一种文章，句子两两成对，像双马并行，所以叫“骈文”。家家门上贴的对联，讲究的也是这种对仗。
   en: The character gives its name to pianwen, “parallel prose”, whose sentences run in matched pairs like two horses in harness. The couplets pasted beside Chinese doorways follow the same principle.
 sources: [wanxing-tongpu, shizu-dian, lunyu, cc-cedict]
+traditionalOverrides:
+  “并”: “并”

@@ -49,3 +49,5 @@ culturalNote:
   zh: 古代男子写信，常谦称自己为“仆”。司马迁在《报任安书》里，就是这样称呼自己的。
   en: Men of old often called themselves pu in letters, much as English writers once signed “your humble servant”. The historian Sima Qian does so in his famous letter to Ren An.
 sources: [yuanhe-xingzuan, tongzhi, shizu-dian, hanshu, weishu]
+traditionalOverrides:
+  仆姓读: 仆姓讀

@@ -51,3 +51,6 @@ culturalNote:
   zh: “线”的繁体有“線”和“綫”两种写法。日常用的“线”由后一种简化而来；有的家族则保留右边的“泉”，把自己的姓写作“缐”。
   en: The character has two traditional forms, 線 and 綫. The everyday simplified form comes from the second, but some families keep the right half of the first, which means “spring of water”, and write their name 缐.
 sources: [wanxing-tongpu, shizu-dian, mingshi, qingshi-gao, cc-cedict, surname-compilations]
+traditionalOverrides:
+  “线”: “线”
+  缐: 缐

@@ -52,3 +52,5 @@ culturalNote:
   zh: “采”指卿大夫的封地时读 cài，如“采邑”。采姓虽然相传来自封地，《广韵》却把它列在上声，读“采摘”的 cǎi，与蔡姓声调不同。
   en: When the character means a noble’s estate it is read cài. Although the surname is said to come from a fief, the rhyme dictionary Guangyun gives it as cǎi, “to pick”, so its tone sets it apart from the common surname Cài, 蔡.
 sources: [yuanhe-xingzuan, tongzhi, guangyun, shizu-dian, cc-cedict]
+traditionalOverrides:
+  采摘: 採摘

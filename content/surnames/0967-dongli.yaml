@@ -44,3 +44,5 @@ culturalNote:
   zh: “里”是古代城中的居住区，东里就是城东的街坊。郑国的东里以出人才闻名，古书里有“东里多才”的说法。
   en: A li was a residential quarter of an ancient town. The eastern one in the capital of Zheng was so well known for its able people that an old saying ran, “Dongli is full of talent.”
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, lunyu, sanguo-zhi]
+traditionalOverrides:
+  “里”: “里”

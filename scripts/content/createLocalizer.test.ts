@@ -47,7 +47,7 @@ describe('surnames', () => {
     expect(convertText(text)).toBe(expected);
   });
 
-  test.each(['聞莘黨翟', '郁單杭洪', '喬陰鬱胥', '查后荊紅', '況後有琴'])(
+  test.each(['聞莘黨翟', '郁單杭洪', '池喬陰鬱', '查后荊紅', '況後有琴'])(
     'the classic prints %s',
     (line) => {
       expect(buildClassicLines(content, localizer).map(({ hant }) => hant)).toContain(line);
