@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { readSourceCharacters } from './assets/collectFontText';
-import { OUTPUT_DIRECTORY, writeAsset } from './assets/outputFiles';
+import { OUTPUT_DIRECTORY } from './assets/outputFiles';
 import { listFiles } from './listFiles';
 
 const FINGERPRINT_FILE = path.join(OUTPUT_DIRECTORY, 'fingerprint.txt');
@@ -19,24 +19,25 @@ function computeFingerprint(): string {
   return hash.update(outputFiles.join()).digest('hex');
 }
 
-async function generateIfStale(): Promise<void> {
-  if (
+function isUpToDate(): boolean {
+  return (
     fs.existsSync(FINGERPRINT_FILE) &&
     fs.readFileSync(FINGERPRINT_FILE, 'utf8') === computeFingerprint()
-  )
-    return;
+  );
+}
+
+async function generateIfStale(): Promise<void> {
+  if (isUpToDate()) return;
   fs.rmSync(FINGERPRINT_FILE, { force: true });
 
   // These modules load large dictionaries, which an up-to-date run does not need.
   const { ContentError, loadContent } = await import('./content/loadContent');
   const { validateContent } = await import('./content/validateContent');
   const { generateAssets } = await import('./assets/generateAssets');
-  const { buildDistractorIndex } = await import('./assets/buildDistractorIndex');
 
   const content = loadContent('content');
   const issues = validateContent(content);
   if (issues.length > 0) throw new ContentError(issues);
-  writeAsset('distractorIndex', buildDistractorIndex(content));
   await generateAssets(content);
   fs.writeFileSync(FINGERPRINT_FILE, computeFingerprint());
   console.log(`Generated ${OUTPUT_DIRECTORY} in ${process.uptime().toFixed(1)} s`);

@@ -1,6 +1,7 @@
 import { buildCalendar } from './buildCalendar';
 import { buildClassicLines } from './buildClassicLines';
 import { buildDetails } from './buildDetails';
+import { buildDistractorIndex } from './buildDistractorIndex';
 import { buildFonts } from './buildFonts';
 import { buildGlyphs, splitGlyphShards } from './buildGlyphs';
 import { buildProvinceMap } from './buildProvinceMap';
@@ -31,6 +32,7 @@ export async function generateAssets(content: Content): Promise<void> {
   };
   const assetData = {
     searchIndex: buildSearchIndex(surnames, details),
+    distractorIndex: buildDistractorIndex(content),
     provinceMap: buildProvinceMap(),
     nameList: buildNameList(loadNameContent(content.directory), surnames),
   };

@@ -35,7 +35,7 @@ test('the progress card shows the Known count', async () => {
   expect(screen.getByRole('button', { name: 'Progress, 1 of 967 known' })).toBeVisible();
 });
 
-test.each(['Recite', 'Academy', 'Progress', 'Naming'])(
+test.each(['Recite', 'Academy', 'Progress', 'Handwriting', 'Stats', 'Naming'])(
   'the %s card opens its screen',
   async (title) => {
     const { user } = await renderApp({ path: 'study' });

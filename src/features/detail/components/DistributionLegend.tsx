@@ -19,7 +19,7 @@ export function DistributionLegend({ distribution }: { distribution: Distributio
   return (
     <ParagraphView text={createDistributionText(i18n, distribution)} className="gap-2">
       {distribution.provinceGroups.map((group) => {
-        const labels = formatProvinceGroup(i18n, group, distribution.period, uiLanguage);
+        const labels = formatProvinceGroup(i18n, group, distribution, uiLanguage);
         return (
           <View key={group.tier}>
             <View className="flex-row flex-wrap items-center gap-x-2">

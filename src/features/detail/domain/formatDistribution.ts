@@ -15,12 +15,15 @@ interface ProvinceGroupLabels {
 export function formatProvinceGroup(
   { t }: I18n,
   { tier, provinces, share }: ProvinceGroup,
-  period: Distribution['period'],
+  { period, provinceGroups }: Distribution,
   lng: UiLanguage,
 ): ProvinceGroupLabels {
   const shareKey = provinces.length > 1 ? 'detail:map.groupShare' : 'detail:map.share';
+  const tierKey = tier === 'secondary' && provinceGroups.length === 1 ? 'unranked' : tier;
   return {
-    title: t(`detail:map.${period === 'origin' ? 'originTier' : 'tier'}.${tier}`, { lng }),
+    title: t(period === 'origin' ? `detail:map.originTier.${tier}` : `detail:map.tier.${tierKey}`, {
+      lng,
+    }),
     share: share === null ? null : t(shareKey, { lng, percent: Number((share * 100).toFixed(2)) }),
     provinces: provinces
       .map((code) => t(`provinces:${code}`, { lng }))
@@ -31,11 +34,11 @@ export function formatProvinceGroup(
 /** Returns the legend of the map as sentences. */
 export function formatDistribution(
   i18n: I18n,
-  { period, provinceGroups }: Distribution,
+  distribution: Distribution,
   lng: UiLanguage,
 ): string {
-  return provinceGroups
-    .map((group) => formatProvinceGroup(i18n, group, period, lng))
+  return distribution.provinceGroups
+    .map((group) => formatProvinceGroup(i18n, group, distribution, lng))
     .map((labels) =>
       i18n.t(labels.share ? 'detail:map.shareSentence' : 'detail:map.sentence', { lng, ...labels }),
     )

@@ -9,9 +9,7 @@ import { getChineseText, getLocalizedText } from '@/catalog/localizedText';
 import { useDetail } from '@/catalog/queries';
 import { formatRank, getNameReading, getSurnameLabel, getUniqueName } from '@/catalog/surnameText';
 import { AppText } from '@/design-system/components/AppText';
-import { Icon } from '@/design-system/components/Icon';
-import { Tag } from '@/design-system/components/Tag';
-import { Touchable } from '@/design-system/components/Touchable';
+import { FeatureCard } from '@/design-system/components/FeatureCard';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import type { LocalDate } from '@/platform/localDate';
@@ -47,18 +45,15 @@ export function DailyCard({ date }: { date: LocalDate }): ReactElement {
   );
 
   return (
-    <Touchable
+    <FeatureCard
+      title={t('dailySurname')}
+      tagLabel={tagLabel}
+      footerText={seasonNote}
       aria-label={`${t('dailySurname')}, ${getSurnameLabel(surname, script)}`}
       accessibilityHint={`${triviaText} ${tagLabel}. ${seasonNote}`}
       onPress={() => openDetail(surname)}
-      className={clsx('grow justify-between gap-3 rounded-lg bg-feature', isWide ? 'p-6' : 'p-4')}
+      className={clsx('grow', isWide ? 'p-6' : 'p-4')}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="overline" color="onFeatureAccent">
-          {t('dailySurname')}
-        </AppText>
-        <Tag label={tagLabel} color="onFeatureMuted" outlineColor="featureOutline" />
-      </View>
       <View className="flex-row items-center gap-4">
         <SurnameGrid
           surname={surname}
@@ -78,12 +73,6 @@ export function DailyCard({ date }: { date: LocalDate }): ReactElement {
         </View>
       </View>
       {isTriviaBelow && triviaElement}
-      <View className="flex-row items-center gap-3 border-t border-featureOutline pt-3">
-        <AppText variant="label" color="onFeatureMuted" className="flex-1">
-          {seasonNote}
-        </AppText>
-        <Icon name="arrow-forward" size="small" color="onFeatureMuted" />
-      </View>
-    </Touchable>
+    </FeatureCard>
   );
 }
