@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { UNDO_DURATION_MS } from '@/user-data/undo';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { confirmClear } from '@dev/testing/dataHubActions';
 import { advanceTime, changeAppState, renderApp } from '@dev/testing/renderApp';
+import { isSwitchOn, setSwitch } from '@dev/testing/switches';
 import { EMPTY_DATA, listNoteBodies, putNote } from '@dev/testing/userDataBuilders';
 
 import { EDIT_DEBOUNCE_MS } from './sync/subscribeToSyncTriggers';
@@ -16,11 +17,6 @@ function renderDataHub(options) {
     addRecords: (data) => putNote(data, 'Local note', 1),
     ...options,
   });
-}
-
-async function setSyncEnabled(isEnabled) {
-  fireEvent(screen.getByRole('switch', { name: 'Cloud sync' }), 'valueChange', isEnabled);
-  await advanceTime(0);
 }
 
 function getUploadedText({ syncStore }) {
@@ -41,7 +37,7 @@ test('the SyncStore is not called while sync is off', async () => {
 test('turning sync on uploads the data', async () => {
   const { services } = await renderDataHub();
 
-  await setSyncEnabled(true);
+  await setSwitch('Cloud sync', true);
 
   expect(await screen.findByText(/^Synced at 9:00/)).toBeVisible();
   expect(getUploadedText(services)).toContain('Local note');
@@ -50,9 +46,9 @@ test('turning sync on uploads the data', async () => {
 test('turning sync off during a download prevents the upload', async () => {
   const { services } = await renderDataHub();
   services.syncStore.delayMs = 1000;
-  await setSyncEnabled(true);
+  await setSwitch('Cloud sync', true);
 
-  await setSyncEnabled(false);
+  await setSwitch('Cloud sync', false);
   await advanceTime(REQUEST_TIMEOUT_MS);
 
   expect(getUploadedText(services)).toBe('');
@@ -99,7 +95,7 @@ test.each([
 test('sync resumes when the connection returns', async () => {
   const { services } = await renderDataHub();
   act(() => services.connectivity.setOnline(false));
-  await setSyncEnabled(true);
+  await setSwitch('Cloud sync', true);
 
   act(() => services.connectivity.setOnline(true));
 
@@ -109,7 +105,7 @@ test('sync resumes when the connection returns', async () => {
 test('"Sync now" retries after a refusal', async () => {
   const { user, services } = await renderDataHub();
   services.syncStore.failure = 'refused';
-  await setSyncEnabled(true);
+  await setSwitch('Cloud sync', true);
   await screen.findByText('Unavailable offline');
   services.syncStore.failure = null;
 
@@ -122,7 +118,7 @@ test('cloud data of a newer version asks for an update', async () => {
   const { services } = await renderDataHub();
   services.syncStore.values.set('xingyuan/v99/0', '{}');
 
-  await setSyncEnabled(true);
+  await setSwitch('Cloud sync', true);
 
   expect(await screen.findByText(/Check for an update/)).toBeVisible();
 });
@@ -133,6 +129,7 @@ test('without a SyncStore the switch is off and disabled, and points to Export',
     settings: { cloudSync: true },
   });
 
-  expect(screen.getByRole('switch', { name: 'Cloud sync', checked: false })).toBeDisabled();
+  expect(isSwitchOn('Cloud sync')).toBe(false);
+  expect(screen.getByLabelText('Cloud sync')).toBeDisabled();
   expect(screen.getByText(/Use Export backup/)).toBeVisible();
 });

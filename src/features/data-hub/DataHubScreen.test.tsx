@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CONTENT_COLLECTIONS } from '@/user-data/records';
 import { getSetting } from '@/user-data/userData';
@@ -6,6 +6,7 @@ import { readBackupFixture } from '@dev/fixtures/readBackupFixture';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { confirmClear, exportText, importText } from '@dev/testing/dataHubActions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { setSwitch } from '@dev/testing/switches';
 
 import { parseBackup } from './domain/parseBackup';
 
@@ -156,8 +157,7 @@ describe('the system search switch', () => {
   test('stores the indexSearch setting', async () => {
     const { readStoredData } = await renderApp({ path: 'data' });
 
-    fireEvent(screen.getByRole('switch', { name: 'Show in system search' }), 'valueChange', true);
-    await advanceTime(0);
+    await setSwitch('Show in system search', true);
 
     expect(getSetting(await readStoredData(), 'indexSearch')).toBe(true);
   });
@@ -165,7 +165,7 @@ describe('the system search switch', () => {
   test('is disabled on a device without a search index', async () => {
     await renderApp({ path: 'data', services: { ...createTestServices(), searchIndex: null } });
 
-    expect(screen.getByRole('switch', { name: 'Show in system search' })).toBeDisabled();
+    expect(screen.getByLabelText('Show in system search')).toBeDisabled();
     expect(screen.getByText('Unavailable on this device')).toBeVisible();
   });
 });
