@@ -30,7 +30,10 @@ function createNumberSchema({ min, max }: NumberRange): z.ZodMiniNumber<number> 
 }
 
 export function createIntegerSchema({ min, max }: NumberRange): z.ZodMiniNumber<number> {
-  return z.int().check(z.gte(min), z.lte(max));
+  // Loading validates several integers in each record, and one check is faster than three.
+  return z
+    .number()
+    .check(z.refine((value) => Number.isInteger(value) && value >= min && value <= max));
 }
 
 export const surnameIdSchema = createIntegerSchema({ min: 1, max: SURNAME_COUNT });
