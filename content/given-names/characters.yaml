@@ -1,5 +1,7 @@
 # The traditional form, reading and element of each character as used in a given name.
 
+瑷: { traditional: 璦, pinyin: ài, element: earth }
+艾: { pinyin: ài, element: earth }
 安: { pinyin: ān, element: earth }
 昂: { pinyin: áng, element: wood }
 翱: { pinyin: áo, element: metal }
@@ -10,8 +12,6 @@
 邦: { pinyin: bāng, element: water }
 北: { pinyin: běi, element: water }
 本: { pinyin: běn, element: wood }
-璧: { pinyin: bì, element: earth }
-碧: { pinyin: bì, element: water }
 彬: { pinyin: bīn, element: wood }
 斌: { pinyin: bīn, element: water }
 秉: { pinyin: bǐng, element: water }
@@ -23,6 +23,7 @@
 婵: { traditional: 嬋, pinyin: chán, element: metal }
 裳: { pinyin: cháng, element: fire }
 长: { traditional: 長, pinyin: cháng, element: fire }
+昶: { pinyin: chǎng, element: earth }
 澈: { pinyin: chè, element: water }
 辰: { pinyin: chén, element: earth }
 晨: { pinyin: chén, element: metal }
@@ -69,6 +70,7 @@
 斐: { pinyin: fěi, element: water }
 飞: { traditional: 飛, pinyin: fēi, element: water }
 菲: { pinyin: fēi, element: wood }
+霏: { pinyin: fēi, element: water }
 芬: { pinyin: fēn, element: wood }
 凤: { traditional: 鳳, pinyin: fèng, element: water }
 丰: { traditional: 豐, pinyin: fēng, element: fire }
@@ -95,6 +97,7 @@
 翰: { pinyin: hàn, element: water }
 瀚: { pinyin: hàn, element: water }
 航: { pinyin: háng, element: water }
+杭: { pinyin: háng, element: wood }
 豪: { pinyin: háo, element: water }
 浩: { pinyin: hào, element: water }
 昊: { pinyin: hào, element: fire }
@@ -114,9 +117,9 @@
 泓: { pinyin: hóng, element: water }
 鸿: { traditional: 鴻, pinyin: hóng, element: water }
 宏: { pinyin: hóng, element: water }
-祜: { pinyin: hù, element: water }
 华: { traditional: 華, pinyin: huá, element: water }
 画: { traditional: 畫, pinyin: huà, element: earth }
+桦: { traditional: 樺, pinyin: huà, element: wood }
 怀: { traditional: 懷, pinyin: huái, element: water }
 焕: { traditional: 煥, pinyin: huàn, element: fire }
 欢: { traditional: 歡, pinyin: huān, element: water }
@@ -137,8 +140,7 @@
 捷: { pinyin: jié, element: metal }
 杰: { traditional: 傑, pinyin: jié, element: wood }
 洁: { traditional: 潔, pinyin: jié, element: water }
-近: { pinyin: jìn, element: wood }
-晋: { traditional: 晉, pinyin: jìn, element: fire }
+婕: { pinyin: jié, element: wood }
 锦: { traditional: 錦, pinyin: jǐn, element: metal }
 瑾: { pinyin: jǐn, element: fire }
 金: { pinyin: jīn, element: metal }
@@ -164,10 +166,11 @@
 凯: { traditional: 凱, pinyin: kǎi, element: wood }
 楷: { pinyin: kǎi, element: wood }
 开: { traditional: 開, pinyin: kāi, element: wood }
+锴: { traditional: 鍇, pinyin: kǎi, element: metal }
 康: { pinyin: kāng, element: wood }
 可: { pinyin: kě, element: wood }
 珂: { pinyin: kē, element: wood }
-葵: { pinyin: kuí, element: wood }
+柯: { pinyin: kē, element: wood }
 坤: { pinyin: kūn, element: earth }
 阔: { traditional: 闊, pinyin: kuò, element: water }
 兰: { traditional: 蘭, pinyin: lán, element: wood }
@@ -198,6 +201,7 @@
 玲: { pinyin: líng, element: fire }
 令: { pinyin: lìng, element: fire }
 岭: { traditional: 嶺, pinyin: lǐng, element: earth }
+翎: { pinyin: líng, element: fire }
 珑: { traditional: 瓏, pinyin: lóng, element: fire }
 鹿: { pinyin: lù, element: fire }
 露: { pinyin: lù, element: water }
@@ -206,11 +210,11 @@
 峦: { traditional: 巒, pinyin: luán, element: earth }
 萝: { traditional: 蘿, pinyin: luó, element: wood }
 洛: { pinyin: luò, element: water }
+珞: { pinyin: luò, element: fire }
 曼: { pinyin: màn, element: water }
 满: { traditional: 滿, pinyin: mǎn, element: water }
 茂: { pinyin: mào, element: wood }
 梅: { pinyin: méi, element: wood }
-嵋: { pinyin: méi, element: earth }
 美: { pinyin: měi, element: water }
 萌: { pinyin: méng, element: wood }
 梦: { traditional: 夢, pinyin: mèng, element: wood }
@@ -218,9 +222,9 @@
 妙: { pinyin: miào, element: water }
 淼: { pinyin: miǎo, element: water }
 敏: { pinyin: mǐn, element: water }
+旻: { pinyin: mín, element: fire }
 鸣: { traditional: 鳴, pinyin: míng, element: water }
 明: { pinyin: míng, element: fire }
-名: { pinyin: míng, element: water }
 铭: { traditional: 銘, pinyin: míng, element: metal }
 茗: { pinyin: míng, element: wood }
 墨: { pinyin: mò, element: water }
@@ -239,6 +243,7 @@
 诺: { traditional: 諾, pinyin: nuò, element: fire }
 鸥: { traditional: 鷗, pinyin: ōu, element: earth }
 盼: { pinyin: pàn, element: water }
+磐: { pinyin: pán, element: earth }
 培: { pinyin: péi, element: earth }
 沛: { pinyin: pèi, element: water }
 佩: { pinyin: pèi, element: water }
@@ -264,6 +269,7 @@
 千: { pinyin: qiān, element: metal }
 谦: { traditional: 謙, pinyin: qiān, element: wood }
 骞: { traditional: 騫, pinyin: qiān, element: wood }
+芊: { pinyin: qiān, element: wood }
 乔: { traditional: 喬, pinyin: qiáo, element: wood }
 桥: { traditional: 橋, pinyin: qiáo, element: wood }
 峤: { traditional: 嶠, pinyin: qiáo, element: earth }
@@ -300,6 +306,7 @@
 瑞: { pinyin: ruì, element: metal }
 锐: { traditional: 銳, pinyin: ruì, element: metal }
 蕊: { pinyin: ruǐ, element: wood }
+芮: { pinyin: ruì, element: wood }
 润: { traditional: 潤, pinyin: rùn, element: water }
 若: { pinyin: ruò, element: wood }
 森: { pinyin: sēn, element: wood }
@@ -312,7 +319,6 @@
 韶: { pinyin: sháo, element: metal }
 绍: { traditional: 紹, pinyin: shào, element: metal }
 慎: { pinyin: shèn, element: metal }
-深: { pinyin: shēn, element: water }
 晟: { pinyin: shèng, element: fire }
 笙: { pinyin: shēng, element: wood }
 升: { variants: 昇, pinyin: shēng, element: metal }
@@ -324,12 +330,12 @@
 诗: { traditional: 詩, pinyin: shī, element: metal }
 树: { traditional: 樹, pinyin: shù, element: wood }
 澍: { pinyin: shù, element: water }
-曙: { pinyin: shǔ, element: fire }
 姝: { pinyin: shū, element: metal }
 书: { traditional: 書, pinyin: shū, element: metal }
 疏: { pinyin: shū, element: metal }
 淑: { pinyin: shū, element: water }
 舒: { pinyin: shū, element: metal }
+纾: { traditional: 紓, pinyin: shū, element: metal }
 霜: { pinyin: shuāng, element: water }
 双: { traditional: 雙, pinyin: shuāng, element: metal }
 水: { pinyin: shuǐ, element: water }
@@ -342,7 +348,6 @@
 松: { pinyin: sōng, element: wood }
 嵩: { pinyin: sōng, element: earth }
 素: { pinyin: sù, element: metal }
-绥: { traditional: 綏, pinyin: suí, element: water }
 岁: { traditional: 歲, pinyin: suì, element: metal }
 泰: { pinyin: tài, element: water }
 棠: { pinyin: táng, element: wood }
@@ -353,10 +358,12 @@
 恬: { pinyin: tián, element: fire }
 甜: { pinyin: tián, element: fire }
 天: { pinyin: tiān, element: fire }
+湉: { pinyin: tián, element: water }
 亭: { pinyin: tíng, element: fire }
 婷: { pinyin: tíng, element: fire }
 廷: { pinyin: tíng, element: fire }
 听: { traditional: 聽, pinyin: tīng, element: fire }
+汀: { pinyin: tīng, element: water }
 彤: { pinyin: tóng, element: fire }
 桐: { pinyin: tóng, element: wood }
 图: { traditional: 圖, pinyin: tú, element: fire }
@@ -396,14 +403,11 @@
 夏: { pinyin: xià, element: fire }
 贤: { traditional: 賢, pinyin: xián, element: wood }
 娴: { traditional: 嫻, variants: 嫺, pinyin: xián, element: earth }
-宪: { traditional: 憲, pinyin: xiàn, element: water }
-显: { traditional: 顯, pinyin: xiǎn, element: fire }
+羡: { traditional: 羨, pinyin: xiàn, element: metal }
 祥: { pinyin: xiáng, element: metal }
-翔: { pinyin: xiáng, element: earth }
 向: { pinyin: xiàng, element: water }
 想: { pinyin: xiǎng, element: metal }
 相: { pinyin: xiāng, element: wood }
-香: { pinyin: xiāng, element: water }
 湘: { pinyin: xiāng, element: water }
 晓: { traditional: 曉, pinyin: xiǎo, element: fire }
 小: { pinyin: xiǎo, element: metal }
@@ -420,18 +424,18 @@
 歆: { pinyin: xīn, element: metal }
 馨: { pinyin: xīn, element: metal }
 行: { pinyin: xíng, element: water }
-兴: { traditional: 興, pinyin: xìng, element: water }
-杏: { pinyin: xìng, element: wood }
 星: { pinyin: xīng, element: metal }
 琇: { pinyin: xiù, element: metal }
 秀: { pinyin: xiù, element: metal }
 袖: { pinyin: xiù, element: metal }
 岫: { pinyin: xiù, element: earth }
 修: { variants: 脩, pinyin: xiū, element: metal }
+绣: { traditional: 繡, pinyin: xiù, element: metal }
 徐: { pinyin: xú, element: metal }
 煦: { pinyin: xù, element: metal }
 旭: { pinyin: xù, element: wood }
 许: { traditional: 許, pinyin: xǔ, element: wood }
+栩: { pinyin: xǔ, element: wood }
 璇: { pinyin: xuán, element: fire }
 旋: { pinyin: xuán, element: metal }
 绚: { traditional: 絢, pinyin: xuàn, element: metal }
@@ -440,6 +444,7 @@
 煊: { pinyin: xuān, element: fire }
 宣: { pinyin: xuān, element: metal }
 瑄: { pinyin: xuān, element: fire }
+铉: { traditional: 鉉, pinyin: xuàn, element: metal }
 学: { traditional: 學, pinyin: xué, element: water }
 雪: { pinyin: xuě, element: water }
 洵: { pinyin: xún, element: water }
@@ -463,6 +468,7 @@
 洋: { pinyin: yáng, element: water }
 仰: { pinyin: yǎng, element: wood }
 央: { pinyin: yāng, element: earth }
+漾: { pinyin: yàng, element: water }
 瑶: { traditional: 瑤, pinyin: yáo, element: fire }
 遥: { traditional: 遙, pinyin: yáo, element: fire }
 尧: { traditional: 堯, pinyin: yáo, element: wood }
@@ -498,6 +504,7 @@
 一: { pinyin: yī, element: earth }
 漪: { pinyin: yī, element: water }
 伊: { pinyin: yī, element: earth }
+怿: { traditional: 懌, pinyin: yì, element: earth }
 音: { pinyin: yīn, element: earth }
 茵: { pinyin: yīn, element: wood }
 莹: { traditional: 瑩, pinyin: yíng, element: wood }
@@ -509,6 +516,8 @@
 瑛: { pinyin: yīng, element: earth }
 樱: { traditional: 櫻, pinyin: yīng, element: wood }
 璎: { traditional: 瓔, pinyin: yīng, element: earth }
+迎: { pinyin: yíng, element: earth }
+滢: { traditional: 瀅, pinyin: yíng, element: water }
 永: { pinyin: yǒng, element: earth }
 咏: { traditional: 詠, pinyin: yǒng, element: earth }
 勇: { pinyin: yǒng, element: earth }
@@ -519,6 +528,7 @@
 友: { pinyin: yǒu, element: earth }
 悠: { pinyin: yōu, element: earth }
 优: { traditional: 優, pinyin: yōu, element: earth }
+攸: { pinyin: yōu, element: earth }
 于: { variants: 於, pinyin: yú, element: earth }
 瑜: { pinyin: yú, element: metal }
 愚: { pinyin: yú, element: wood }
@@ -535,12 +545,16 @@
 羽: { pinyin: yǔ, element: earth }
 语: { traditional: 語, pinyin: yǔ, element: wood }
 予: { pinyin: yǔ, element: earth }
+屿: { traditional: 嶼, pinyin: yǔ, element: earth }
+玙: { traditional: 璵, pinyin: yú, element: earth }
+妤: { pinyin: yú, element: water }
 源: { pinyin: yuán, element: water }
 圆: { traditional: 圓, pinyin: yuán, element: earth }
 媛: { pinyin: yuán, element: fire }
 园: { traditional: 園, pinyin: yuán, element: earth }
 远: { traditional: 遠, pinyin: yuǎn, element: earth }
 渊: { traditional: 淵, pinyin: yuān, element: water }
+鸢: { traditional: 鳶, pinyin: yuān, element: earth }
 月: { pinyin: yuè, element: wood }
 跃: { traditional: 躍, pinyin: yuè, element: earth }
 悦: { traditional: 悅, pinyin: yuè, element: metal }
@@ -555,12 +569,12 @@
 韫: { traditional: 韞, pinyin: yùn, element: earth }
 蕴: { traditional: 蘊, pinyin: yùn, element: wood }
 允: { pinyin: yǔn, element: earth }
+筠: { pinyin: yún, element: wood }
 则: { traditional: 則, pinyin: zé, element: metal }
 泽: { traditional: 澤, pinyin: zé, element: water }
 湛: { pinyin: zhàn, element: water }
 展: { pinyin: zhǎn, element: fire }
 章: { pinyin: zhāng, element: fire }
-璋: { pinyin: zhāng, element: fire }
 昭: { pinyin: zhāo, element: fire }
 朝: { pinyin: zhāo, element: metal }
 钊: { traditional: 釗, pinyin: zhāo, element: metal }

@@ -4,22 +4,27 @@
   title: 邶风·静女
   line: 静女其姝，俟我于城隅
   en: The gentle girl is lovely; she waits by the wall.
-  names: [静姝]
+  names: [静姝, 姝]
 - source: 诗经
   title: 邶风·静女
   line: 彤管有炜，说怿女美
   en: The red reed glows, and I delight in its beauty.
-  names: [炜彤]
+  names: [炜彤, 炜, 彤]
 - source: 诗经
   title: 曹风·鸤鸠
   line: 其仪一兮，心如结兮
   en: His bearing is constant, and his heart is firm.
   names: [心仪]
 - source: 诗经
+  title: 曹风·鸤鸠
+  line: 淑人君子，其仪一兮
+  en: The good and noble are constant in bearing.
+  names: [淑仪]
+- source: 诗经
   title: 大雅·旱麓
   line: 鸢飞戾天，鱼跃于渊
   en: The kite soars to the sky; fish leap in the deep.
-  names: [飞跃, 跃渊]
+  names: [鸢, 跃]
 - source: 诗经
   title: 大雅·既醉
   line: 君子万年，介尔景福
@@ -34,7 +39,7 @@
   title: 大雅·既醉
   line: 昭明有融，高朗令终
   en: May your light be lasting, high and clear to the end.
-  names: [高朗, 明融]
+  names: [高朗, 明融, 明朗]
 - source: 诗经
   title: 大雅·卷阿
   line: 如圭如璋，令闻令望
@@ -44,12 +49,7 @@
   title: 大雅·卷阿
   line: 凤凰鸣矣，于彼高冈。梧桐生矣，于彼朝阳
   en: The phoenix sings on the ridge; parasol trees grow in the morning sun.
-  names: [朝阳, 凤鸣, 桐生]
-- source: 诗经
-  title: 大雅·卷阿
-  line: 颙颙卬卬，如圭如璋
-  en: Dignified and noble, like ritual jade.
-  names: [如璋]
+  names: [朝阳, 凤鸣, 桐]
 - source: 诗经
   title: 大雅·崧高
   line: 维岳降神，生甫及申
@@ -60,6 +60,11 @@
   line: 申伯之德，柔惠且直
   en: The virtue of Lord Shen is gentle, kind and upright.
   names: [柔惠]
+- source: 诗经
+  title: 大雅·崧高
+  line: 维申及甫，维周之翰
+  en: Shen and Fu are the mainstays of Zhou.
+  names: [维翰]
 - source: 诗经
   title: 大雅·文王
   line: 周虽旧邦，其命维新
@@ -74,7 +79,7 @@
   title: 大雅·文王
   line: 穆穆文王，於缉熙敬止
   en: Majestic King Wen, ever bright and reverent.
-  names: [敬熙]
+  names: [敬熙, 熙]
 - source: 诗经
   title: 大雅·文王
   line: 永言配命，自求多福
@@ -102,9 +107,9 @@
   names: [令仪, 柔嘉, 维则]
 - source: 诗经
   title: 大雅·烝民
-  line: 既明且哲，以保其身
-  en: Clear-sighted and wise, he keeps himself whole.
-  names: [明哲, 既明]
+  line: 既明且哲
+  en: He is both clear-sighted and wise.
+  names: [明哲, 既明, 哲]
 - source: 诗经
   title: 大雅·烝民
   line: 吉甫作诵，穆如清风
@@ -123,12 +128,12 @@
 - source: 诗经
   title: 齐风·著
   line: 尚之以琼华乎而
-  en: And over them he wears bright jade.
+  en: And he wears pendants of bright jade.
   names: [琼华]
 - source: 诗经
   title: 齐风·著
   line: 尚之以琼莹乎而
-  en: And over them he wears clear jade.
+  en: And he wears pendants of clear jade.
   names: [琼莹]
 - source: 诗经
   title: 商颂·那
@@ -144,27 +149,27 @@
   title: 卫风·木瓜
   line: 投我以木桃，报之以琼瑶
   en: Give me a peach, and I return fine jasper.
-  names: [之瑶]
+  names: [之瑶, 瑶]
 - source: 诗经
   title: 卫风·淇奥
   line: 瞻彼淇奥，绿竹猗猗
   en: See the bend of the Qi, where green bamboo sways.
-  names: [竹猗, 淇竹]
-- source: 诗经
-  title: 卫风·淇奥
-  line: 有匪君子，如金如锡，如圭如璧
-  en: A fine gentleman, pure as gold, polished as jade.
-  names: [如璧]
+  names: [竹猗, 淇]
 - source: 诗经
   title: 卫风·淇奥
   line: 如切如磋，如琢如磨
   en: As if cut and filed, as if carved and polished.
   names: [如琢]
 - source: 诗经
+  title: 卫风·淇奥
+  line: 绿竹青青
+  en: The green bamboo grows lush.
+  names: [竹青]
+- source: 诗经
   title: 卫风·硕人
   line: 巧笑倩兮，美目盼兮
   en: Her smile dimples, and her lovely eyes shine.
-  names: [盼兮, 倩兮, 巧倩]
+  names: [盼兮, 倩兮, 巧倩, 倩, 盼]
 - source: 诗经
   title: 小雅·车攻
   line: 允矣君子，展也大成
@@ -179,7 +184,7 @@
   title: 小雅·伐木
   line: 出自幽谷，迁于乔木
   en: Out of the deep valley, up into the tall tree.
-  names: [于乔]
+  names: [于乔, 乔]
 - source: 诗经
   title: 小雅·鹤鸣
   line: 鹤鸣于九皋，声闻于天
@@ -196,11 +201,6 @@
   en: To have seen the good man is an honour and a glory.
   names: [为光]
 - source: 诗经
-  title: 小雅·六月
-  line: 文武吉甫，万邦为宪
-  en: Jifu, able in peace and war, is a model to all lands.
-  names: [文宪]
-- source: 诗经
   title: 小雅·鹿鸣
   line: 呦呦鹿鸣，食野之苹
   en: The deer call to each other, grazing in the meadow.
@@ -209,12 +209,12 @@
   title: 小雅·鹿鸣
   line: 我有嘉宾，鼓瑟吹笙
   en: 'I have fine guests: strike the zither, play the pipes.'
-  names: [嘉笙]
+  names: [嘉笙, 笙]
 - source: 诗经
   title: 小雅·鹿鸣
   line: 我有嘉宾，德音孔昭
   en: I have fine guests, whose good name shines.
-  names: [德音, 德昭, 嘉昭]
+  names: [德音, 德昭]
 - source: 诗经
   title: 小雅·鹿鸣
   line: 鼓瑟鼓琴，和乐且湛
@@ -224,32 +224,22 @@
   title: 小雅·鹿鸣
   line: 我有旨酒，以燕乐嘉宾之心
   en: I have good wine to gladden my guests’ hearts.
-  names: [乐嘉, 嘉心]
-- source: 诗经
-  title: 小雅·南山有台
-  line: 乐只君子，邦家之光
-  en: Joy to the good man, the light of his land.
-  names: [家光]
+  names: [嘉乐]
 - source: 诗经
   title: 小雅·南山有台
   line: 乐只君子，德音是茂
   en: Joy to the good man, whose good name flourishes.
   names: [德茂]
 - source: 诗经
-  title: 小雅·南有嘉鱼
-  line: 南有嘉鱼
-  en: In the south there are fine fish.
-  names: [南嘉]
-- source: 诗经
   title: 小雅·桑扈
   line: 君子乐胥，受天之祜
   en: The good man rejoices, blessed by Heaven.
-  names: [天祜, 君乐]
+  names: [君乐]
 - source: 诗经
   title: 小雅·桑扈
   line: 之屏之翰，百辟为宪
   en: A shield and a pillar, a model for all lords.
-  names: [之翰]
+  names: [之翰, 翰]
 - source: 诗经
   title: 小雅·裳裳者华
   line: 裳裳者华，芸其黄矣
@@ -266,15 +256,10 @@
   en: Firm as rooted bamboo, thriving as the pine.
   names: [如松]
 - source: 诗经
-  title: 小雅·斯干
-  line: 如跂斯翼，如矢斯棘，如鸟斯革，如翚斯飞
-  en: Poised as on tiptoe, straight as an arrow, spread like a bird, bright as a pheasant in flight.
-  names: [斯翼]
-- source: 诗经
   title: 小雅·天保
   line: 如月之恒，如日之升
   en: Like the waxing moon, like the rising sun.
-  names: [月恒, 恒升]
+  names: [月恒, 恒升, 恒]
 - source: 诗经
   title: 小雅·天保
   line: 如松柏之茂，无不尔或承
@@ -291,25 +276,10 @@
   en: Like mountains and hills, like ridges and heights.
   names: [如山]
 - source: 诗经
-  title: 小雅·彤弓
-  line: 我有嘉宾，中心喜之
-  en: I have a fine guest, and my heart delights in him.
-  names: [嘉之]
-- source: 诗经
-  title: 小雅·湛露
-  line: 其桐其椅，其实离离
-  en: The paulownia and catalpa hang heavy with fruit.
-  names: [其桐]
-- source: 诗经
-  title: 小雅·湛露
-  line: 湛湛露斯，在彼丰草
-  en: Heavy lies the dew on the rich grass.
-  names: [湛露]
-- source: 诗经
   title: 小雅·湛露
   line: 显允君子，莫不令德
   en: Distinguished and true, the good man has every virtue.
-  names: [显允, 令德]
+  names: [令德]
 - source: 诗经
   title: 召南·甘棠
   line: 蔽芾甘棠，勿翦勿伐
@@ -319,7 +289,7 @@
   title: 郑风·羔裘
   line: 彼其之子，邦之彦兮
   en: That young man is the finest in the land.
-  names: [邦彦, 之彦]
+  names: [邦彦, 之彦, 彦]
 - source: 诗经
   title: 郑风·女曰鸡鸣
   line: 琴瑟在御，莫不静好
@@ -329,7 +299,7 @@
   title: 郑风·野有蔓草
   line: 有美一人，清扬婉兮
   en: There is a beauty, clear-eyed and graceful.
-  names: [清扬, 清婉]
+  names: [清婉, 婉]
 - source: 诗经
   title: 郑风·野有蔓草
   line: 有美一人，婉如清扬
@@ -356,15 +326,10 @@
   en: That lovely lady is truly fair and refined.
   names: [洵美]
 - source: 诗经
-  title: 周南·樛木
-  line: 乐只君子，福履绥之
-  en: Joy to the good man; may blessings bring him peace.
-  names: [乐绥]
-- source: 诗经
   title: 周南·麟之趾
   line: 麟之趾，振振公子
-  en: Like the hoof of the unicorn are these noble sons.
-  names: [振麟]
+  en: Gentle as the qilin’s tread are these noble sons.
+  names: [振麟, 麟]
 - source: 诗经
   title: 周南·桃夭
   line: 桃之夭夭，灼灼其华
@@ -389,7 +354,7 @@
   title: 周颂·敬之
   line: 日就月将，学有缉熙于光明
   en: Day by day and month by month, learning grows into light.
-  names: [熙明, 学熙]
+  names: [熙明]
 - source: 诗经
   title: 周颂·敬之
   line: 敬之敬之，天维显思
@@ -432,11 +397,6 @@
   names: [琳琅]
 - source: 楚辞
   title: 九歌·东皇太一
-  line: 瑶席兮玉瑱，盍将把兮琼芳
-  en: On mats weighted with jade, we offer precious flowers.
-  names: [瑶芳]
-- source: 楚辞
-  title: 九歌·东皇太一
   line: 五音纷兮繁会，君欣欣兮乐康
   en: The five notes mingle, and the Lord is glad and well.
   names: [乐康, 君欣]
@@ -446,20 +406,20 @@
   en: We offer fragrant dishes on orchid leaves.
   names: [蕙兰]
 - source: 楚辞
+  title: 九歌·东皇太一
+  line: 疏缓节兮安歌
+  en: To a slow beat, they sing serenely.
+  names: [安歌]
+- source: 楚辞
   title: 九歌·东君
   line: 青云衣兮白霓裳
   en: A coat of blue cloud, a skirt of white rainbow.
   names: [云霓]
 - source: 楚辞
-  title: 九歌·东君
-  line: 展诗兮会舞
-  en: They sing the verses and join in the dance.
-  names: [展诗]
-- source: 楚辞
   title: 九歌·云中君
   line: 浴兰汤兮沐芳，华采衣兮若英
   en: Bathed in orchid water, in robes as bright as flowers.
-  names: [若英, 沐兰, 华采]
+  names: [若英, 沐兰, 华采, 若兰]
 - source: 楚辞
   title: 九歌·云中君
   line: 烂昭昭兮未央
@@ -475,11 +435,6 @@
   line: 后皇嘉树，橘徕服兮
   en: Fair tree of heaven and earth, the orange is at home here.
   names: [嘉树]
-- source: 楚辞
-  title: 九章·橘颂
-  line: 绿叶素荣，纷其可喜兮
-  en: Green leaves and white flowers, a delight in their abundance.
-  names: [素荣]
 - source: 楚辞
   title: 九章·橘颂
   line: 青黄杂糅，文章烂兮
@@ -499,7 +454,7 @@
   title: 公冶长
   line: 敏而好学，不耻下问
   en: Quick and fond of learning, never ashamed to ask.
-  names: [敏学]
+  names: [敏学, 敏]
 - source: 论语
   title: 公冶长
   line: 老者安之，朋友信之，少者怀之
@@ -544,7 +499,7 @@
   title: 里仁
   line: 吾道一以贯之
   en: One thread runs through my way.
-  names: [一之, 贯之]
+  names: [贯之]
 - source: 论语
   title: 述而
   line: 好古，敏以求之者也
@@ -579,12 +534,12 @@
   title: 泰伯
   line: 兴于诗，立于礼，成于乐
   en: Be stirred by poetry, steadied by ritual, completed by music.
-  names: [立成, 诗乐]
+  names: [立成]
 - source: 论语
   title: 泰伯
   line: 巍巍乎其有成功也，焕乎其有文章
   en: Towering were his achievements, brilliant his culture.
-  names: [焕章, 焕文]
+  names: [焕章, 焕文, 焕, 巍]
 - source: 论语
   title: 卫灵公
   line: 言忠信，行笃敬
@@ -593,7 +548,7 @@
 - source: 论语
   title: 卫灵公
   line: 人能弘道，非道弘人
-  en: It is people who make the Way great.
+  en: It is people who make the Way great, not the Way that makes people great.
   names: [弘道]
 - source: 论语
   title: 卫灵公
@@ -611,11 +566,6 @@
   en: One who leads by virtue is like the Pole Star.
   names: [北辰]
 - source: 论语
-  title: 为政
-  line: 学而不思则罔，思而不学则殆
-  en: Learning without thought is lost; thought without learning is risky.
-  names: [思学]
-- source: 论语
   title: 先进
   line: 浴乎沂，风乎舞雩，咏而归
   en: Bathe in the Yi, enjoy the breeze, and go home singing.
@@ -627,11 +577,6 @@
   names: [修安, 以安]
 - source: 论语
   title: 学而
-  line: 敏于事而慎于言
-  en: Be diligent in work and careful in speech.
-  names: [慎言]
-- source: 论语
-  title: 学而
   line: 君子务本，本立而道生
   en: Tend the root; when it is firm, the Way grows.
   names: [立本]
@@ -640,11 +585,6 @@
   line: 与朋友交，言而有信
   en: With friends, be true to your word.
   names: [言信]
-- source: 论语
-  title: 学而
-  line: 礼之用，和为贵
-  en: In the practice of ritual, harmony matters most.
-  names: [礼和]
 - source: 论语
   title: 学而
   line: 夫子温良恭俭让以得之
@@ -684,12 +624,12 @@
   title: 雍也
   line: 文质彬彬，然后君子
   en: Refinement and substance in balance make the noble person.
-  names: [文彬, 彬然]
+  names: [文彬, 彬然, 彬]
 - source: 论语
   title: 雍也
   line: 君子博学于文，约之以礼
   en: The noble person studies widely and is guided by courtesy.
-  names: [博文, 以礼, 博约]
+  names: [博文, 以礼, 博约, 文博]
 - source: 论语
   title: 雍也
   line: 知者乐水，仁者乐山
@@ -704,7 +644,7 @@
   title: 雍也
   line: 知之者不如好之者，好之者不如乐之者
   en: Knowing is not as good as loving, nor loving as good as delighting.
-  names: [乐之]
+  names: [乐知]
 - source: 论语
   title: 雍也
   line: 仁者乐山。知者动，仁者静
@@ -721,10 +661,15 @@
   en: Only in winter do we learn that pine and cypress are last to fade.
   names: [松柏, 寒松]
 - source: 论语
+  title: 子罕
+  line: 仰之弥高，钻之弥坚
+  en: The more I look up to it, the higher it is; the more I study it, the firmer.
+  names: [仰之]
+- source: 论语
   title: 子路
   line: 切切偲偲，怡怡如也
   en: Earnest with one another, and genial.
-  names: [怡如]
+  names: [怡如, 怡]
 - source: 论语
   title: 子路
   line: 君子泰而不骄
@@ -739,12 +684,12 @@
   title: 子路
   line: 刚、毅、木、讷近仁
   en: Firmness, resolve, simplicity and reserve are close to kindness.
-  names: [毅仁]
+  names: [毅]
 - source: 论语
   title: 子张
   line: 博学而笃志，切问而近思
   en: Learn widely, hold to your purpose, ask earnestly, reflect closely.
-  names: [笃志, 近思, 博思]
+  names: [博思]
 - source: 孟子
   title: 公孙丑上
   line: 我善养吾浩然之气
@@ -759,7 +704,7 @@
   title: 尽心上
   line: 观水有术，必观其澜
   en: 'There is an art to watching water: watch its waves.'
-  names: [观澜]
+  names: [观澜, 澜]
 - source: 孟子
   title: 尽心下
   line: 充实之谓美，充实而有光辉之谓大
@@ -774,12 +719,7 @@
   title: 离娄上
   line: 诚者，天之道也
   en: Sincerity is the way of Heaven.
-  names: [天诚]
-- source: 孟子
-  title: 离娄下
-  line: 君子深造之以道，欲其自得之也
-  en: The noble person goes deep into the Way, to find it within.
-  names: [深之]
+  names: [天诚, 诚]
 - source: 孟子
   title: 梁惠王上
   line: 天油然作云，沛然下雨
@@ -816,6 +756,16 @@
   en: When thoughts are sincere, the heart is set right.
   names: [正心]
 - source: 礼记
+  title: 大学
+  line: 克明峻德
+  en: He made his lofty virtue shine.
+  names: [明峻]
+- source: 礼记
+  title: 大学
+  line: 身修而后家齐
+  en: When the self is cultivated, the home is in order.
+  names: [修齐]
+- source: 礼记
   title: 中庸
   line: 博学之，审问之，慎思之，明辨之，笃行之
   en: Study widely, ask closely, think carefully, judge clearly, act earnestly.
@@ -844,7 +794,7 @@
   title: 中庸
   line: 溥博如天，渊泉如渊
   en: Broad as the sky, deep as a spring.
-  names: [博渊]
+  names: [博渊, 博, 渊]
 - source: 王维
   title: 汉江临泛
   line: 江流天地外，山色有无中
@@ -859,7 +809,7 @@
   title: 青溪
   line: 漾漾泛菱荇，澄澄映葭苇
   en: Water chestnuts drift on ripples; reeds are mirrored in clear water.
-  names: [映葭, 澄映]
+  names: [映葭, 澄]
 - source: 王维
   title: 青溪
   line: 我心素已闲，清川澹如此
@@ -912,14 +862,9 @@
   names: [望云]
 - source: 李白
   title: 渡荆门送别
-  line: 山随平野尽，江入大荒流
-  en: The hills give way to the plain, and the river flows into the vastness.
-  names: [平野]
-- source: 李白
-  title: 渡荆门送别
   line: 月下飞天镜，云生结海楼
   en: The moon is a mirror flying down; clouds build towers over the sea.
-  names: [云海]
+  names: [云海, 云飞]
 - source: 李白
   title: 峨眉山月歌
   line: 峨眉山月半轮秋，影入平羌江水流
@@ -949,7 +894,7 @@
   title: 秋登宣城谢朓北楼
   line: 江城如画里，山晓望晴空
   en: The river town is like a painting, under a clear sky at dawn.
-  names: [如画, 江城, 晓晴]
+  names: [江城, 晓晴]
 - source: 李白
   title: 舍利弗
   line: 云间妙音奏
@@ -964,12 +909,17 @@
   title: 望天门山
   line: 两岸青山相对出，孤帆一片日边来
   en: Green hills rise on both banks, and one sail comes from beside the sun.
-  names: [一帆, 青帆]
+  names: [青帆]
 - source: 李白
   title: 下终南山过斛斯山人宿置酒
   line: 绿竹入幽径，青萝拂行衣
   en: Green bamboo lines the quiet path; vines brush my clothes.
   names: [青萝]
+- source: 李白
+  title: 下终南山过斛斯山人宿置酒
+  line: 陶然共忘机
+  en: Blissful together, we forget the world’s schemes.
+  names: [陶然]
 - source: 李白
   title: 早发白帝城
   line: 轻舟已过万重山
@@ -999,7 +949,7 @@
   title: 春夜喜雨
   line: 随风潜入夜，润物细无声
   en: It steals in on the night wind, and softly waters all things.
-  names: [润声]
+  names: [润声, 润]
 - source: 杜甫
   title: 春夜喜雨
   line: 晓看红湿处，花重锦官城
@@ -1016,15 +966,15 @@
   en: My window frames the ancient snow of the western range.
   names: [千雪, 含雪]
 - source: 杜甫
-  title: 绝句
-  line: 泥融飞燕子，沙暖睡鸳鸯
-  en: Swallows fly over the thawing mud; ducks sleep on the warm sand.
-  names: [融暖]
-- source: 杜甫
   title: 水槛遣心
   line: 细雨鱼儿出，微风燕子斜
   en: Fish rise in the fine rain; swallows slant on the breeze.
   names: [微雨]
+- source: 杜甫
+  title: 水槛遣心
+  line: 澄江平少岸，幽树晚多花
+  en: The clear river brims to its banks; quiet trees are full of evening flowers.
+  names: [澄江]
 - source: 杜甫
   title: 望岳
   line: 会当凌绝顶，一览众山小
@@ -1074,7 +1024,7 @@
   title: 次北固山下
   line: 潮平两岸阔，风正一帆悬
   en: The tide is full, the banks wide; one sail hangs in a fair wind.
-  names: [正帆]
+  names: [正帆, 一帆]
 - source: 王湾
   title: 次北固山下
   line: 海日生残夜，江春入旧年
@@ -1099,22 +1049,12 @@
   title: 秋词
   line: 晴空一鹤排云上，便引诗情到碧霄
   en: A crane climbs through the clouds, and draws my verse into the blue.
-  names: [诗晴, 云鹤, 碧霄, 一鹤]
-- source: 刘禹锡
-  title: 赏牡丹
-  line: 唯有牡丹真国色，花开时节动京城
-  en: Only the peony is a true national beauty; its flowering stirs the capital.
-  names: [丹真]
+  names: [诗晴, 云鹤, 一鹤]
 - source: 刘禹锡
   title: 途中早发
   line: 中庭望启明，促促事晨征
   en: From the courtyard I see the morning star, and set out early.
   names: [启明]
-- source: 刘禹锡
-  title: 望洞庭
-  line: 湖光秋月两相和，潭面无风镜未磨
-  en: Lake light and autumn moon blend on the windless water.
-  names: [秋和]
 - source: 白居易
   title: 春题湖上
   line: 松排山面千重翠，月点波心一颗珠
@@ -1141,14 +1081,9 @@
   en: The tall willow is dressed all in jade.
   names: [玉树, 玉成]
 - source: 韩愈
-  title: 春雪
-  line: 新年都未有芳华，二月初惊见草芽
-  en: The new year has no flowers yet; then, in the second month, the first shoots.
-  names: [芳华]
-- source: 韩愈
   title: 游城南十六首·晚春
-  line: 草树知春不久归，百般红紫斗芳菲
-  en: Knowing spring will soon go, the plants vie in red and purple.
+  line: 百般红紫斗芳菲
+  en: Every red and purple flower vies in fragrance.
   names: [芳菲, 紫菲]
 - source: 韩愈
   title: 早春呈水部张十八员外
@@ -1162,13 +1097,8 @@
   names: [晓月]
 - source: 杜牧
   title: 山行
-  line: 停车坐爱枫林晚，霜叶红于二月花
-  en: I stop for the maples at dusk, redder than spring flowers.
-  names: [枫林]
-- source: 杜牧
-  title: 山行
   line: 远上寒山石径斜，白云生处有人家
-  en: A stone path climbs the far hill, to homes where white clouds form.
+  en: A stone path winds far up the cold hill, to homes where white clouds form.
   names: [云生, 远山]
 - source: 杜牧
   title: 长安秋望
@@ -1185,16 +1115,21 @@
   line: 天意怜幽草，人间重晚晴
   en: Heaven cares for hidden grass; people treasure a clear evening.
   names: [晚晴]
+- source: 李商隐
+  title: 晚晴
+  line: 春去夏犹清
+  en: Spring has passed, and summer is still cool.
+  names: [清夏]
 - source: 虞世南
   title: 蝉
   line: 居高声自远，非是藉秋风
   en: From a high perch the voice carries, with no help from the wind.
   names: [声远, 自远]
-- source: 王昌龄
-  title: 采莲曲
-  line: 荷叶罗裙一色裁
-  en: Her silk skirt is cut from the green of lotus leaves.
-  names: [一荷]
+- source: 虞世南
+  title: 蝉
+  line: 流响出疏桐
+  en: Its song flows from the airy parasol tree.
+  names: [疏桐]
 - source: 孟郊
   title: 登科后
   line: 春风得意马蹄疾，一日看尽长安花
@@ -1204,22 +1139,17 @@
   title: 游子吟
   line: 谁言寸草心，报得三春晖
   en: Can a blade of grass repay the sunshine of spring?
-  names: [春晖]
+  names: [春晖, 晖]
 - source: 刘方平
   title: 夜月
   line: 今夜偏知春气暖，虫声新透绿窗纱
   en: Tonight I feel the warmth of spring, as insects sing through the screen.
   names: [知暖]
-- source: 张志和
-  title: 渔父歌
-  line: 西塞山前白鹭飞
-  en: White egrets fly before Xisai Hill.
-  names: [鹭飞]
 - source: 祖咏
   title: 终南望余雪
   line: 林表明霁色，城中增暮寒
   en: Clear light shines above the woods, as evening cools the town.
-  names: [明霁, 霁林]
+  names: [霁林]
 - source: 祖咏
   title: 终南望余雪
   line: 终南阴岭秀，积雪浮云端
@@ -1240,16 +1170,6 @@
   line: 火树银花合，星桥铁锁开
   en: Trees of fire and silver flowers meet; the bridge of stars stands open.
   names: [星桥]
-- source: 于良史
-  title: 春山夜月
-  line: 掬水月在手，弄花香满衣
-  en: Cup the water, and the moon is in your hands; touch the flowers, and scent fills your clothes.
-  names: [水月]
-- source: 杨巨源
-  title: 城东早春
-  line: 诗家清景在新春，绿柳才黄半未匀
-  en: A poet’s best scene is early spring, when the willows are just turning.
-  names: [诗景, 清景]
 - source: 刘眘虚
   title: 阙题
   line: 时有落花至，远随流水香
@@ -1260,16 +1180,6 @@
   line: 桂子月中落，天香云外飘
   en: Osmanthus falls from the moon; its scent drifts beyond the clouds.
   names: [子月]
-- source: 宋之问
-  title: 灵隐寺
-  line: 楼观沧海日，门对浙江潮
-  en: The tower looks on the sun over the sea; the gate faces the river tide.
-  names: [观海]
-- source: 储光羲
-  title: 杂咏五首·钓鱼湾
-  line: 潭清疑水浅，荷动知鱼散
-  en: The pool is so clear it seems shallow; lotuses stir as the fish scatter.
-  names: [知荷]
 - source: 韦应物
   title: 登宝意寺上方旧游
   line: 翠岭香台出半天，万家烟树满晴川
@@ -1287,8 +1197,8 @@
   names: [鸿儒]
 - source: 苏轼
   title: 春夜
-  line: 春宵一刻值千金，花有清香月有阴
-  en: 'A moment of a spring night is worth gold: scented flowers, a veiled moon.'
+  line: 花有清香月有阴
+  en: The flowers have a clear scent, and the moon a soft veil.
   names: [清月]
 - source: 苏轼
   title: 定风波
@@ -1310,11 +1220,6 @@
   line: 人间有味是清欢
   en: The best flavour in life is simple joy.
   names: [清欢]
-- source: 苏轼
-  title: 惠崇春江晚景
-  line: 竹外桃花三两枝，春江水暖鸭先知
-  en: Beyond the bamboo, a few sprays of peach; the ducks first know the river is warm.
-  names: [春暖]
 - source: 苏轼
   title: 六月二十日夜渡海
   line: 云散月明谁点缀，天容海色本澄清
@@ -1349,7 +1254,7 @@
   title: 赠刘景文
   line: 一年好景君须记，正是橙黄橘绿时
   en: Remember the year’s best season, when oranges are gold and tangerines green.
-  names: [景橙, 景时]
+  names: [景橙]
 - source: 苏轼
   title: 赠刘景文
   line: 荷尽已无擎雨盖，菊残犹有傲霜枝
@@ -1384,17 +1289,12 @@
   title: 梅花
   line: 遥知不是雪，为有暗香来
   en: From afar I know it is not snow, for a faint scent drifts over.
-  names: [知雪, 知遥]
+  names: [知遥]
 - source: 朱熹
   title: 春日
   line: 胜日寻芳泗水滨，无边光景一时新
   en: On a fine day by the river, the whole boundless scene is new.
   names: [景新, 景芳]
-- source: 朱熹
-  title: 春日
-  line: 等闲识得东风面，万紫千红总是春
-  en: 'The east wind is easy to know: every purple and red is spring.'
-  names: [千紫]
 - source: 朱熹
   title: 鹅湖寺和陆子寿
   line: 新知培养转深沉
@@ -1416,7 +1316,7 @@
   en: Firm it stands, a pillar of the sky.
   names: [屹然]
 - source: 朱熹
-  title: 训蒙绝句·心有邻
+  title: 训蒙绝句
   line: 但立诚心自用功
   en: Only be sincere of heart, and do your own work.
   names: [立诚]
@@ -1506,7 +1406,7 @@
   en: Bright clouds unfurl and curl on the horizon; catkins come and go in the yard.
   names: [云舒]
 - source: 林逋
-  title: 瑞鹧鸪
+  title: 山园小梅
   line: 疏影横斜水清浅，暗香浮动月黄昏
   en: Sparse shadows slant on clear shallows; scent drifts under the dusk moon.
   names: [疏影, 清浅]
@@ -1515,11 +1415,6 @@
   line: 云淡风轻近午天，望花随柳过前川
   en: Under thin clouds and a light breeze, I follow flowers across the stream.
   names: [云川]
-- source: 程颢
-  title: 秋日偶成
-  line: 万物静观皆自得，四时佳兴与人同
-  en: Watched calmly, all things are content, and each season shares its joy.
-  names: [静观, 佳兴]
 - source: 曾几
   title: 三衢道中
   line: 梅子黄时日日晴，小溪泛尽却山行
@@ -1533,18 +1428,13 @@
 - source: 李清照
   title: 如梦令
   line: 常记溪亭日暮，沉醉不知归路
-  en: I often recall the pavilion by the stream at dusk, too happy to find the way home.
+  en: I often recall the pavilion by the stream at dusk, too merry with wine to find the way home.
   names: [溪亭]
 - source: 辛弃疾
   title: 青玉案
   line: 东风夜放花千树。更吹落、星如雨
   en: The east wind opens a thousand trees of lanterns, and blows down stars like rain.
   names: [千树, 如星]
-- source: 辛弃疾
-  title: 西江月
-  line: 明月别枝惊鹊，清风半夜鸣蝉
-  en: Moonlight startles the magpies; cicadas sing in the night breeze.
-  names: [清风]
 - source: 辛弃疾
   title: 西江月
   line: 七八个星天外，两三点雨山前
@@ -1555,46 +1445,31 @@
   line: 素月分辉，明河共影，表里俱澄澈
   en: Moon and Milky Way share their light, and all is clear within and without.
   names: [明澈, 素辉, 素月, 明河]
+- source: 张孝祥
+  title: 念奴娇
+  line: 悠然心会，妙处难与君说
+  en: At ease, my heart grasps a wonder beyond words.
+  names: [悠然]
 - source: 柳永
   title: 望海潮
   line: 重湖叠巘清嘉
   en: The twin lakes and folded hills are clear and fine.
   names: [清嘉]
-- source: 秦观
-  title: 春日
-  line: 一夕轻雷落万丝，霁光浮瓦碧差差
-  en: After a night of soft thunder and rain, clear light floats on the green tiles.
-  names: [霁光]
-- source: 司马光
-  title: 居洛初夏作
-  line: 惟有葵花向日倾
-  en: Only the sunflower turns to the sun.
-  names: [向葵]
 - source: 卢梅坡
   title: 梅花
   line: 梅须逊雪三分白，雪却输梅一段香
   en: The plum yields to snow in whiteness, the snow to plum in scent.
   names: [雪梅]
 - source: 曾巩
-  title: 荔枝
-  line: 玉润冰清不受尘
-  en: Smooth as jade, clear as ice, untouched by dust.
-  names: [冰清]
-- source: 曾巩
   title: 西楼
   line: 卧看千山急雨来
   en: I lie and watch the rain sweep over a thousand hills.
   names: [千山]
-- source: 张栻
-  title: 立春日禊亭偶成
-  line: 便觉眼前生意满
-  en: All at once, life fills my eyes.
-  names: [意满]
 - source: 周邦彦
   title: 苏幕遮
   line: 叶上初阳干宿雨、水面清圆，一一风荷举
   en: First sun dries the rain on the leaves; round and fresh, each lotus lifts in the wind.
-  names: [初阳, 清圆]
+  names: [初阳, 清圆, 清荷, 雨荷]
 - source: 欧阳修
   title: 采桑子
   line: 无风水面琉璃滑，不觉船移。微动涟漪
@@ -1610,6 +1485,11 @@
   line: 隔谷闻溪声，寻溪度横岭
   en: Across the valley I hear a brook, and cross the ridge to find it.
   names: [闻溪]
+- source: 欧阳修
+  title: 下牢溪
+  line: 清流涵白石，静见千峰影
+  en: The clear stream holds white stones, and quietly mirrors a thousand peaks.
+  names: [涵清, 静涵]
 - source: 陈与义
   title: 襄邑道中
   line: 卧看满天云不动，不知云与我俱东
@@ -1632,11 +1512,6 @@
   names: [雪晴]
 - source: 黄庭坚
   title: 鄂州南楼书事
-  line: 四顾山光接水光，凭栏十里芰荷香
-  en: All round, hill light meets water light, and lotus scents the air for miles.
-  names: [荷香]
-- source: 黄庭坚
-  title: 鄂州南楼书事
   line: 清风明月无人管，并作南楼一味凉
   en: The free breeze and bright moon together cool the south tower.
   names: [南月]
@@ -1645,8 +1520,3 @@
   line: 要知山水有清音
   en: Know that hills and streams have a clear music of their own.
   names: [清音]
-- source: 晏殊
-  title: 破阵子
-  line: 燕子来时新社，梨花落后清明
-  en: Swallows come for the spring feast; pear blossom falls by Qingming.
-  names: [时新]

@@ -1,5 +1,11 @@
 # Names mostly given to girls, by length and then pinyin.
 
+- name: 瑷
+  zh: 惹人喜爱的美玉
+  en: Well-loved jade
+- name: 艾
+  zh: 美好，也是清香的艾草
+  en: Fair, and a fragrant herb
 - name: 冰
   zh: 冰雪聪明
   en: Bright and clear as ice
@@ -18,9 +24,18 @@
 - name: 丹
   zh: 一片赤诚
   en: Cinnabar red, the colour of a true heart
+- name: 菲
+  zh: 花草芳香
+  en: The scent of flowers
+- name: 霏
+  zh: 雨雪轻扬
+  en: Softly falling snow
 - name: 馥
   zh: 香气馥郁
   en: Richly fragrant
+- name: 画
+  zh: 眉目如画
+  en: Pretty as a picture
 - name: 慧
   zh: 聪慧明理
   en: Intelligent
@@ -30,6 +45,9 @@
 - name: 佳
   zh: 美好出色
   en: Good and lovely
+- name: 婕
+  zh: 美丽而有才情
+  en: Fair and accomplished
 - name: 洁
   zh: 纯洁清白
   en: Pure and clean
@@ -72,12 +90,12 @@
 - name: 露
   zh: 晶莹的晨露
   en: Morning dew
+- name: 珞
+  zh: 珠玉串成的璎珞
+  en: A necklace of jade beads
 - name: 曼
   zh: 柔美曼妙
   en: Soft and graceful
-- name: 嵋
-  zh: 秀丽的峨嵋山
-  en: The fair peaks of Emei
 - name: 萌
   zh: 草木初生
   en: A new shoot
@@ -96,6 +114,12 @@
 - name: 暖
   zh: 温暖人心
   en: Warm-hearted
+- name: 盼
+  zh: 眼波明亮，满怀期盼
+  en: Bright-eyed and long awaited
+- name: 淇
+  zh: 绿竹掩映的淇水
+  en: The River Qi, lined with bamboo
 - name: 琪
   zh: 难得的美玉
   en: A rare piece of jade
@@ -105,6 +129,9 @@
 - name: 倩
   zh: 秀丽动人
   en: Pretty and winning
+- name: 芊
+  zh: 草木青翠茂盛
+  en: Lush and green
 - name: 沁
   zh: 沁人心脾
   en: Refreshing to the heart
@@ -114,6 +141,12 @@
 - name: 柔
   zh: 外柔内刚
   en: Gentle yet resilient
+- name: 如
+  zh: 万事如意
+  en: All as she wishes
+- name: 芮
+  zh: 初生的柔嫩小草
+  en: Tender young grass
 - name: 蕊
   zh: 芬芳的花心
   en: The heart of a flower
@@ -129,6 +162,9 @@
 - name: 姝
   zh: 美丽的女子
   en: A lovely girl
+- name: 纾
+  zh: 宽舒从容
+  en: Free of care
 - name: 双
   zh: 好事成双
   en: Blessings in pairs
@@ -141,9 +177,18 @@
 - name: 恬
   zh: 恬静淡然
   en: Calm and content
+- name: 湉
+  zh: 水面平静
+  en: Tranquil water
+- name: 甜
+  zh: 生活甜美
+  en: A sweet life
 - name: 婷
   zh: 亭亭玉立
   en: Slender and graceful
+- name: 汀
+  zh: 芳草青青的水边
+  en: A grassy shore
 - name: 彤
   zh: 红润如朝霞
   en: Red as the morning sky
@@ -186,9 +231,15 @@
 - name: 岫
   zh: 白云出没的山峰
   en: A peak where clouds gather
+- name: 琇
+  zh: 似玉的晶莹美石
+  en: A gleaming gem
 - name: 秀
   zh: 秀外慧中
   en: Graceful and gifted
+- name: 绣
+  zh: 如锦绣般精美
+  en: Fine as embroidery
 - name: 璇
   zh: 美玉，也是北斗星名
   en: Jade, and a star of the Dipper
@@ -213,6 +264,9 @@
 - name: 嫣
   zh: 笑容明媚
   en: A lovely smile
+- name: 燕
+  zh: 报春的燕子
+  en: A swallow, herald of spring
 - name: 瑶
   zh: 珍贵的美玉
   en: Precious jasper
@@ -234,15 +288,24 @@
 - name: 怡
   zh: 和悦愉快
   en: Cheerful and content
+- name: 漪
+  zh: 水面的涟漪
+  en: Ripples on water
 - name: 茵
   zh: 绿草如茵
   en: A carpet of green grass
 - name: 音
   zh: 悦耳的乐声
   en: A musical sound
+- name: 影
+  zh: 花影月影，清雅动人
+  en: The play of light and shade
 - name: 樱
   zh: 烂漫的樱花
   en: Cherry blossom
+- name: 滢
+  zh: 水色清澈
+  en: Crystal-clear water
 - name: 瑛
   zh: 美玉的光彩
   en: The gleam of jade
@@ -255,9 +318,18 @@
 - name: 莹
   zh: 晶莹透亮
   en: Clear and sparkling
+- name: 迎
+  zh: 欣然迎接新生
+  en: A glad welcome
 - name: 颖
   zh: 聪颖出众
   en: Clever and outstanding
+- name: 妤
+  zh: 聪慧美丽的女子
+  en: A clever and graceful woman
+- name: 玙
+  zh: 古代鲁国的宝玉
+  en: A treasured jade of old
 - name: 园
   zh: 百花盛开的园圃
   en: A garden in bloom
@@ -267,6 +339,9 @@
 - name: 媛
   zh: 仪态美好
   en: Graceful in bearing
+- name: 鸢
+  zh: 如鸢高飞，也指鸢尾花
+  en: A soaring kite, and the iris
 - name: 悦
   zh: 喜悦常伴
   en: Delight
@@ -315,21 +390,12 @@
 - name: 晨露
   zh: 清晨的露珠
   en: A dewdrop in the morning
-- name: 晨曦
-  zh: 清晨的阳光，充满希望
-  en: First light, full of hope
 - name: 成美
   zh: 乐于成全他人
   en: Bringing out the best in others
-- name: 澄映
-  zh: 清水映物，明净无尘
-  en: Clear as a reflection
 - name: 初晴
   zh: 雨后初晴
   en: The first sun after rain
-- name: 初蕊
-  zh: 初开的花蕊
-  en: A flower just opening
 - name: 初彤
   zh: 第一抹朝霞
   en: The first blush of dawn
@@ -354,9 +420,6 @@
 - name: 春卉
   zh: 春天的花草
   en: The flowers of spring
-- name: 春暖
-  zh: 春江水暖，温煦宜人
-  en: The first warmth of spring
 - name: 春晓
   zh: 春日的清晨
   en: A spring dawn
@@ -369,9 +432,6 @@
 - name: 丹桐
   zh: 丹山桐花，前程锦绣
   en: Paulownia in flower on the phoenix’s hill
-- name: 丹真
-  zh: 美得真切大方
-  en: True beauty, like the peony
 - name: 恩慈
   zh: 感恩而慈爱
   en: Grateful and loving
@@ -417,9 +477,6 @@
 - name: 荷清
   zh: 如荷花般清白
   en: Unstained as a lotus
-- name: 荷香
-  zh: 十里荷花的清香
-  en: The scent of lotus
 - name: 华采
   zh: 光彩绚丽
   en: Bright with colour
@@ -459,9 +516,9 @@
 - name: 嘉敏
   zh: 善良而机敏
   en: Good and quick-witted
-- name: 嘉心
-  zh: 心地美善
-  en: A good heart
+- name: 嘉欣
+  zh: 美好而欢欣
+  en: Good and joyful
 - name: 嘉宜
   zh: 美好而得体
   en: Fine and fitting
@@ -498,9 +555,6 @@
 - name: 婧涵
   zh: 才华内敛
   en: Quietly gifted
-- name: 婧琪
-  zh: 才华如美玉
-  en: Talent as fine as jade
 - name: 婧怡
   zh: 有才而和悦
   en: Talented and good-natured
@@ -534,9 +588,6 @@
 - name: 静怡
   zh: 恬静而愉悦
   en: Quietly happy
-- name: 静远
-  zh: 宁静而致远
-  en: Reaching far through stillness
 - name: 君欣
   zh: 欣然喜悦
   en: Full of gladness
@@ -544,8 +595,8 @@
   zh: 温润无瑕
   en: Mellow and flawless
 - name: 凯琳
-  zh: 欢乐而珍贵，常传佳音
-  en: Triumphant and precious
+  zh: 欢乐而珍贵如玉
+  en: Joyful and precious as jade
 - name: 可晴
   zh: 可爱而开朗
   en: Sweet and sunny
@@ -756,9 +807,6 @@
 - name: 千雪
   zh: 洁白恒久
   en: Snow of a thousand years
-- name: 千紫
-  zh: 万紫千红，丰富多彩
-  en: All the colours of spring
 - name: 巧倩
   zh: 灵巧而爱笑
   en: Deft and quick to smile
@@ -858,24 +906,15 @@
 - name: 仁静
   zh: 仁厚而沉静
   en: Kind and still
-- name: 融暖
-  zh: 春意融融
-  en: Warm as the spring thaw
 - name: 柔惠
   zh: 温柔仁惠
   en: Gentle and kind
 - name: 柔嘉
   zh: 温和而善良
   en: Gentle and good
-- name: 如璧
-  zh: 品性如玉璧般圆满
-  en: Whole and flawless as a jade disc
 - name: 如歌
   zh: 岁月如歌
   en: A life like a song
-- name: 如画
-  zh: 美好如画卷
-  en: Lovely as a painting
 - name: 如蓝
   zh: 如春江般碧蓝
   en: Blue as a river in spring
@@ -1008,9 +1047,6 @@
 - name: 舒悦
   zh: 舒心愉悦
   en: Comfortable and glad
-- name: 水月
-  zh: 清灵如水中明月
-  en: The moon held in water
 - name: 舜华
   zh: 容颜如花朵盛开
   en: Fair as a hibiscus flower
@@ -1020,6 +1056,9 @@
 - name: 思涵
   zh: 思想深沉，待人包容
   en: Thoughtful and accepting
+- name: 思嘉
+  zh: 向往美好
+  en: Drawn to what is good
 - name: 思琪
   zh: 才思如美玉般难得
   en: A mind as rare as jade
@@ -1041,9 +1080,6 @@
 - name: 素辉
   zh: 皎洁的月光
   en: Pure moonlight
-- name: 素荣
-  zh: 洁白的花，质朴可喜
-  en: Simple white blossom
 - name: 素心
   zh: 心地纯朴
   en: A simple, honest heart
@@ -1062,9 +1098,6 @@
 - name: 甜馨
   zh: 甜美温馨
   en: Sweet and warm
-- name: 彤云
-  zh: 绚丽的红云
-  en: Crimson clouds
 - name: 桐羽
   zh: 梧桐上的凤羽
   en: A phoenix feather on the parasol tree
@@ -1113,9 +1146,6 @@
 - name: 微雨
   zh: 细雨般轻柔
   en: Soft as fine rain
-- name: 微云
-  zh: 淡淡的云，轻盈素雅
-  en: A wisp of cloud
 - name: 未央
   zh: 美好绵延不尽
   en: Joy without end
@@ -1161,9 +1191,6 @@
 - name: 娴雅
   zh: 文静而高雅
   en: Demure and elegant
-- name: 向葵
-  zh: 如葵花向阳
-  en: Turning to the sun
 - name: 想容
   zh: 容颜如花
   en: A face that flowers call to mind
@@ -1194,9 +1221,6 @@
 - name: 晓雯
   zh: 清晨的彩云
   en: Morning clouds
-- name: 晓杏
-  zh: 清晨枝头的杏花
-  en: Apricot blossom at dawn
 - name: 晓萱
   zh: 清晨的萱草
   en: A daylily at dawn
@@ -1356,18 +1380,12 @@
 - name: 嫣然
   zh: 笑容美好
   en: With a captivating smile
-- name: 瑶芳
-  zh: 如玉之美，如花之香
-  en: Jade and fragrant flowers
 - name: 瑶月
   zh: 瑶台月色，清丽脱俗
   en: Moonlight on a jade terrace
 - name: 叶蓁
   zh: 绿叶成荫，家宅兴旺
   en: In full leaf, like a thriving home
-- name: 一荷
-  zh: 亭亭一枝荷
-  en: A single lotus
 - name: 亦涵
   zh: 既聪慧又包容
   en: Both bright and accepting
@@ -1500,6 +1518,9 @@
 - name: 雨菲
   zh: 雨中花草更芬芳
   en: Flowers sweeter for the rain
+- name: 雨涵
+  zh: 如雨般润泽包容
+  en: Gentle and all-embracing as rain
 - name: 雨荷
   zh: 雨中的荷花
   en: A lotus in the rain
@@ -1598,7 +1619,7 @@
   en: The scent of books, and light
 - name: 芸萱
   zh: 芸香与萱草
-  en: Sweet rue and daylily
+  en: Fragrant herb and daylily
 - name: 蕴涵
   zh: 才德深藏
   en: Rich in hidden gifts
@@ -1608,18 +1629,9 @@
 - name: 韵涵
   zh: 气韵含蓄
   en: Understated charm
-- name: 韵琪
-  zh: 韵致如玉
-  en: Graceful as fine jade
 - name: 韵竹
   zh: 风过竹林的清韵
   en: The music of wind in bamboo
-- name: 展诗
-  zh: 舒展诗情
-  en: A poem unfolding
-- name: 湛露
-  zh: 恩泽如清露般丰厚
-  en: Generous as heavy dew
 - name: 朝雨
   zh: 清晨细雨，洗净轻尘
   en: Morning rain
@@ -1629,9 +1641,6 @@
 - name: 知春
   zh: 最先感知春意
   en: First to sense the spring
-- name: 知荷
-  zh: 心思细密，清雅如荷
-  en: Noticing a lotus stir
 - name: 知暖
   zh: 体贴而温暖
   en: Quick to feel and give warmth
@@ -1641,9 +1650,6 @@
 - name: 知夏
   zh: 知晓夏日的热烈
   en: Knowing the warmth of summer
-- name: 知雪
-  zh: 洁白而自有芬芳
-  en: White as snow, known by its fragrance
 - name: 知意
   zh: 善解人意
   en: Quick to understand others
@@ -1683,6 +1689,9 @@
 - name: 子宜
   zh: 大方得体
   en: Graceful in any setting
+- name: 子悦
+  zh: 快乐的孩子
+  en: A happy child
 - name: 子月
   zh: 月中桂子，清香悠远
   en: Osmanthus from the moon

@@ -1,7 +1,7 @@
 # Names mostly given to boys, by length and then pinyin.
 
 - name: 奥
-  zh: 学识深奥
+  zh: 学识精深
   en: Profound
 - name: 翱
   zh: 在高空自在盘旋
@@ -18,6 +18,9 @@
 - name: 博
   zh: 博学多才
   en: Widely learned
+- name: 昶
+  zh: 白昼悠长，心境舒畅
+  en: A long, bright day
 - name: 城
   zh: 坚固可靠
   en: Dependable as a city wall
@@ -42,6 +45,12 @@
 - name: 聪
   zh: 耳聪目明
   en: Quick to understand
+- name: 岱
+  zh: 泰山的别称
+  en: An old name for Mount Tai
+- name: 棣
+  zh: 棠棣之花，手足情深
+  en: A blossom that stands for brotherly love
 - name: 栋
   zh: 支撑屋宇的栋梁
   en: The beam that holds up the roof
@@ -60,6 +69,9 @@
 - name: 翰
   zh: 文采出众
   en: A gifted pen
+- name: 杭
+  zh: 一苇可渡，勇往直前
+  en: A boat that crosses wide waters
 - name: 航
   zh: 扬帆远航
   en: Setting out on a voyage
@@ -109,7 +121,7 @@
   zh: 如骏马奔腾
   en: A fine horse at full gallop
 - name: 凯
-  zh: 凯旋而归
+  zh: 凯歌高奏
   en: Triumphant
 - name: 恺
   zh: 和乐安详
@@ -120,6 +132,9 @@
 - name: 铠
   zh: 坚强，能守护他人
   en: Armour that protects
+- name: 锴
+  zh: 精铁，坚固可靠
+  en: Fine, strong iron
 - name: 康
   zh: 健康安乐
   en: Healthy and content
@@ -137,16 +152,19 @@
   en: Bright and candid
 - name: 麟
   zh: 麒麟，祥瑞而仁厚
-  en: The unicorn, a kind and lucky creature
+  en: The qilin, a kind and lucky creature
 - name: 铭
   zh: 铭记于心
   en: Engraved on the heart
+- name: 磐
+  zh: 坚如磐石
+  en: Steady as bedrock
 - name: 鹏
   zh: 鹏程万里
   en: The great roc, bound far
 - name: 麒
   zh: 麒麟，杰出而吉祥
-  en: The unicorn, sign of a gifted child
+  en: The qilin, sign of a gifted child
 - name: 谦
   zh: 谦逊有礼
   en: Modest
@@ -159,12 +177,18 @@
 - name: 嵘
   zh: 山势高峻，才华出众
   en: Towering, like a high crag
+- name: 荣
+  zh: 草木繁茂，事业兴旺
+  en: Thriving and honoured
 - name: 锐
   zh: 敏锐进取
   en: Sharp and enterprising
 - name: 森
   zh: 如森林般生机盎然
   en: A living forest
+- name: 绍
+  zh: 继往开来
+  en: Carrying on a tradition
 - name: 晟
   zh: 光明兴盛
   en: Bright and flourishing
@@ -189,6 +213,9 @@
 - name: 韬
   zh: 胸有韬略
   en: Quietly resourceful
+- name: 廷
+  zh: 端正稳重，堪当大任
+  en: Dignified and fit for office
 - name: 伟
   zh: 志向宏大
   en: Great in stature and aim
@@ -204,18 +231,24 @@
 - name: 贤
   zh: 德才兼备
   en: Virtuous and able
-- name: 翔
-  zh: 展翅翱翔
-  en: Soaring
 - name: 骁
   zh: 勇健果敢
   en: Brave and dashing
+- name: 修
+  zh: 修身立德
+  en: Self-cultivated
 - name: 旭
   zh: 初升的太阳
   en: The rising sun
+- name: 煊
+  zh: 温暖而光明
+  en: Warm and luminous
 - name: 轩
   zh: 气宇轩昂
   en: Of lofty bearing
+- name: 铉
+  zh: 举鼎的器具，比喻栋梁
+  en: The bar that lifts a ritual cauldron
 - name: 勋
   zh: 建立功勋
   en: Distinguished by merit
@@ -297,9 +330,6 @@
 - name: 安邦
   zh: 安定家国
   en: Keeping the land at peace
-- name: 安澜
-  zh: 水波平静，天下太平
-  en: Calm waters, peaceful times
 - name: 安仁
   zh: 安心行仁
   en: At home in kindness
@@ -465,24 +495,15 @@
 - name: 笃行
   zh: 踏实践行
   en: Earnest in action
-- name: 笃志
-  zh: 志向坚定专一
-  en: Firm of purpose
-- name: 飞跃
-  zh: 各得其所，自在奋发
-  en: Soaring and leaping freely
+- name: 恩泽
+  zh: 恩惠润泽
+  en: Grace that nourishes
 - name: 丰年
   zh: 年年丰足
   en: A year of plenty
-- name: 枫林
-  zh: 经霜更见风采
-  en: Maples, brighter for the frost
 - name: 高朗
   zh: 志趣高远，心地明朗
   en: High-minded and open-hearted
-- name: 观海
-  zh: 眼界如大海般开阔
-  en: Looking out to sea
 - name: 贯之
   zh: 坚持到底
   en: Following one thread to the end
@@ -498,9 +519,6 @@
 - name: 海生
   zh: 如海上朝阳初生
   en: Rising like the sun from the sea
-- name: 海曙
-  zh: 海上的曙光
-  en: Dawn over the sea
 - name: 海涛
   zh: 大海的波涛
   en: Waves of the sea
@@ -538,8 +556,8 @@
   zh: 胸怀坦荡，意气风发
   en: A great spirit in a fresh wind
 - name: 浩铭
-  zh: 志向远大，令人铭记
-  en: Great aims, long remembered
+  zh: 铭记远大的志向
+  en: Keeping great aims in mind
 - name: 浩然
   zh: 正大刚直的气概
   en: A great and upright spirit
@@ -612,9 +630,6 @@
 - name: 怀德
   zh: 心中常存德行
   en: Cherishing virtue
-- name: 怀瑾
-  zh: 怀有美玉般的品德
-  en: Carrying virtue like jade
 - name: 怀信
   zh: 心怀诚信
   en: Holding to good faith
@@ -633,9 +648,6 @@
 - name: 霁林
   zh: 雪霁林明
   en: Woods in the light after snow
-- name: 佳兴
-  zh: 兴致常好
-  en: In good spirits in every season
 - name: 嘉诚
   zh: 美好而诚实
   en: Fine and honest
@@ -643,8 +655,8 @@
   zh: 善良而豪爽
   en: Good and open-handed
 - name: 嘉铭
-  zh: 美德为人铭记
-  en: Remembered for goodness
+  zh: 把美德铭记于心
+  en: Keeping goodness at heart
 - name: 嘉木
   zh: 美好的树木
   en: A fine tree
@@ -657,15 +669,15 @@
 - name: 嘉澍
   zh: 及时的好雨
   en: Good and timely rain
+- name: 嘉轩
+  zh: 品行美好，气度轩昂
+  en: Fine in conduct and in bearing
 - name: 嘉佑
   zh: 美善而得护佑
   en: Good and well protected
 - name: 家栋
   zh: 家中的栋梁
   en: The pillar of the family
-- name: 家光
-  zh: 为家门增光
-  en: The light of the family
 - name: 家和
   zh: 家和万事兴
   en: Harmony at home
@@ -729,9 +741,6 @@
 - name: 景福
   zh: 洪福绵长
   en: Great and lasting blessings
-- name: 景时
-  zh: 正逢好光景
-  en: The best time of the year
 - name: 景铄
   zh: 盛大而明亮
   en: Grand and gleaming
@@ -825,12 +834,12 @@
 - name: 楷瑞
   zh: 端正而吉祥
   en: Upright and fortunate
-- name: 康宁
-  zh: 健康安宁
-  en: Healthy and at peace
 - name: 康睿
   zh: 健康而聪慧
   en: Healthy and bright
+- name: 可为
+  zh: 大有可为
+  en: Full of promise
 - name: 坤鹏
   zh: 脚踏大地，志在长空
   en: Feet on the earth, eyes on the sky
@@ -852,9 +861,6 @@
 - name: 磊然
   zh: 坦荡磊落
   en: Frank and above board
-- name: 礼和
-  zh: 有礼而和睦
-  en: Courteous and peaceable
 - name: 立本
   zh: 根基扎实
   en: Firm at the root
@@ -938,7 +944,7 @@
   en: Memorable in bearing
 - name: 铭远
   zh: 声名远播
-  en: Remembered far and wide
+  en: Known far and wide
 - name: 铭泽
   zh: 铭记恩泽
   en: Never forgetting a kindness
@@ -972,6 +978,9 @@
 - name: 楠森
   zh: 良木成林
   en: A forest of fine timber
+- name: 宁远
+  zh: 宁静致远，淡泊明志
+  en: Going far with a quiet mind
 - name: 培风
   zh: 凭借长风高飞
   en: Riding the gathered wind
@@ -990,9 +999,6 @@
 - name: 鹏宇
   zh: 大鹏翱翔天宇
   en: A roc in the open sky
-- name: 平野
-  zh: 胸襟如原野般开阔
-  en: Open as the plain
 - name: 其祥
   zh: 吉祥绵长
   en: Lasting good fortune
@@ -1038,9 +1044,6 @@
 - name: 清川
   zh: 心境如清流般恬淡
   en: Calm as a clear river
-- name: 清风
-  zh: 清爽磊落
-  en: A fresh breeze
 - name: 清源
   zh: 源头清澈，常学常新
   en: Clear from the source
@@ -1062,9 +1065,6 @@
 - name: 如松
   zh: 如松树般坚毅
   en: Steadfast as a pine
-- name: 如璋
-  zh: 品格如玉璋般高贵
-  en: Noble as a jade sceptre
 - name: 瑞丰
   zh: 瑞雪兆丰年
   en: A sign of good harvests
@@ -1073,7 +1073,7 @@
   en: Auspicious rain
 - name: 瑞麟
   zh: 带来祥瑞的麒麟
-  en: A unicorn that brings good luck
+  en: A qilin that brings good luck
 - name: 瑞轩
   zh: 吉祥而轩昂
   en: Fortunate and dignified
@@ -1107,6 +1107,12 @@
 - name: 润泽
   zh: 温润而惠人
   en: Gentle and giving
+- name: 若谷
+  zh: 虚怀若谷
+  en: Open-minded as a valley
+- name: 若愚
+  zh: 大智若愚
+  en: Too wise to show it
 - name: 森宇
   zh: 生机盎然，气度开阔
   en: Vigorous and expansive
@@ -1125,12 +1131,6 @@
 - name: 慎思
   zh: 思虑周密
   en: A careful thinker
-- name: 慎言
-  zh: 言语审慎
-  en: Careful with words
-- name: 深之
-  zh: 治学深入
-  en: Going deep in study
 - name: 声远
   zh: 品格高洁，声名自远
   en: A good name that travels by itself
@@ -1173,9 +1173,6 @@
 - name: 思贤
   zh: 仰慕贤德
   en: Drawn to goodness
-- name: 思学
-  zh: 学思并重
-  en: Both learning and thinking
 - name: 思源
   zh: 饮水思源
   en: Remembering the source
@@ -1185,9 +1182,6 @@
 - name: 思哲
   zh: 善思而明哲
   en: A philosophical mind
-- name: 斯翼
-  zh: 端正挺拔，如将展翅
-  en: Poised to take wing
 - name: 松柏
   zh: 经得起严寒考验
   en: Pine and cypress, green through winter
@@ -1215,9 +1209,6 @@
 - name: 天诚
   zh: 天性真诚
   en: Sincere by nature
-- name: 天祜
-  zh: 得天赐福
-  en: Blessed by Heaven
 - name: 天阔
   zh: 海阔天空
   en: Wide as the open sky
@@ -1238,10 +1229,13 @@
   en: Protected by Heaven
 - name: 天远
   zh: 天高地远，心胸开阔
-  en: Wide as the autumn sky
-- name: 桐生
-  zh: 如梧桐向阳而生
-  en: A parasol tree growing towards the light
+  en: Wide as the far sky
+- name: 听松
+  zh: 静听松涛，志趣高雅
+  en: Listening to the pines
+- name: 图南
+  zh: 志向远大，如鹏南飞
+  en: Bound south, like the great roc
 - name: 万里
   zh: 前程万里
   en: A future ten thousand miles long
@@ -1293,9 +1287,6 @@
 - name: 文韬
   zh: 有文才，有谋略
   en: Scholarly and resourceful
-- name: 文宪
-  zh: 有文德，可为表率
-  en: Cultured, an example to others
 - name: 文信
   zh: 有学识，守信用
   en: Learned and trustworthy
@@ -1308,9 +1299,6 @@
 - name: 温良
   zh: 温和善良
   en: Warm and good-natured
-- name: 显允
-  zh: 光明而诚信
-  en: Distinguished and true
 - name: 向荣
   zh: 欣欣向荣，蒸蒸日上
   en: Growing and flourishing
@@ -1371,9 +1359,6 @@
 - name: 旭尧
   zh: 如朝阳般高远
   en: High and bright as the new sun
-- name: 学熙
-  zh: 以学问照亮人生
-  en: Lit by learning
 - name: 彦博
   zh: 才德兼备，学识广博
   en: Accomplished and learned
@@ -1449,9 +1434,6 @@
 - name: 毅然
   zh: 坚定果断
   en: Firm and decisive
-- name: 毅仁
-  zh: 坚毅而仁厚
-  en: Resolute and kind
 - name: 熠辰
   zh: 闪耀的星辰
   en: A glittering star
@@ -1500,9 +1482,6 @@
 - name: 宇恒
   zh: 如天宇般恒久
   en: Enduring as the heavens
-- name: 宇翔
-  zh: 翱翔天际
-  en: Soaring through the sky
 - name: 宇轩
   zh: 气宇轩昂，神采不凡
   en: Impressive in bearing
@@ -1533,6 +1512,9 @@
 - name: 玉章
   zh: 文质兼美
   en: Fine in both manner and substance
+- name: 雨泽
+  zh: 雨水的恩泽
+  en: The blessing of rain
 - name: 远航
   zh: 驶向远方
   en: Bound on a long voyage
@@ -1548,9 +1530,6 @@
 - name: 岳霖
   zh: 高山与甘霖
   en: Mountain and rain
-- name: 跃渊
-  zh: 蓄势而起
-  en: Leaping from the deep
 - name: 云川
   zh: 云淡风轻，悠然自得
   en: Light clouds over a stream
@@ -1575,6 +1554,9 @@
 - name: 云鹤
   zh: 如鹤凌云，昂扬向上
   en: A crane above the clouds
+- name: 云开
+  zh: 云开见日
+  en: The clouds parting
 - name: 云起
   zh: 旷达从容，总见转机
   en: Rising clouds, a new start at every end
@@ -1658,7 +1640,7 @@
   en: Taking wing
 - name: 振麟
   zh: 仁厚如麒麟
-  en: Noble and kind as the unicorn
+  en: Noble and kind as the qilin
 - name: 振声
   zh: 声名清越远扬
   en: A voice that rings out
@@ -1674,9 +1656,6 @@
 - name: 正帆
   zh: 方向端正，顺风而行
   en: Sailing a true course
-- name: 正楷
-  zh: 端正，可为楷模
-  en: Upright as a model script
 - name: 正霖
   zh: 正直而惠人
   en: Just and generous
@@ -1770,9 +1749,6 @@
 - name: 子恒
   zh: 有恒心的人
   en: One who perseveres
-- name: 子晋
-  zh: 不断上进
-  en: Always advancing
 - name: 子墨
   zh: 有文墨的读书人
   en: A scholar at home with ink

@@ -66,6 +66,9 @@
 - name: 泓
   zh: 水深而清
   en: Deep, clear water
+- name: 桦
+  zh: 挺拔的白桦
+  en: A tall birch
 - name: 焕
   zh: 焕然生光
   en: Shining anew
@@ -96,6 +99,9 @@
 - name: 可
   zh: 可亲可爱
   en: Likeable
+- name: 柯
+  zh: 舒展的枝条
+  en: A spreading bough
 - name: 珂
   zh: 洁白似玉的美石
   en: A white, jade-like stone
@@ -117,6 +123,9 @@
 - name: 岭
   zh: 高远的山岭
   en: A far mountain ridge
+- name: 翎
+  zh: 美丽的翎羽
+  en: A bright plume
 - name: 峦
   zh: 连绵的青山
   en: A range of green hills
@@ -126,6 +135,9 @@
 - name: 淼
   zh: 水面辽阔
   en: A wide expanse of water
+- name: 旻
+  zh: 高远的秋日天空
+  en: The high autumn sky
 - name: 明
   zh: 光明而聪慧
   en: Bright in every sense
@@ -138,6 +150,9 @@
 - name: 沐
   zh: 如沐春风
   en: Bathed in a spring breeze
+- name: 南
+  zh: 温暖向阳的南方
+  en: The warm south
 - name: 楠
   zh: 珍贵坚实的楠木
   en: Nanmu, a strong and precious timber
@@ -258,6 +273,9 @@
 - name: 夏
   zh: 如盛夏般热情
   en: Warm as summer
+- name: 羡
+  zh: 美好，令人羡慕
+  en: Admired by all
 - name: 晓
   zh: 破晓，也指明白事理
   en: Dawn, and understanding
@@ -276,6 +294,9 @@
 - name: 星
   zh: 如星辰闪耀
   en: A shining star
+- name: 栩
+  zh: 生动而有活力
+  en: Full of life
 - name: 煦
   zh: 和煦温暖
   en: Gently warm
@@ -285,12 +306,18 @@
 - name: 瑄
   zh: 祭天用的大玉璧
   en: A great ceremonial jade disc
+- name: 洵
+  zh: 诚实可信
+  en: Truthful
 - name: 晏
   zh: 天清日朗，安宁和乐
   en: A cloudless, peaceful day
 - name: 琰
   zh: 有光泽的美玉
   en: Jade with a bright sheen
+- name: 砚
+  zh: 沉静好学
+  en: An inkstone, the scholar’s companion
 - name: 央
   zh: 居于中心，备受珍爱
   en: At the centre of everything
@@ -300,6 +327,9 @@
 - name: 洋
   zh: 胸怀如海洋
   en: The open ocean
+- name: 漾
+  zh: 水波轻轻荡漾
+  en: Gently rippling
 - name: 阳
   zh: 阳光开朗
   en: Sunny
@@ -318,6 +348,9 @@
 - name: 奕
   zh: 神采奕奕
   en: Glowing with energy
+- name: 怿
+  zh: 心中欢喜
+  en: Glad at heart
 - name: 意
   zh: 称心如意
   en: All as the heart wishes
@@ -333,6 +366,9 @@
 - name: 逸
   zh: 飘逸出众
   en: Free-spirited and exceptional
+- name: 咏
+  zh: 吟诗歌唱
+  en: Singing verses
 - name: 优
   zh: 优秀而从容
   en: Excellent, with ease to spare
@@ -345,6 +381,15 @@
 - name: 悠
   zh: 悠然自在
   en: Unhurried and carefree
+- name: 攸
+  zh: 安然自得
+  en: Settled and at ease
+- name: 予
+  zh: 乐于给予
+  en: Glad to give
+- name: 屿
+  zh: 海上宁静的小岛
+  en: A quiet island
 - name: 昱
   zh: 日光明亮
   en: Bright sunlight
@@ -381,6 +426,9 @@
 - name: 昀
   zh: 温暖的日光
   en: Warm daylight
+- name: 筠
+  zh: 青翠有节的竹子
+  en: Green bamboo
 - name: 昭
   zh: 光明显著
   en: Bright and clear
@@ -402,6 +450,9 @@
 - name: 安禾
   zh: 平安而丰足
   en: Safe and well provided for
+- name: 安澜
+  zh: 水波平静，天下太平
+  en: Calm waters, peaceful times
 - name: 安宁
   zh: 平安宁静
   en: Safe and tranquil
@@ -411,9 +462,6 @@
 - name: 安之
   zh: 使人安心，随遇而安
   en: Bringing others peace
-- name: 碧霄
-  zh: 高远的蓝天
-  en: The high blue sky
 - name: 博思
   zh: 学识广博，勤于思考
   en: Widely read and thoughtful
@@ -432,6 +480,9 @@
 - name: 晨希
   zh: 清晨的希望
   en: The hope of morning
+- name: 晨曦
+  zh: 清晨的阳光，充满希望
+  en: First light, full of hope
 - name: 晨熙
   zh: 清晨的和煦阳光
   en: Mild morning sun
@@ -465,9 +516,6 @@
 - name: 恩佑
   zh: 蒙恩得佑
   en: Blessed and protected
-- name: 恩泽
-  zh: 恩惠润泽
-  en: Grace that nourishes
 - name: 斐然
   zh: 文采斐然
   en: Strikingly accomplished
@@ -498,21 +546,18 @@
 - name: 和煦
   zh: 温暖宜人
   en: Pleasantly warm
+- name: 怀瑾
+  zh: 怀有美玉般的品德
+  en: Carrying virtue like jade
 - name: 怀之
   zh: 心怀关爱
   en: Full of care
-- name: 霁光
-  zh: 雨后清亮的晨光
-  en: Clear light after rain
-- name: 嘉初
-  zh: 美好的开端
-  en: A fine beginning
 - name: 嘉禾
   zh: 茁壮的禾苗，丰收的吉兆
   en: Fine grain, a sign of plenty
-- name: 嘉名
-  zh: 承载祝福的好名声
-  en: A fine name, given with love
+- name: 嘉乐
+  zh: 美善而快乐
+  en: Good and happy
 - name: 嘉宁
   zh: 美好而安宁的生活
   en: A good and quiet life
@@ -531,21 +576,12 @@
 - name: 嘉懿
   zh: 美好的言行与品德
   en: Admirable in word and deed
-- name: 嘉昭
-  zh: 美好而光明
-  en: Good and bright
-- name: 嘉之
-  zh: 令人由衷赞许
-  en: Warmly admired
 - name: 瑾言
   zh: 言语如玉般珍贵
   en: Words as precious as jade
 - name: 瑾瑜
   zh: 美玉，比喻美德与贤才
   en: Two jades, emblems of virtue and talent
-- name: 近思
-  zh: 从身边事思考
-  en: Reflecting on what is near
 - name: 锦年
   zh: 锦绣年华
   en: Splendid years
@@ -567,15 +603,12 @@
 - name: 静安
   zh: 心静而安稳
   en: Still and at peace
-- name: 静观
-  zh: 沉静善察
-  en: A calm observer
+- name: 静远
+  zh: 宁静而致远
+  en: Reaching far through stillness
 - name: 君乐
   zh: 坦荡而快乐
   en: Honourable and glad
-- name: 可为
-  zh: 大有可为
-  en: Full of promise
 - name: 可言
   zh: 言而可信
   en: Worth listening to
@@ -585,24 +618,12 @@
 - name: 乐晨
   zh: 快乐的清晨
   en: A happy morning
-- name: 乐嘉
-  zh: 欢乐而美好
-  en: Glad and good
-- name: 乐绥
-  zh: 快乐而安宁
-  en: Joyful and at peace
-- name: 乐天
-  zh: 天性乐观
-  en: An optimist by nature
 - name: 乐熙
   zh: 欢乐和煦
   en: Glad and sunlit
 - name: 乐言
   zh: 言谈愉快
   en: A cheerful talker
-- name: 乐之
-  zh: 乐在其中
-  en: Delighting in what one does
 - name: 乐知
   zh: 以求知为乐
   en: Delighting in knowledge
@@ -627,9 +648,6 @@
 - name: 灵均
   zh: 灵秀而平和
   en: Gifted and well balanced
-- name: 鹭飞
-  zh: 如白鹭般自在
-  en: Free as an egret in flight
 - name: 鹿鸣
   zh: 乐于分享，广结良友
   en: A deer calling its friends to share
@@ -645,9 +663,6 @@
 - name: 明澈
   zh: 表里如一，光明澄澈
   en: Clear through and through
-- name: 明霁
-  zh: 雪后初晴般明净
-  en: Bright as the sky after snow
 - name: 明融
   zh: 光明长久
   en: A light that lasts
@@ -666,12 +681,6 @@
 - name: 穆清
   zh: 和煦如清风
   en: Mild as a clear breeze
-- name: 南风
-  zh: 和暖的南风，带来生机
-  en: The south wind that brings growth
-- name: 南嘉
-  zh: 丰足和乐，宾主尽欢
-  en: Southern plenty, gladly shared
 - name: 南乔
   zh: 如南方乔木般挺拔
   en: Upright as a tall southern tree
@@ -690,21 +699,12 @@
 - name: 念恩
   zh: 不忘恩情
   en: Remembering kindness
-- name: 宁远
-  zh: 宁静致远，淡泊明志
-  en: Going far with a quiet mind
 - name: 沛然
   zh: 充沛如及时雨
   en: Abundant as timely rain
 - name: 璞真
   zh: 返璞归真
   en: Simple and true as uncut jade
-- name: 其桐
-  zh: 如桐树结实累累
-  en: A paulownia laden with fruit
-- name: 淇竹
-  zh: 水边翠竹，清雅有节
-  en: Bamboo by the river, fresh and principled
 - name: 千帆
   zh: 千帆竞发
   en: A thousand sails
@@ -714,9 +714,6 @@
 - name: 清和
   zh: 清明和暖
   en: Clear and mild
-- name: 清景
-  zh: 清新的景致
-  en: A fresh prospect
 - name: 清泉
   zh: 心如山泉般清澈
   en: A clear mountain spring
@@ -732,9 +729,6 @@
 - name: 清言
   zh: 言谈清雅
   en: Pure in speech
-- name: 清扬
-  zh: 眉目清朗，神采飞扬
-  en: Clear-eyed and spirited
 - name: 清越
   zh: 清亮悠扬，超凡脱俗
   en: Clear and carrying
@@ -756,9 +750,6 @@
 - name: 青阳
   zh: 春天的别称
   en: An old name for spring
-- name: 秋和
-  zh: 如秋夜湖光般平和
-  en: Peaceful as an autumn lake
 - name: 秋实
   zh: 春华秋实
   en: The fruit of autumn
@@ -777,36 +768,21 @@
 - name: 若初
   zh: 始终如初
   en: Always as at the first
-- name: 若谷
-  zh: 虚怀若谷
-  en: Open-minded as a valley
 - name: 若水
   zh: 上善若水
   en: Good as water, which benefits all
-- name: 若愚
-  zh: 大智若愚
-  en: Too wise to show it
 - name: 山月
   zh: 山间明月，清朗高远
   en: The moon over the mountains
 - name: 时安
   zh: 时时平安
   en: Safe at every hour
-- name: 时新
-  zh: 应时而新
-  en: New with each season
 - name: 时予
   zh: 时光的馈赠
   en: A gift of time
 - name: 时雨
   zh: 如及时雨般惠人
   en: Rain that comes when needed
-- name: 诗景
-  zh: 眼中处处是诗
-  en: A scene fit for a poem
-- name: 诗乐
-  zh: 以诗启迪，以乐成全
-  en: Shaped by poetry and music
 - name: 书涵
   zh: 书卷涵养
   en: Nurtured by books
@@ -837,9 +813,6 @@
 - name: 思辰
   zh: 思接星辰
   en: Thoughts that reach the stars
-- name: 思嘉
-  zh: 向往美好
-  en: Drawn to what is good
 - name: 思乐
   zh: 乐在求学
   en: Glad to learn
@@ -882,18 +855,12 @@
 - name: 听澜
   zh: 静听波澜
   en: Listening to the waves
-- name: 听松
-  zh: 静听松涛，志趣高雅
-  en: Listening to the pines
 - name: 听雨
   zh: 静听雨声
   en: Listening to the rain
 - name: 桐安
   zh: 如梧桐般挺拔安然
   en: Tall and calm as a parasol tree
-- name: 图南
-  zh: 志向远大，如鹏南飞
-  en: Bound south, like the great roc
 - name: 望舒
   zh: 神话中为月亮驾车的神
   en: The charioteer of the moon
@@ -1002,9 +969,6 @@
 - name: 一心
   zh: 专心致志
   en: Wholehearted
-- name: 一之
-  zh: 始终如一
-  en: Constant from first to last
 - name: 一舟
   zh: 一叶轻舟，自在前行
   en: One light boat, going freely
@@ -1047,9 +1011,6 @@
 - name: 依仁
   zh: 以仁爱为依归
   en: Leaning on kindness
-- name: 意满
-  zh: 生机满怀，心满意足
-  en: Brimming with life
 - name: 咏沂
   zh: 春风里自在歌咏
   en: Singing by the river in spring
@@ -1101,9 +1062,6 @@
 - name: 雨辰
   zh: 如雨润物，如星照人
   en: Rain that nourishes, stars that guide
-- name: 雨涵
-  zh: 如雨般润泽包容
-  en: Gentle and all-embracing as rain
 - name: 雨禾
   zh: 春雨中的禾苗
   en: Seedlings in spring rain
@@ -1113,18 +1071,12 @@
 - name: 雨润
   zh: 如春雨般滋润
   en: Gentle as spring rain
-- name: 雨泽
-  zh: 雨水的恩泽
-  en: The blessing of rain
 - name: 月恒
   zh: 如新月渐盈，日益圆满
   en: Growing fuller, like the moon
 - name: 月明
   zh: 云开月明
   en: The moon when the clouds part
-- name: 云开
-  zh: 云开见日
-  en: The clouds parting
 - name: 云熙
   zh: 云开日暖
   en: Sun breaking through cloud
@@ -1190,7 +1142,7 @@
   en: Principled as bamboo
 - name: 竹青
   zh: 如翠竹般清新挺拔
-  en: Green as wild bamboo
+  en: Fresh and upright as green bamboo
 - name: 子涵
   zh: 有涵养的人
   en: A person of inner depth
@@ -1203,9 +1155,6 @@
 - name: 子瑜
   zh: 如美玉般的孩子
   en: A child like fine jade
-- name: 子悦
-  zh: 快乐的孩子
-  en: A happy child
 - name: 梓宁
   zh: 茁壮而安宁
   en: Thriving in peace
