@@ -29,7 +29,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-YN], share: null }
+      - { tier: secondary, provinces: [CN-YN], share: null }
 couplets:
   - firstLine: 绳其祖武唯耕读
     secondLine: 贻厥孙谋在俭勤

@@ -50,7 +50,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-SX, CN-SD, CN-JS, CN-HA], share: null }
+      - { tier: secondary, provinces: [CN-SX, CN-SD, CN-JS, CN-HA], share: null }
 couplets:
   - firstLine: 祁邑营茶兴大业
     secondLine: 滕城守信返遗金

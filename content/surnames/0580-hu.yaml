@@ -48,7 +48,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-NX, CN-GS, CN-YN, CN-SC, CN-HA, CN-JS], share: null }
+      - { tier: secondary, provinces: [CN-NX, CN-GS, CN-YN, CN-SC, CN-HA, CN-JS], share: null }
 couplets:
   - firstLine: 八元传盛德
     secondLine: 一疏罢高棚

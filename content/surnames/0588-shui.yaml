@@ -45,7 +45,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-SC, CN-CQ, CN-GZ, CN-HB], share: null }
+      - { tier: secondary, provinces: [CN-SC, CN-CQ, CN-GZ, CN-HB], share: null }
 couplets:
   - firstLine: 山河归指掌
     secondLine: 易象启童蒙

@@ -35,7 +35,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-SC, CN-CQ, CN-HN, CN-HB, CN-GZ, CN-YN, CN-HA], share: null }
+      - { tier: secondary, provinces: [CN-SC, CN-CQ, CN-HN, CN-HB, CN-GZ, CN-YN, CN-HA], share: null }
 couplets:
   - firstLine: 巴山传旧姓
     secondLine: 楚水发新枝

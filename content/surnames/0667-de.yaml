@@ -26,7 +26,7 @@ distribution:
   - period: modern
     source: baidu-baike
     provinceGroups:
-      - { tier: main, provinces: [CN-HE, CN-TJ], share: null }
+      - { tier: secondary, provinces: [CN-HE, CN-TJ], share: null }
 couplets:
   - firstLine: 教孝教忠开世德
     secondLine: 且耕且读振家声

@@ -45,7 +45,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-AH, CN-HB, CN-TW], share: null }
+      - { tier: secondary, provinces: [CN-AH, CN-HB, CN-TW], share: null }
 couplets:
   - firstLine: 齐国贤臣襄霸业
     secondLine: 乌台旧案录诗篇

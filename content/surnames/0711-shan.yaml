@@ -38,7 +38,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-SX, CN-SN, CN-HB, CN-LN, CN-AH, CN-SC], share: null }
+      - { tier: secondary, provinces: [CN-SX, CN-SN, CN-HB, CN-LN, CN-AH, CN-SC], share: null }
 couplets:
   - firstLine: 古印留名传汉代
     secondLine: 御毫易字记明廷

@@ -46,8 +46,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: top, provinces: [CN-SN], share: null }
-      - { tier: secondary, provinces: [CN-HE, CN-SX, CN-HB, CN-SC, CN-GD, CN-GX], share: null }
+      - { tier: secondary, provinces: [CN-SN, CN-HE, CN-SX, CN-HB, CN-SC, CN-GD, CN-GX], share: null }
 couplets:
   - firstLine: 宽平治莘县
     secondLine: 耿介出同州

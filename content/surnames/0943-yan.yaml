@@ -28,7 +28,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-GS, CN-SN, CN-NX, CN-SX, CN-HE, CN-XJ], share: null }
+      - { tier: secondary, provinces: [CN-GS, CN-SN, CN-NX, CN-SX, CN-HE, CN-XJ], share: null }
 couplets:
   - firstLine: 绳其祖武唯耕读
     secondLine: 贻厥孙谋在俭勤

@@ -26,7 +26,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-GD], share: null }
+      - { tier: secondary, provinces: [CN-GD], share: null }
 couplets:
   - firstLine: 越东存古字
     secondLine: 岭外聚同宗

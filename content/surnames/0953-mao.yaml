@@ -32,7 +32,7 @@ distribution:
   - period: modern
     source: surname-compilations
     provinceGroups:
-      - { tier: main, provinces: [CN-GZ, CN-YN, CN-SC, CN-SD, CN-HA], share: null }
+      - { tier: secondary, provinces: [CN-GZ, CN-YN, CN-SC, CN-SD, CN-HA], share: null }
 couplets:
   - firstLine: 平凉辞故土
     secondLine: 草海立新家

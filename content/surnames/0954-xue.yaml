@@ -37,7 +37,7 @@ distribution:
   - period: modern
     source: nanguo-zaobao
     provinceGroups:
-      - { tier: main, provinces: [CN-GX, CN-BJ, CN-SN, CN-GS, CN-SD, CN-HA], share: null }
+      - { tier: secondary, provinces: [CN-GX, CN-BJ, CN-SN, CN-GS, CN-SD, CN-HA], share: null }
 couplets:
   - firstLine: 溯祖遥追楚地
     secondLine: 安家近在蒲塘
