@@ -19,7 +19,7 @@ spellings:
   - { text: Thi, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 《汉书》著录的《易经》分施、孟、梁丘三家，排在最前的“施”就是经学家施雠。
-  en: The Book of Han lists the I Ching in the versions of three schools. The first of them is named after the scholar Shi Chou.
+  en: The Book of Han lists the Book of Changes in the versions of three schools. The first of them is named after the scholar Shi Chou.
 origins:
   - zh: 施姓主要出自鲁国的姬姓公族。鲁惠公之子公子尾，字施父，后人以他的字为氏，孔子的弟子施之常即出此族。
     en: The main line comes from the Ji clan that ruled Lu, in Shandong. Duke Hui of Lu had a son, Wei, styled Shifu, whose descendants took their name from his style. Confucius’s disciple Shi Zhichang was one of them.
@@ -50,7 +50,7 @@ figures:
     era: westernHan
     note:
       zh: 沛人，博士，开创《易》学中的施氏一派。
-      en: Court academician from Pei who founded a school of I Ching study.
+      en: Court academician from Pei who founded a school of Book of Changes study.
   - name: { zh: 施耐庵, en: Shi Nai’an }
     era: yuan
     note:

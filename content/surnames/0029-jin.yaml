@@ -20,7 +20,7 @@ trivia:
   en: Jin Midi, a Xiongnu prince, was captured at fourteen and set to work in the Han stables. He ended as a guardian of the emperor’s heir.
 origins:
   - zh: 金姓相传出自上古的少昊。少昊号金天氏，后人取其号中的“金”字为姓，此说见于东汉的《风俗通》。传说少昊定都曲阜，在今山东。
-    en: Tradition derives the Jin from the legendary ruler Shaohao, whose house was called Jintian, “Metal Heaven”. A Han work, the Fengsu Tong, says that his descendants took their surname from it. His capital is placed at Qufu in Shandong.
+    en: Tradition derives the Jin from the legendary ruler Shaohao, whose house was called Jintian, “Metal Heaven”. A Han work, the Fengsu Tongyi, says that his descendants took their surname from it. His capital is placed at Qufu in Shandong.
   - zh: 有史可查的一支来自匈奴。汉武帝时，休屠王的太子日磾入汉，因为休屠部用金人祭天，被赐姓金。这一家七代在宫中侍奉皇帝，以忠孝著称，成为京兆望族。
     en: The first well-documented line was Xiongnu. Under Emperor Wu of Han, Midi, heir of the King of Xiutu, was given the surname Jin, “gold”, because his people worshipped Heaven with a golden statue. His family attended the emperors for seven generations and became a leading house of the capital region.
   - zh: 江浙的金姓不少本姓刘。五代时吴越王名叫钱镠，“刘”与“镠”同音，境内刘氏为避讳而改姓金，学者金履祥的祖上就是如此。此外，新罗王室姓金，金至今是朝鲜族的大姓；明成祖也曾赐归降的蒙古王子也先土干姓名为金忠。

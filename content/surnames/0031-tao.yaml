@@ -20,7 +20,7 @@ trivia:
   en: In a quiet posting, General Tao Kan carried a hundred bricks outdoors each morning and back each evening, for fear of growing soft.
 origins:
   - zh: 陶姓来自制陶的手艺。《风俗通》说，巫、卜、陶、匠都是以所从事的行业为氏。周初，成王把商朝遗民七族分给卫康叔，其中就有世代烧制陶器的陶氏，住在今河南淇县一带。
-    en: Tao comes from the potter’s craft. The Han work Fengsu Tong lists it with Shaman, Diviner and Carpenter among names taken from trades. Early in the Zhou, King Cheng assigned seven clans of the conquered Shang to the first lord of Wei, and one was the Tao, hereditary potters living near today’s Qi County in Henan.
+    en: Tao comes from the potter’s craft. The Han work Fengsu Tongyi lists it with Shaman, Diviner and Carpenter among names taken from trades. Early in the Zhou, King Cheng assigned seven clans of the conquered Shang to the first lord of Wei, and one was the Tao, hereditary potters living near today’s Qi County in Henan.
   - zh: 陶氏族谱则多奉帝尧为始祖。相传尧最初受封于陶，在今山东定陶，后来迁到唐，所以号陶唐氏，子孙有一支以陶为姓；宋代《古今姓氏书辩证》不赞成此说。又相传舜的后裔虞思在周朝担任管理制陶的“陶正”，后人以官为氏。
     en: Most family genealogies begin instead with Emperor Yao. His first fief is said to have been Tao, now Dingtao in Shandong, and his second Tang, so that his clan was called Taotang and one branch became Tao; a Song surname book rejects the claim. Yu Si, a descendant of Emperor Shun, is also said to have been the Zhou director of potteries and to have passed on the title as a name.
   - zh: 也有因避讳而改姓的：五代时的陶谷本姓唐，为避后晋高祖石敬瑭的名讳，改姓了陶。

@@ -21,7 +21,7 @@ trivia:
   en: Confucius said of the minister Shi Yu that he was straight as an arrow when the state was well ruled, and straight as an arrow when it was not.
 origins:
   - zh: 史姓以官为氏。“史”是古代掌管记事和文书的官，周初的太史名佚，人称史佚，子孙便以官名为姓。各诸侯国也设有史官，春秋时卫国就有史朝、史鱼等大夫。《百家姓考略》还把史姓上溯到传说中造字的史皇氏仓颉。
-    en: Shi comes from an office. The shi were the scribes and record-keepers of the ancient courts, and the descendants of Yi, Grand Scribe of the early Zhou, took the title as their surname. The regional states had scribes too, and Wei had nobles named Shi Zhao and Shi Yu. One surname book carries the line back to the Shihuang clan of Cangjie, the legendary inventor of writing.
+    en: Shi comes from an office. The shi were the scribes and record-keepers of the ancient courts, and the descendants of Yi, Grand Scribe of the early Zhou, took the title as their surname. The regional states had scribes too, and Wei had nobles named Shi Zhao and Shi Yu. One surname book carries the line back to the Shihuang clan of Cang Jie, the legendary inventor of writing.
   - zh: 西汉时，鲁国人史恭的妹妹是汉宣帝的祖母，史家因此显贵，多人封侯。后来宣城、建康、高密、京兆各支，都自称是这一家史丹的后裔。
     en: In the Western Han the sister of Shi Gong of Lu was the grandmother of Emperor Xuan, and several of the family were made marquises. The later branches of Xuancheng, Jiankang, Gaomi and Jingzhao all claimed descent from one of them, Shi Dan.
   - zh: 隋唐时又有外来的史姓。突厥王族阿史那氏内附后改姓史，称河南史氏；中亚“昭武九姓”之中也有一个史国。

@@ -26,18 +26,18 @@ halls:
   - name: 北海堂
 migration:
   - zh: 汉代滕氏以山东北海的剧县一支最盛，汉末有人迁入河南。唐宋时浙江婺州（东阳）滕氏兴起，靖康之变后更多北方族人南下浙江、湖南，明末清初又由两湖进入川渝。今天仍以山东为最多。
-    en: Under the Han the leading house was at Ju county in Beihai, Shandong, and some moved to Henan as the dynasty ended. The Teng of Dongyang in Zhejiang rose in Tang and Song times. More northerners fled to Zhejiang and Hunan after the fall of the Northern Song, and in the seventeenth century families went on to Sichuan and Chongqing. Shandong still has the most.
+    en: Under the Han the leading house was at Ju County in Beihai, Shandong, and some moved to Henan as the dynasty ended. The Teng of Dongyang in Zhejiang rose in Tang and Song times. More northerners fled to Zhejiang and Hunan after the fall of the Northern Song, and in the seventeenth century families went on to Sichuan and Chongqing. Shandong still has the most.
 figures:
   - name: { zh: 滕抚, en: Teng Fu }
     era: easternHan
     note:
       zh: 北海剧县人，文武兼备，任涿县令七年，道不拾遗。
-      en: General and administrator; in his seven years at Zhuo county, it was said, lost property lay untouched on the road.
+      en: General and administrator; in his seven years at Zhuo County, it was said, lost property lay untouched on the road.
   - name: { zh: 滕昙恭, en: Teng Tangong }
     era: northernSouthern
     note:
       zh: 南昌孝子，事迹载入《梁书》。
-      en: Man of Nanchang whose devotion to his parents is recorded in the History of the Liang.
+      en: Man of Nanchang whose devotion to his parents is recorded in the Book of Liang.
   - name: { zh: 滕宗谅, en: Teng Zongliang }
     era: song
     note:

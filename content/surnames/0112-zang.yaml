@@ -28,7 +28,7 @@ halls:
   - name: 东海堂
 migration:
   - zh: 臧姓从鲁国向外扩散，东汉时颍川、广陵都有名人。祖籍东莞莒县（今属山东）的一支南渡，在南朝显贵；唐代又有一支住在天水。宋代臧姓以河北最多，明代以浙江最多，如今又以山东居首。
-    en: Spreading out from Lu, the Zang had noted members in Henan and Jiangsu by the Eastern Han. A branch from Ju county in Shandong went south and rose high at the southern courts, and in the Tang another lived at Tianshui in Gansu. Hebei had the most Zang in the Song and Zhejiang in the Ming; today Shandong leads again.
+    en: Spreading out from Lu, the Zang had noted members in Henan and Jiangsu by the Eastern Han. A branch from Ju County in Shandong went south and rose high at the southern courts, and in the Tang another lived at Tianshui in Gansu. Hebei had the most Zang in the Song and Zhejiang in the Ming; today Shandong leads again.
 figures:
   - name: { zh: 臧文仲, en: Zang Wenzhong }
     era: springAutumn

@@ -20,7 +20,7 @@ trivia:
   en: The physician Dong Feng is said to have taken no fees, asking cured patients to plant apricot trees instead. Medicine is still called “the apricot grove” in Chinese.
 origins:
   - zh: 董姓多奉传说中的董父为始祖。相传他是黄帝的后裔、己姓国君叔安之子，很懂得龙的习性，为帝舜养龙。《左传》说舜赐他姓董，号豢龙氏，封地据说在今山东定陶；《通志》则把董姓归入以先人名字为氏的一类。
-    en: Most Dong look to the legendary Dongfu as their founder. A descendant of the Yellow Emperor and son of a ruler named Shu’an, he understood dragons and reared them for the sage-king Shun. The Zuo Commentary says that Shun gave him the surname Dong and the title Dragon-Rearer, with land said to be at Dingtao in Shandong; the Tongzhi classes the surname as taken from the ancestor’s own name.
+    en: Most Dong look to the legendary Dongfu as their founder. A descendant of the Yellow Emperor and son of a ruler named Shu’an, he understood dragons and reared them for the sage-king Shun. The Zuo Zhuan says that Shun gave him the surname Dong and the title Dragon-Rearer, with land said to be at Dingtao in Shandong; the Tongzhi classes the surname as taken from the ancestor’s own name.
   - zh: 第二支得名于职掌。周朝太史辛有的两个儿子到了晋国，掌管典籍，“董督晋史”，“董”是监督的意思，后人便以董为氏，史官董狐就出自这一家。此外，相传陆终之子参胡也是董姓，这是上古的一个族姓。
     en: A second line is named from its duties. Two sons of Xin You, a Zhou court historian, went to the state of Jin in Shanxi to supervise (dong) its records, and their descendants, the historian Dong Hu among them, took the word as their name. Dong is also given as the ancient clan name of Canhu, a son of the legendary Luzhong.
   - zh: 陇西董氏的由来也有两说：《元和姓纂》说是董仲舒的子孙从广川迁去，《古今姓氏书辩证》说是秦末翟王董翳的孙子定居于此。

@@ -18,7 +18,7 @@ spellings:
   - { text: Đỗ, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 晋武帝问名将杜预有什么癖好，他回答：“臣有《左传》癖。”
-  en: Asked by the emperor whether he had any addiction, the Jin general Du Yu confessed to one. It was a history book, the Zuo Commentary.
+  en: Asked by the emperor whether he had any addiction, the Jin general Du Yu confessed to one. It was a history book, the Zuo Zhuan.
 origins:
   - zh: 杜姓出自祁姓，以国为氏。相传帝尧的后裔刘累为夏王孔甲驯龙，其后人在周初居于唐。周成王灭唐，把那里封给弟弟叔虞，将唐人迁到杜，在今陕西西安南郊，国君称杜伯，所以又叫唐杜氏。周宣王时，杜伯在朝中做大夫，无罪被杀，子孙分投各国，留居杜城的便以杜为姓。春秋时晋国有杜原款，秦国有杜回，鲁国有杜泄。
     en: The Du are named after a state of the Qi clan. Legend traces them to the sage-king Yao through Liu Lei, who tamed dragons for a king of Xia. Early in the Zhou their land of Tang was taken for the king’s brother, and they were moved to Du, just south of today’s Xi’an. Under King Xuan the Earl of Du, a minister at court, was put to death though innocent. His family scattered among the states, and those who went on living at Du took it as their surname. Du Yuankuan of Jin, Du Hui of Qin and Du Xie of Lu appear in the Spring and Autumn period.

@@ -34,7 +34,7 @@ halls:
       en: Hall of Planting Jade, from a saying about Lantian, the family’s reputed home and a famous source of jade.
 migration:
   - zh: 蓝氏的三个郡望都在北方，其中东莞在今山东莒县一带，并非广东的东莞。隋唐以后族人大批南迁，宋代以广东为最多，明代集中于福建、广西、江西，清初已有人定居台湾。如今主要分布在两广。
-    en: All three old seats lie in the north; the Dongguan among them was near Ju county in Shandong and is not the city in Guangdong. Large numbers moved south from Sui and Tang times. Guangdong led in the Song, and Fujian, Guangxi and Jiangxi in the Ming, and there were Lan in Taiwan by the early Qing. Today the name is concentrated in Guangxi and Guangdong.
+    en: All three old seats lie in the north; the Dongguan among them was near Ju County in Shandong and is not the city in Guangdong. Large numbers moved south from Sui and Tang times. Guangdong led in the Song, and Fujian, Guangxi and Jiangxi in the Ming, and there were Lan in Taiwan by the early Qing. Today the name is concentrated in Guangxi and Guangdong.
 figures:
   - name: { zh: 蓝玉, en: Lan Yu }
     era: ming

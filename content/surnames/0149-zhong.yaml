@@ -19,7 +19,7 @@ trivia:
   en: A soulmate in Chinese is “one who knows the music”, after Zhong Ziqi, who heard mountains and rivers in Boya’s playing. When he died, Boya broke his zither.
 origins:
   - zh: 钟姓以封邑为氏。《元和姓纂》说它出自宋国公族：宋桓公的曾孙伯宗在晋国做官，遭谗被杀，儿子伯州犁逃到楚国，食邑钟离，在今安徽凤阳一带，子孙有的姓钟离，有的单姓钟。项羽的部将钟离眜有个儿子名接，住在颍川长社，也省称钟氏，被看作颍川钟氏的祖先。
-    en: The Zhong are named after a fief. The Yuanhe Xingzuan derives them from the ruling house of Song. Bozong, a great-grandson of Duke Huan, was slandered and killed while serving in Jin; his son Bo Zhouli fled to Chu and was granted Zhongli, near Fengyang in Anhui. Some descendants used the full name and some only Zhong. Jie, a son of Xiang Yu’s general Zhongli Mo, also shortened it, and founded the line at Changshe in Yingchuan.
+    en: The Zhong are named after a fief. The Yuanhe Xingzuan derives them from the ruling house of Song. Bo Zong, a great-grandson of Duke Huan, was slandered and killed while serving in Jin; his son Bo Zhouli fled to Chu and was granted Zhongli, near Fengyang in Anhui. Some descendants used the full name and some only Zhong. Jie, a son of Xiang Yu’s general Zhongli Mo, also shortened it, and founded the line at Changshe in Yingchuan.
   - zh: 《古今姓氏书辩证》却指出，伯州犁奔楚之前，楚国已有钟仪，可见楚国钟氏另有来历，应是钟仪的先人以食邑为氏，钟建、钟子期都属这一支。
     en: A Song-dynasty critic noticed that Zhong Yi was already an officer of Chu before Bo Zhouli arrived. He concluded that Chu had an older Zhong family, named after a fief of its own, to which the music master Zhong Jian and Zhong Ziqi belonged.
   - zh: 这个姓的繁体通常作“鍾”，本义是酒器；钟鼓的“鐘”是另一个字。两字简化后都写作“钟”，也有人家写作“锺”。

@@ -47,7 +47,7 @@ figures:
     era: tang
     note:
       zh: 齐州临淄人，贞观名相，主持编修《晋书》。
-      en: Great chancellor of Emperor Taizong and chief editor of the History of the Jin.
+      en: Great chancellor of Emperor Taizong and chief editor of the Book of Jin.
   - name: { zh: 房琯, en: Fang Guan }
     era: tang
     note:

@@ -73,7 +73,7 @@ figures:
     era: qing
     note:
       zh: 金坛人，文字学家，著《说文解字注》。
-      en: Philologist who wrote the great commentary on the Shuowen, the Han dictionary of characters.
+      en: Philologist who wrote the great commentary on the Shuowen Jiezi, the Han dictionary of characters.
   - name: { zh: 段祺瑞, en: Duan Qirui }
     era: modern
     note:

@@ -21,7 +21,7 @@ trivia:
   en: The only woman to rule China as emperor in her own name was a Wu. Wu Zetian took the throne in 690 and proclaimed a dynasty of her own.
 origins:
   - zh: 武姓的来历有几种说法。《风俗通》和《通志》认为它以谥号为氏：宋国国君宋武公是商王室的后裔，属子姓，子孙取他的谥号“武”为姓，发源于今河南商丘一带。
-    en: There are several accounts of Wu. The Fengsu Tong and the Tongzhi derive it from a posthumous title, that of Duke Wu, “the Martial”, of the state of Song. He was a descendant of the Shang kings and ruled around today’s Shangqiu in Henan.
+    en: There are several accounts of Wu. The Fengsu Tongyi and the Tongzhi derive it from a posthumous title, that of Duke Wu, “the Martial”, of the state of Song. He was a descendant of the Shang kings and ruled around today’s Shangqiu in Henan.
   - zh: 唐代《元和姓纂》则说，周平王的小儿子生来手上有“武”字纹，因此被赐为武氏。许多武氏家族沿用此说，宋代郑樵却斥之为谬论。此外，山东嘉祥的东汉《武班碑》自称是商王武丁之后，以祖先的名号为氏；还有人上溯到夏代的武罗国。
     en: The Tang Yuanhe Xingzuan says instead that a son of King Ping of Zhou was born with the character for Wu in the lines of his palm and was given it as a name. Many families follow this story, though the Song historian Zheng Qiao called it nonsense. An Eastern Han stele at Jiaxiang in Shandong claims that the name comes from the Shang king Wu Ding, and others trace it to Wuluo, a state of the Xia.
   - zh: 最有名的一支是太原武氏。他们原居沛国，后来迁到山西文水，唐初的武士彟资助李渊起兵，他的女儿就是武则天。武则天掌权后，还曾把武姓赐给外姓人。

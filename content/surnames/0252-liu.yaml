@@ -71,7 +71,7 @@ figures:
     era: westernHan
     note:
       zh: 校理皇家藏书，编有《列女传》《说苑》。
-      en: Editor of the imperial library and compiler of the Lives of Exemplary Women.
+      en: Editor of the imperial library and compiler of the Biographies of Exemplary Women.
   - name: { zh: 刘备, en: Liu Bei }
     era: threeKingdoms
     note:

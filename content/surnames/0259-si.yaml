@@ -36,7 +36,7 @@ figures:
     era: yuan
     note:
       zh: 任邹县尹时兴建学宫、重修孟子祠，离任后百姓刻石称颂。
-      en: Magistrate of Zou county who rebuilt its school and the shrine of Mencius; the people raised a stone in his praise.
+      en: Magistrate of Zou County who rebuilt its school and the shrine of Mencius; the people raised a stone in his praise.
   - name: { zh: 司允德, en: Si Yunde }
     era: yuan
     note:

@@ -29,7 +29,7 @@ halls:
   - name: 东平堂
 migration:
   - zh: 《元和姓纂》记载，宿祥任雁门太守，就在当地安了家。明代的宿姓见于山东掖县、山西榆次和四川夹江。如今仍以山东最多。
-    en: The Yuanhe Xingzuan says that Su Xiang settled in Yanmen, in northern Shanxi, after serving as its governor. Ming families are recorded at Ye county in Shandong, Yuci in Shanxi and Jiajiang in Sichuan. Shandong still has the most.
+    en: The Yuanhe Xingzuan says that Su Xiang settled in Yanmen, in northern Shanxi, after serving as its governor. Ming families are recorded at Ye County in Shandong, Yuci in Shanxi and Jiajiang in Sichuan. Shandong still has the most.
 figures:
   - name: { zh: 宿石, en: Su Shi }
     era: northernSouthern

@@ -22,7 +22,7 @@ trivia:
   en: One Liao lineage of Fujian and Taiwan is “Liao in life, Zhang in death”. Its members use one surname while they live and another on their memorial tablets.
 origins:
   - zh: 廖姓以国为氏。《风俗通》说上古有廖叔安，《左传》写作“飂叔安”，廖氏大概是他的后代。飂是古国名，相传在今河南唐河一带；叔安的后人董父善于养龙，传说曾为舜效力。《通志》另记一说，认为廖氏出自周文王之子伯廖。
-    en: The Liao take their name from an ancient state, traditionally placed near Tanghe in Henan. A Han work, the Fengsu Tong, suggests that they descend from its lord Shu’an, whose descendant Dongfu is said to have reared dragons for the sage-king Shun. The Tongzhi notes another view, that they are named after Bo Liao, a son of King Wen of Zhou.
+    en: The Liao take their name from an ancient state, traditionally placed near Tanghe in Henan. A Han work, the Fengsu Tongyi, suggests that they descend from its lord Shu’an, whose descendant Dongfu is said to have reared dragons for the sage-king Shun. The Tongzhi notes another view, that they are named after Bo Liao, a son of King Wen of Zhou.
   - zh: 古代巴人中也有廖姓。《古今姓氏书辩证》记载，秦昭王时，巴人廖仲用白竹做弩，射杀了白虎。
     en: The name was also borne by the Ba people of the Yangtze gorges. In the time of King Zhao of Qin, a Ba man called Liao Zhong is recorded as killing a white tiger with a crossbow of white bamboo.
   - zh: 还有一支由张姓而来。族谱记载，元末明初，张元子入赘福建诏安官陂的廖家，只生一子，要兼顾两家香火，于是立约子孙生时姓廖，死后归张。这一支称“张廖”或“双廖”，其他廖姓则称“单廖”。

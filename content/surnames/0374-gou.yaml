@@ -27,7 +27,7 @@ halls:
   - name: 平阳堂
 migration:
   - zh: 勾姓很早就扎根四川，《通志》说“今蜀川多此姓”，宋代的成都、新繁、郪县都出过勾姓官员。明代又见于贵州思南和广西临桂、马平。如今仍以四川最多。
-    en: The family took root early in Sichuan, where the Tongzhi says it was common; Chengdu, Xinfan and Qi county all produced Song officials. Ming bearers also came from Sinan in Guizhou and from Lingui and Maping in Guangxi. Sichuan still has the most.
+    en: The family took root early in Sichuan, where the Tongzhi says it was common; Chengdu, Xinfan and Qi County all produced Song officials. Ming bearers also came from Sinan in Guizhou and from Lingui and Maping in Guangxi. Sichuan still has the most.
 figures:
   - name: { zh: 勾井疆, en: Gou Jingjiang }
     era: springAutumn

@@ -55,7 +55,7 @@ figures:
     era: threeKingdoms
     note:
       zh: 辛毗之女，以聪明有见识入《晋书·列女传》。
-      en: Daughter of Xin Pi, whose shrewd judgement earned her a biography in the History of the Jin.
+      en: Daughter of Xin Pi, whose shrewd judgement earned her a biography in the Book of Jin.
   - name: { zh: 辛弃疾, en: Xin Qiji }
     era: song
     note:

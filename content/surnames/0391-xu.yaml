@@ -35,7 +35,7 @@ figures:
     era: ming
     note:
       zh: 字君美，万历年间进士，在礼部任职时坚决反对尊郑贵妃为皇后。
-      en: Official of the Ministry of Rites who stood firm against making the late Wanli emperor’s favourite, Lady Zheng, an empress.
+      en: Official of the Ministry of Rites who stood firm against making the late Wanli Emperor’s favourite, Lady Zheng, an empress.
   - name: { zh: 须用纶, en: Xu Yonglun }
     era: ming
     note:

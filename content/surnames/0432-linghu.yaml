@@ -36,7 +36,7 @@ figures:
     era: tang
     note:
       zh: 史学家（583—666），建议唐高祖为前几朝修史，并主编《周书》。
-      en: Historian (583–666) who persuaded the first Tang emperor to commission histories of the preceding dynasties, and edited the History of Zhou.
+      en: Historian (583–666) who persuaded the first Tang emperor to commission histories of the preceding dynasties, and edited the Book of Zhou.
   - name: { zh: 令狐楚, en: Linghu Chu }
     era: tang
     note:

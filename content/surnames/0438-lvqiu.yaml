@@ -27,7 +27,7 @@ figures:
     era: springAutumn
     note:
       zh: 齐庄公的臣子，庄公被崔杼杀害后出逃，事见《左传》。
-      en: Courtier of Duke Zhuang of Qi; the Zuo Commentary tells of his flight after the duke’s murder.
+      en: Courtier of Duke Zhuang of Qi; the Zuo Zhuan tells of his flight after the duke’s murder.
   - name: { zh: 闾丘冲, en: Lüqiu Chong }
     era: jin
     note:

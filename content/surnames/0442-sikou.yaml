@@ -24,7 +24,7 @@ figures:
     era: zhou
     note:
       zh: 卫国大夫，与褚师比等人起事，迫使卫君出奔，事见《左传》。
-      en: Noble of Wey who joined the revolt that drove its ruler into exile, as told in the Zuo Commentary.
+      en: Noble of Wey who joined the revolt that drove its ruler into exile, as told in the Zuo Zhuan.
   - name: { zh: 司寇惠子, en: Sikou Huizi }
     era: zhou
     note:

@@ -15,7 +15,7 @@ trivia:
   en: Yangshe Xi denounced his own brother’s misdeeds three times and asked no leniency. Confucius said he had the uprightness of the ancients.
 origins:
   - zh: 羊舌氏出自姬姓，是晋国的公族。晋靖侯的后人受封于羊舌邑，称羊舌大夫，子孙以邑为氏；羊舌邑的确切位置已不可考。羊舌职的儿子伯华、叔向等都在晋国任职，《左传》有“羊舌四族，皆强家也”的话。公元前514年，羊舌氏卷入祁氏之祸而被灭，封地分为三县。
-    en: The Yangshe were a branch of the Ji, the ruling house of Jin in Shanxi. A descendant of Marquis Jing held the estate of Yangshe, whose exact site is lost, and the family was named after it. Bohua, Shuxiang and other sons of Yangshe Zhi served the state, and the Zuozhuan speaks of “four Yangshe houses, all powerful”. In 514 BC the clan was destroyed along with its allies the Qi, and its lands were split into three counties.
+    en: The Yangshe were a branch of the Ji, the ruling house of Jin in Shanxi. A descendant of Marquis Jing held the estate of Yangshe, whose exact site is lost, and the family was named after it. Bohua, Shuxiang and other sons of Yangshe Zhi served the state, and the Zuo Zhuan speaks of “four Yangshe houses, all powerful”. In 514 BC the clan was destroyed along with its allies the Qi, and its lands were split into three counties.
 commanderies: []
 halls: []
 migration: []

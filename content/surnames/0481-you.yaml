@@ -15,7 +15,7 @@ trivia:
   en: After Confucius died, his grieving disciples for a time made You Ruo their teacher, because he looked like the Master.
 origins:
   - zh: 有姓相传是有巢氏的后代，此说出自《元和姓纂》所引的《风俗通》。有巢氏是传说中教人架木为巢、躲避野兽的上古圣人。《通志》沿用这个说法，把有姓归入以名为氏。姓书所举最早的有姓人物，是春秋末年鲁国的有若。
-    en: Tradition derives the You from Youchao, the “Nest Builder”, a legendary sage who taught people to make shelters in the trees, out of reach of wild animals. The account comes from the Han work Fengsu Tong, as quoted in the Yuanhe Xingzuan. The Tongzhi repeats it and classes the surname as one taken from an ancestor’s name. The earliest bearer that these books cite is You Ruo of Lu, at the end of the Spring and Autumn period.
+    en: Tradition derives the You from Youchao, the “Nest Builder”, a legendary sage who taught people to make shelters in the trees, out of reach of wild animals. The account comes from the Han work Fengsu Tongyi, as quoted in the Yuanhe Xingzuan. The Tongzhi repeats it and classes the surname as one taken from an ancestor’s name. The earliest bearer that these books cite is You Ruo of Lu, at the end of the Spring and Autumn period.
 commanderies: []
 halls:
   - name: 东海堂

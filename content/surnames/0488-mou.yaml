@@ -38,7 +38,7 @@ figures:
     era: easternHan
     note:
       zh: 北海安丘人，任丰县令三年，县中没有讼案，后官至太尉。
-      en: Ran Feng county for three years without a lawsuit, and rose to Grand Commandant.
+      en: Ran Feng County for three years without a lawsuit, and rose to Grand Commandant.
   - name: { zh: 牟子才, en: Mou Zicai }
     era: song
     note:

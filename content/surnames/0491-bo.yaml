@@ -16,7 +16,7 @@ trivia:
   en: Bo Zhouli coached a witness by raising his hand towards a prince and lowering it towards his rival. “Raising and lowering the hand” still means rigging a result.
 origins:
   - zh: 伯姓相传出自嬴姓，是上古贤臣伯益的后代，此说见于《元和姓纂》所引的《风俗通》。《古今姓氏书辩证》则推测，它来自舜的礼官伯夷。
-    en: Tradition traces the Bo to Boyi, a minister of legendary times and forefather of the Ying clan; the Yuanhe Xingzuan quotes the Fengsu Tong to that effect. The Gujin Xingshi Shu Bianzheng argues instead for a different Boyi, master of rites to the sage-king Shun.
+    en: Tradition traces the Bo to Boyi, a minister of legendary times and forefather of the Ying clan; the Yuanhe Xingzuan quotes the Fengsu Tongyi to that effect. The Gujin Xingshi Shu Bianzheng argues instead for a different Boyi, master of rites to the sage-king Shun.
   - zh: 另一说以排行为氏。“伯”是兄弟中的老大，《通志》说晋国大夫荀林父称中行伯，后人便以伯为氏。春秋时最有名的一家，是晋国的伯宗和他的子孙。
     en: Another account derives it from birth order, since bo means the eldest brother. The Tongzhi says that Xun Linfu of Jin was known as Zhonghang Bo and that descendants kept the last word. The best-known family of the Spring and Autumn period was that of Bo Zong, also of Jin.
 commanderies: []

@@ -26,7 +26,7 @@ commanderies:
 halls: []
 migration:
   - zh: 从晋代到北朝，右北平无终的阳氏世代出仕，是北方名门。唐代的阳城由北平迁居夏县，宋代江西赣县的阳孝本自称是他的后裔。如今阳姓人口最多的省份是湖南。
-    en: From the Jin through the Northern Dynasties the Yang of Wuzhong, in the north-eastern commandery of Youbeiping, held office generation after generation. In the Tang, Yang Cheng moved from Beiping to Xia county in Shanxi; in the Song, Yang Xiaoben of southern Jiangxi claimed to be of his line. Today Hunan has the most bearers.
+    en: From the Jin through the Northern Dynasties the Yang of Wuzhong, in the north-eastern commandery of Youbeiping, held office generation after generation. In the Tang, Yang Cheng moved from Beiping to Xia County in Shanxi; in the Song, Yang Xiaoben of southern Jiangxi claimed to be of his line. Today Hunan has the most bearers.
 figures:
   - name: { zh: 阳处父, en: Yang Chufu }
     era: springAutumn

@@ -17,7 +17,7 @@ origins:
   - zh: 福姓的来源说法不一。常见的说法是取自春秋时齐国大夫福子丹的名字，但《元和姓纂》把“福子”当作复姓，《古今姓氏书辩证》更指出，所引的《国语》里并无此人。唐代有将军福富顺，后来的姓氏书认为他来自朝鲜半岛的百济。
     en: Accounts of this surname differ. It is often derived from the name of Fu Zidan, an officer of ancient Qi, but the Yuanhe Xingzuan reads his surname as Fuzi, and the Gujin Xingshi Shu Bianzheng points out that he is not in the Guoyu, the book cited for him. The Tang had a general called Fu Fushun, whom later surname books trace to Baekje in Korea.
   - zh: 来历清楚的是明代的一支：东安（今属河北）人福时本姓张，“福时”是他的名。相传明世宗下手敕时只称名而不称姓，他便改姓了福。
-    en: One Ming line has a clear beginning. Fu Shi of Dong’an, in Hebei, was born Zhang Fushi. The Jiajing emperor is said to have addressed him in writing by his given name alone, and so he made its first syllable his surname.
+    en: One Ming line has a clear beginning. Fu Shi of Dong’an, in Hebei, was born Zhang Fushi. The Jiajing Emperor is said to have addressed him in writing by his given name alone, and so he made its first syllable his surname.
 commanderies: []
 halls:
   - name: 百济堂

@@ -23,7 +23,7 @@ commanderies: []
 halls: []
 migration:
   - zh: 据莱芜《亓氏族谱》，元末明初，亓士伯为避战乱，带着四个儿子从江淮一带迁到山东莱芜。明代莱芜、潍县的亓氏都出过进士。今天各地的亓姓，多把莱芜认作祖籍。
-    en: The family genealogy says that Qi Shibo fled the wars at the end of the Yuan, taking his four sons from the Huai River country to Laiwu in Shandong. Under the Ming the Qi of both Laiwu and Wei county won the highest examination degree. Most Qi families today regard Laiwu as their ancestral home.
+    en: The family genealogy says that Qi Shibo fled the wars at the end of the Yuan, taking his four sons from the Huai River country to Laiwu in Shandong. Under the Ming the Qi of both Laiwu and Wei County won the highest examination degree. Most Qi families today regard Laiwu as their ancestral home.
 figures:
   - name: { zh: 亓诗教, en: Qi Shijiao }
     era: ming

@@ -16,14 +16,14 @@ trivia:
   en: Many Manchu families named He were once Heseri, the clan that gave the Kangxi Emperor his first empress.
 origins:
   - zh: 《元和姓纂》和《通志》都引《风俗通》说，赫姓是赫胥氏的后代。赫胥氏是传说中的上古帝王，据《路史》，他葬在今山东章丘一带。
-    en: The Yuanhe Xingzuan and the Tongzhi both follow the Han-dynasty Fengsu Tong in deriving the He from Hexu, a ruler of legendary antiquity. The Lushi places his grave near Zhangqiu in Shandong.
+    en: The Yuanhe Xingzuan and the Tongzhi both follow the Han-dynasty Fengsu Tongyi in deriving the He from Hexu, a ruler of legendary antiquity. The Lushi places his grave near Zhangqiu in Shandong.
   - zh: 另一个来源是满族的赫舍里氏。《八旗满洲氏族通谱》说，赫舍里原是河名，族人以河为姓，清初辅政大臣索尼即出此族。后人改用汉字单姓，有的姓赫，有的姓何。
     en: A second source is the Manchu clan Heseri, which the Qing court’s register of clans says was named after a river. Sonin, a regent of the early Qing, belonged to it. When its members took one-character surnames, some chose 赫 and others 何.
 commanderies: []
 halls: []
 migration:
   - zh: 金代的赫姓见于河南安阳，明代见于河南浚县、湖北郧阳等地。赫舍里氏原本散居东北的都英额、哈达、叶赫、辉发等处。如今辽宁的赫姓最多。
-    en: The name is recorded at Anyang in Henan under the Jurchen Jin, and at Xun county in Henan and Yunyang in Hubei under the Ming. The Heseri lived scattered across the north-east, in Duyengge, Hada, Yehe, Hoifa and elsewhere. Liaoning has the most He today.
+    en: The name is recorded at Anyang in Henan under the Jurchen Jin, and at Xun County in Henan and Yunyang in Hubei under the Ming. The Heseri lived scattered across the north-east, in Duyengge, Hada, Yehe, Hoifa and elsewhere. Liaoning has the most He today.
 figures:
   - name: { zh: 赫兟, en: He Shen }
     era: jurchenJin
@@ -34,7 +34,7 @@ figures:
     era: ming
     note:
       zh: 浚县人，万历年间进士，任御史时弹劾不避权贵。
-      en: Censor from Xun county who did not spare the powerful in his impeachments.
+      en: Censor from Xun County who did not spare the powerful in his impeachments.
   - name: { zh: 赫奕, en: He Yi }
     era: ming
     note:

@@ -18,7 +18,7 @@ origins:
   - zh: 据《古今姓氏书辩证》，周代有“冶氏”一官，掌管制造兵器，世代任职的人家便以冶为氏。春秋时卫国有冶廑，鲁国有冶区夫。《通志》把它归为以祖先名字为氏，《万姓统谱》则说是孔子弟子公冶长的后代。
     en: A Song surname book derives Ye from the yeshi, the Zhou officers who made weapons, whose hereditary post became their name. It is found in the states of Wei and Lu in the Spring and Autumn period. The Tongzhi thinks it came from an ancestor’s personal name, and the Wanxing Tongpu traces it to Confucius’s disciple Gongye Chang.
   - zh: 青海的一支另有来历。《清史稿》记载，西域穆斯林薛都尔丁在元朝任甘肃省佥事，洪武四年（1371年）归附明朝；传到名叫祥的后人时改姓冶，世袭土司。
-    en: One Qinghai line has a separate history. The Draft History of the Qing records that Xuedu’erding, a Muslim from the Western Regions who had served the Yuan in Gansu, went over to the Ming in 1371. A descendant named Xiang adopted the surname Ye, and the family were hereditary local chiefs.
+    en: One Qinghai line has a separate history. The Draft History of Qing records that Xuedu’erding, a Muslim from the Western Regions who had served the Yuan in Gansu, went over to the Ming in 1371. A descendant named Xiang adopted the surname Ye, and the family were hereditary local chiefs.
 commanderies: []
 halls: []
 migration:

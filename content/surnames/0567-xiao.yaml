@@ -15,8 +15,8 @@ trivia:
   zh: 肖是今天大陆的常见姓，《百家姓》里却找不到它，因为多数肖家的祖辈写的是“萧”。
   en: 肖 is a common surname in mainland China, yet it is not in the Hundred Family Surnames. Most of its bearers’ forebears wrote their name 萧.
 origins:
-  - zh: 今天的肖姓绝大多数由萧姓改写而来。民间早就图省事把“萧”写成“肖”，1977年的第二批简化字又把两字合并，许多人的户籍随之改动；方案在1986年废止，不少人家却沿用至今。肖因此是大陆的常见姓，本应用所据的人口统计看来把它并入萧姓计算，所以没有单独的排名。
-    en: Most people who write their surname 肖 belong to the Xiao family otherwise written 萧. The simpler character had long been an informal shorthand when the second round of script simplification merged the two in 1977, and many household registers followed. The scheme was withdrawn in 1986, but a great many families kept the form. It is therefore a common name on the mainland. The population figures used in this app appear to count it with 萧, so it has no rank of its own.
+  - zh: 今天的肖姓绝大多数由萧姓改写而来。民间早就图省事把“萧”写成“肖”，1977年的第二批简化字又把两字合并，许多人的户籍随之改动；方案在1986年废止，不少人家却沿用至今。肖因此是大陆的常见姓，2013年的姓氏人口统计看来把它并入萧姓计算，所以没有单独的排名。
+    en: Most people who write their surname 肖 belong to the Xiao family otherwise written 萧. The simpler character had long been an informal shorthand when the second round of script simplification merged the two in 1977, and many household registers followed. The scheme was withdrawn in 1986, but a great many families kept the form. It is therefore a common name on the mainland. The 2013 population figures appear to count it with 萧, so it has no rank of its own.
   - zh: 这些人家的根在萧姓：春秋时宋国公族大心受封于萧，在今安徽萧县，萧国被楚国灭掉后，子孙以国为氏。他们的郡望、堂号也与萧姓相同。
     en: These families share the older name’s ancestry. In the Spring and Autumn period Daxin, a kinsman of the dukes of Song, was granted Xiao, now Xiaoxian in Anhui, and his descendants took the little state’s name after Chu destroyed it. They share its ancestral seats and hall names too.
   - zh: 古代另有本来就姓肖的人，为数很少，来历不详。《万姓统谱》据古印谱录有汉代的肖安国、肖同等人，清代的《八旗满洲氏族通谱》也记有世居沈阳的肖氏。

@@ -15,7 +15,7 @@ trivia:
   en: Only the “grass” sign on top separates 藏 from the surname 臧, and the Book of Han often writes the word “to store” without it.
 origins:
   - zh: 藏姓的来源不详，《万姓统谱》只注了一句“见姓苑”。今人多把它看作臧姓的另一种写法；臧姓出自鲁国公族，因公子彄的封邑而得名。两个字确实容易相混：《万姓统谱》里的“藏凝之”，在《宋书》中本作臧凝之。
-    en: The origin of this name is unknown; the Wanxing Tongpu says only that it appears in an earlier list, the Xingyuan. Modern accounts often treat it as another way of writing Zang (臧), the name of a branch of the ruling house of Lu, taken from a fief. The two are certainly confused. The “Cang Ningzhi” of the Wanxing Tongpu is Zang Ningzhi in the Book of Song.
+    en: The origin of this name is unknown; the Wanxing Tongpu says only that it appears in an earlier list, the Xingyuan. Modern accounts often treat it as another way of writing Zang (臧), the name of a branch of the ruling house of Lu, taken from a fief. The two are certainly confused. The “Cang Ningzhi” of the Wanxing Tongpu is Zang Ningzhi in the History of the Liu Song.
 commanderies: []
 halls: []
 migration: []

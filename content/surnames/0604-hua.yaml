@@ -31,7 +31,7 @@ figures:
     era: ming
     note:
       zh: 蕲州人，万历年间任河南太康知县。
-      en: Magistrate of Taikang in Henan under the Wanli emperor.
+      en: Magistrate of Taikang in Henan under the Wanli Emperor.
   - name: { zh: 化应时, en: Hua Yingshi }
     era: ming
     note:

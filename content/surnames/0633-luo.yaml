@@ -17,7 +17,7 @@ origins:
   - zh: 《通志》认为洛姓就是落姓，去掉草字头而成，并把它归入以国为氏的一类。落姓据说出自春秋时赤狄的一支皋落氏，其地在今山西，后人只留下一个“落”字为姓。
     en: The Tongzhi explains Luo as the surname 落, said the same way, with the “grass” radical removed, and classes it among names taken from states. That family is said to descend from the Gaoluo, a branch of the Red Di people who lived in today’s Shanxi in the Spring and Autumn period.
   - zh: 姓氏书举的例子是西汉巴郡的天文学家落下闳，《汉书》里也写作洛下闳。不过“落下”通常被看作复姓。
-    en: The books cite as their example Luoxia Hong, a Western Han astronomer from Ba in the south-west, whose name the History of the Han writes both ways. Luoxia, however, is usually taken to be a two-character surname.
+    en: The books cite as their example Luoxia Hong, a Western Han astronomer from Ba in the south-west, whose name the Book of Han writes both ways. Luoxia, however, is usually taken to be a two-character surname.
 commanderies: []
 halls: []
 migration:

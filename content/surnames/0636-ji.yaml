@@ -17,7 +17,7 @@ origins:
   - zh: 戢姓可以上溯到春秋时的楚国。《左传》《国语》都记有庐邑大夫戢黎，庐在今湖北；《古今姓氏书辩证》据此认为戢是他的氏，但没有解释得氏的缘由。
     en: The name goes back to the state of Chu in the Spring and Autumn period. The Zuo Zhuan and the Guoyu both mention Ji Li, governor of Lu in today’s Hubei. The Gujin Xingshi Shu Bianzheng concludes that Ji was his family name, without explaining how he came by it.
   - zh: 戢氏家谱另有说法，称始祖是卫康叔的孙子，本姓姬，因食邑于戢而得姓。这是家族内部的传说。
-    en: A family genealogy has its own tradition, that the founder was a grandson of Kangshu, first lord of Wei, of the royal clan of Zhou, and held a fief called Ji.
+    en: A family genealogy has its own tradition, that the founder was a grandson of Kang Shu, first lord of Wei, of the royal clan of Zhou, and held a fief called Ji.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: The Qing commander Taqibu was known as “General Ta”, but he belonged to the Manchu Taojia clan. Ta was only the first syllable of his given name.
 origins:
   - zh: 旧姓氏书没有记下塔姓的来历。《万姓统谱》在这个姓下列有元代的庐州路总管塔海，说他在荒年开仓减价卖粮，救活了很多人；但从《元史》看，“塔海”是音译的名字，他并不是姓塔名海。
-    en: The old surname books record no origin for Ta. The Wanxing Tongpu lists under it Tahai, a Yuan governor of Luzhou who saved many lives by selling granary stocks cheaply in a famine. The History of the Yuan shows, however, that Tahai was a transliterated personal name, not a surname followed by a given name.
+    en: The old surname books record no origin for Ta. The Wanxing Tongpu lists under it Tahai, a Yuan governor of Luzhou who saved many lives by selling granary stocks cheaply in a famine. The History of Yuan shows, however, that Tahai was a transliterated personal name, not a surname followed by a given name.
 commanderies: []
 halls: []
 migration: []

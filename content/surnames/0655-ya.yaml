@@ -15,7 +15,7 @@ trivia:
   en: Ya means “tooth”, but the surname has nothing to do with teeth. It is said to come from Junya, a minister of King Mu of Zhou.
 origins:
   - zh: 据东汉的《风俗通》，西周穆王时有位大臣名叫君牙，担任掌管民政的大司徒，后代取“牙”字为氏。《通志》说这是“以王父字为氏”，也就是孙辈用祖父的字作姓氏。
-    en: According to the Han-dynasty Fengsu Tong, the family descends from Junya, who was minister of civil affairs under King Mu of the Western Zhou. The Tongzhi explains it as a case of the old custom by which grandsons took their grandfather’s courtesy name as their surname.
+    en: According to the Han-dynasty Fengsu Tongyi, the family descends from Junya, who was minister of civil affairs under King Mu of the Western Zhou. The Tongzhi explains it as a case of the old custom by which grandsons took their grandfather’s courtesy name as their surname.
 commanderies: []
 halls: []
 migration: []

@@ -15,7 +15,7 @@ trivia:
   en: “My forebear long hoped for you,” King Wen told the sage Jiang Ziya. The surname Wang, “hope”, is said to come from that greeting.
 origins:
   - zh: 望姓出自姜姓，相传是齐太公的后代。《史记》说，周文王在渭水北岸遇到他，高兴地说，先君太公盼望您很久了，于是称他“太公望”。据《风俗通》，他的子孙中有一支便以望为氏。
-    en: The Wang are said to descend from Jiang Ziya, founder of the state of Qi. The Shiji tells how King Wen of Zhou met him by the Wei River, declared that his own forebear had long hoped for such a man, and named him Taigong Wang, “the Grand Duke’s Hope”. According to the Fengsu Tong, one line of his descendants took Wang as their surname.
+    en: The Wang are said to descend from Jiang Ziya, founder of the state of Qi. The Shiji tells how King Wen of Zhou met him by the Wei River, declared that his own forebear had long hoped for such a man, and named him Taigong Wang, “the Grand Duke’s Hope”. According to the Fengsu Tongyi, one line of his descendants took Wang as their surname.
   - zh: 湖北巴东一带另有传说：伍子胥逃难途中留下一个孩子，临别时只回头望了一眼，孩子的母亲便让他姓望。
     en: A different tale is told around Badong in Hubei. The fugitive Wu Zixu fathered a child there and, on leaving, only turned for one backward look. The mother named the child Wang, “gaze”.
 commanderies: []

@@ -15,7 +15,7 @@ trivia:
   en: Mo Xi was the favourite of the last king of the Xia. According to an old commentary, the Xi in her name, meaning “joy”, was her clan name.
 origins:
   - zh: 喜相传是夏代就有的古姓。《国语》说，夏桀攻打有施，有施人把妺喜献给了他；旧注解释，有施是“喜姓之国”。后世的喜姓是否都由此传下，已无从查考。西北回族中也有喜姓。
-    en: Xi is said to be an ancient clan name dating from the Xia dynasty. The Discourses of the States tells how King Jie attacked the people of Youshi, who gave him the lady Mo Xi, and its commentary explains that Youshi was a state of the Xi clan. Whether later families descend from it cannot be established. Xi is also a surname among the Hui Muslims of the north-west.
+    en: Xi is said to be an ancient clan name dating from the Xia dynasty. The Guoyu tells how King Jie attacked the people of Youshi, who gave him the lady Mo Xi, and its commentary explains that Youshi was a state of the Xi clan. Whether later families descend from it cannot be established. Xi is also a surname among the Hui Muslims of the north-west.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: A Ming graduate from Suining in Sichuan was called Suo Yue, which means, quite literally, “lock and key”.
 origins:
   - zh: 锁姓的来历没有定论。今人有一种说法，认为“锁”与“琐”相通，出自春秋时郑国的琐邑，在今河南新郑以北；《左传》确有这个地名，却没有说有人以它为姓。《奇姓通》记有北宋进士锁政。西北回族中也有锁姓。
-    en: The origin of Suo is unsettled. One modern account derives it from a fief of the same sound in the ancient state of Zheng, north of Xinzheng in Henan. The Zuo Commentary does mention the place, but does not say that a family was named after it. The Qixing Tong, a book of unusual surnames, records a Northern Song graduate, Suo Zheng. Suo is also a surname among the Hui Muslims of the north-west.
+    en: The origin of Suo is unsettled. One modern account derives it from a fief of the same sound in the ancient state of Zheng, north of Xinzheng in Henan. The Zuo Zhuan does mention the place, but does not say that a family was named after it. The Qixing Tong, a book of unusual surnames, records a Northern Song graduate, Suo Zheng. Suo is also a surname among the Hui Muslims of the north-west.
 commanderies: []
 halls: []
 migration:

@@ -14,7 +14,7 @@ trivia:
   zh: “降”有两个读音：下降的 jiàng，投降的 xiáng。作姓时一般读 jiàng。
   en: The character 降 is read jiàng for “to descend” and xiáng for “to surrender”. As a surname it normally takes the first reading.
 origins:
-  - zh: 降姓的来历，《元和姓纂》《通志》等旧姓氏书都没有记载。可以查到的降姓人见于明代：洪武年间有河南固始人降铭，宣德年间有河北阜平人降垣。
+  - zh: 降姓的来历，《元和姓纂》《通志》等旧姓氏书都没有记载。留下姓名的降姓人见于明代：洪武年间有河南固始人降铭，宣德年间有河北阜平人降垣。
     en: Old surname books such as the Yuanhe Xingzuan and the Tongzhi record no origin for this name. Bearers can be traced from the early Ming, when Jiang Ming of Gushi in Henan and Jiang Yuan of Fuping in Hebei both held office.
 commanderies: []
 halls: []

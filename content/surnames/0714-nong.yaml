@@ -22,7 +22,7 @@ commanderies: []
 halls: []
 migration:
   - zh: 唐宋时侬氏聚居在今广西西南和中越边境一带。云南广南的侬氏自元代起世袭土官，《明史》说他们是侬智高的后裔。今天侬姓主要见于云南、广西和贵州。
-    en: In the Tang and Song the clan lived in south-western Guangxi and along the present border with Vietnam. From the Yuan onwards the Nong were hereditary chiefs of Guangnan in Yunnan, and the History of the Ming calls them Zhigao’s descendants. Today the name is found mainly in Yunnan, Guangxi and Guizhou.
+    en: In the Tang and Song the clan lived in south-western Guangxi and along the present border with Vietnam. From the Yuan onwards the Nong were hereditary chiefs of Guangnan in Yunnan, and the History of Ming calls them Zhigao’s descendants. Today the name is found mainly in Yunnan, Guangxi and Guizhou.
 figures:
   - name: { zh: 侬金勒, en: Nong Jinle }
     era: tang

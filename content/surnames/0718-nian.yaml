@@ -16,7 +16,7 @@ trivia:
   en: In Niancuo, on the coast of Changhua in Taiwan, most villagers are named Nian. Their genealogy traces them to the Jurchens of China’s far north-east.
 origins:
   - zh: 据粘氏族谱，粘姓出自女真完颜氏，始祖是金朝开国统帅完颜宗翰。《金史》说他本名粘没喝，汉语讹作“粘罕”。相传他的两个儿子为避开皇位之争，取父名的第一个字为姓。这是家族世代相传的说法，学界对此有不同意见。
-    en: Family genealogies derive the Nian from the Wanyan, the Jurchen clan that founded the Jin dynasty, and name the commander Wanyan Zonghan as first ancestor. The History of the Jin gives his Jurchen name as Nianmohe, which the Chinese turned into Nianhan. His two sons are said to have taken its first syllable as a surname to show that they had no designs on the throne. Not all scholars accept this family tradition.
+    en: Family genealogies derive the Nian from the Wanyan, the Jurchen clan that founded the Jin dynasty, and name the commander Wanyan Zonghan as first ancestor. The History of Jin gives his Jurchen name as Nianmohe, which the Chinese turned into Nianhan. His two sons are said to have taken its first syllable as a surname to show that they had no designs on the throne. Not all scholars accept this family tradition.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: Jia means “pod”. Legend gives the sage-king Yao a calendar plant that grew one pod a day for half the month, then shed one a day until the month ended.
 origins:
   - zh: 荚姓可以上溯到晋国大夫荚成僖子，他的名字见于《世本》和《风俗通》。《通志》把荚姓归入以封邑为氏的一类，但没有说这个邑在哪里。
-    en: The name goes back to Jia Chengxizi, a nobleman of the ancient state of Jin, in modern Shanxi, who is mentioned in the Shiben and the Fengsu Tong. The Tongzhi classes it among the surnames taken from fiefs, without saying where the fief lay.
+    en: The name goes back to Jia Chengxizi, a nobleman of the ancient state of Jin, in modern Shanxi, who is mentioned in the Shiben and the Fengsu Tongyi. The Tongzhi classes it among the surnames taken from fiefs, without saying where the fief lay.
   - zh: 《元和姓纂》另说荚姓是战国韩相侠累的后代，不过书中的校注指出，那里引的例子本来姓“侠”，不是荚。
     en: The Yuanhe Xingzuan instead derives the family from Xia Lei, a chief minister of the state of Han, but an editor’s note points out that the example it quotes really belongs to the surname Xia.
 commanderies: []

@@ -15,7 +15,7 @@ trivia:
   en: The Xie claim descent from Cang Jie, the legendary inventor of writing. The same character is read Jié in his name but usually Xié in theirs.
 origins:
   - zh: 相传颉姓是黄帝的史官仓颉的后代，取祖先名字中的“颉”为氏。这个说法出自《姓苑》，《通志》沿用了它。东汉的《风俗通》还提到一位古代贤人颉卫，但没有留下他的事迹。
-    en: Tradition holds that the Xie descend from Cang Jie, scribe to the Yellow Emperor, and took the second character of his name. The Tongzhi repeats this from an older list, the Xingyuan. The Fengsu Tong of the Eastern Han also mentions a wise man of antiquity called Xie Wei, but nothing is known of his life.
+    en: Tradition holds that the Xie descend from Cang Jie, scribe to the Yellow Emperor, and took the second character of his name. The Tongzhi repeats this from an older list, the Xingyuan. The Fengsu Tongyi of the Eastern Han also mentions a wise man of antiquity called Xie Wei, but nothing is known of his life.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: An old surname book claims “Jian Lu”, builder of the Qin dynasty’s Lingqu canal, for this family. In fact Jian was his job title, “inspector”.
 origins:
   - zh: 监姓据说来自官职。《风俗通》记载，周初卫国的始封之君康叔担任“连属之监”，监领一方诸侯，后人便以监为氏。卫国在今河南北部。
-    en: The name is said to come from an office. According to the Fengsu Tong, a Han work, Kang Shu, first lord of the state of Wei in northern Henan, was made jian, or overseer, of a group of neighbouring lords in the early Zhou. His descendants took the title as their surname.
+    en: The name is said to come from an office. According to the Fengsu Tongyi, a Han work, Kang Shu, first lord of the state of Wei in northern Henan, was made jian, or overseer, of a group of neighbouring lords in the early Zhou. His descendants took the title as their surname.
 commanderies: []
 halls: []
 migration: []
@@ -24,7 +24,7 @@ figures:
     era: springAutumn
     note:
       zh: 齐简公的宠臣，《史记》说他与田常分任左右相；《左传》写作阚止。
-      en: Favourite of Duke Jian of Qi and joint chief minister with Tian Chang, according to the Shiji. The Zuozhuan calls him Kan Zhi.
+      en: Favourite of Duke Jian of Qi and joint chief minister with Tian Chang, according to the Shiji. The Zuo Zhuan calls him Kan Zhi.
   - name: { zh: 监伯阳, en: Jian Boyang }
     era: northernSouthern
     note:

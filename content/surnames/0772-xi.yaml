@@ -16,7 +16,7 @@ trivia:
   en: Rare in China, this name was one of the three royal surnames of Silla in Korea, where it is read Seok. Eight kings bore it.
 origins:
   - zh: 《风俗通》说，周朝有位大夫受封于昔，后人就以封地为氏。这位大夫叫什么、昔地在哪里，书中没有交代。汉代有乌伤县令昔登，唐代汝州有昔安仁、昔丰父子。
-    en: The Fengsu Tong, a Han work, says that a Zhou official was granted a place called Xi and that his family took its name. It neither names the man nor locates the place. Later books record one bearer in the Han, and a father and son from Ruzhou in Henan in the Tang.
+    en: The Fengsu Tongyi, a Han work, says that a Zhou official was granted a place called Xi and that his family took its name. It neither names the man nor locates the place. Later books record one bearer in the Han, and a father and son from Ruzhou in Henan in the Tang.
   - zh: 朝鲜半岛的昔氏另有来源，奉新罗第四代国王昔脱解为始祖，以庆州为本贯。
     en: Korea’s Seok family has a separate origin. It traces itself to Talhae, fourth king of Silla, and counts Gyeongju as its ancestral seat.
 commanderies: []

@@ -16,7 +16,7 @@ trivia:
   en: The simple character for “big” was once a royal surname. It belonged to the kings of Bohai, which Tang China called “the flourishing land east of the sea”.
 origins:
   - zh: 《风俗通》说，大姓是上古大庭氏的后代。传说黄帝的老师有大填、大山稽，颛顼的老师有大款，《通志》因此把它列为以名为氏。
-    en: The Fengsu Tong, a Han work, derives the name from Dating, a clan of legendary antiquity. Legend also gives the Yellow Emperor teachers called Da Tian and Da Shanji, and Zhuanxu one called Da Kuan. The Tongzhi classes it among surnames taken from an ancestor’s personal name.
+    en: The Fengsu Tongyi, a Han work, derives the name from Dating, a clan of legendary antiquity. Legend also gives the Yellow Emperor teachers called Da Tian and Da Shanji, and Zhuanxu one called Da Kuan. The Tongzhi classes it among surnames taken from an ancestor’s personal name.
   - zh: 史迹最清楚的一支是唐代渤海国的王族。《新唐书》说他们本是依附高丽的粟末靺鞨，姓大氏；《旧唐书》则称建国者大祚荣为“高丽别种”。
     en: The best-documented family is the royal house of Bohai, or Balhae, a kingdom to the north-east of Tang China. The New Book of Tang describes them as Sumo Mohe people who had been attached to Goguryeo, while the Old Book of Tang calls the founder a member of a separate branch of Goguryeo.
 commanderies: []

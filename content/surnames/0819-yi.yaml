@@ -15,7 +15,7 @@ trivia:
   en: A Ming official named Yi Guan was aptly posted to Fenyi in Jiangxi, a county whose name ends in his own surname, the word for “fitting”.
 origins:
   - zh: 宜姓的来历说法不一。东汉的《潜夫论》把宜氏列在宋国子姓的分支之中；《通志》把它与春秋时陈国大夫宜咎联系起来，不过此人在《左传》里另有氏，宜咎是他的名字。姓书还举出隋代的宜缯、宜林，据《隋书》，他们是西南附国的国王和王族使者，名字当是译音，与后世宜姓的关系难以确定。
-    en: Accounts of this Yi differ. The Qianfu Lun of the Eastern Han lists it among the branches of the Zi clan, rulers of the state of Song. The Tongzhi connects it with Yijiu, a grandee of Chen in the Spring and Autumn period, although in the Zuozhuan that is his personal name. The books also cite Yizeng and Yilin, whom the History of the Sui identifies as the king of the south-western land of Fu and a kinsman sent as his envoy. Those names are probably transcriptions, and any link to later families is uncertain.
+    en: Accounts of this Yi differ. The Qianfu Lun of the Eastern Han lists it among the branches of the Zi clan, rulers of the state of Song. The Tongzhi connects it with Yijiu, a grandee of Chen in the Spring and Autumn period, although in the Zuo Zhuan that is his personal name. The books also cite Yizeng and Yilin, whom the Book of Sui identifies as the king of the south-western land of Fu and a kinsman sent as his envoy. Those names are probably transcriptions, and any link to later families is uncertain.
 commanderies: []
 halls: []
 migration:

@@ -26,7 +26,7 @@ figures:
     era: zhou
     note:
       zh: 鲁国人，《汉书》说他师从孔子的弟子商瞿，传习《周易》。
-      en: A man of Lu who, says the History of the Han, learnt the Book of Changes from Confucius’s disciple Shang Qu and handed it on.
+      en: A man of Lu who, says the Book of Han, learnt the Book of Changes from Confucius’s disciple Shang Qu and handed it on.
   - name: { zh: 桥仁, en: Qiao Ren }
     era: westernHan
     note:

@@ -15,7 +15,7 @@ trivia:
   en: One of the three pupils who carried on the teaching of Jing Fang, the great Han master of the Book of Changes, was a man named Cheng Hong.
 origins:
   - zh: 据《元和姓纂》引《风俗通》，乘姓是楚国大夫子乘的后代，孙辈取祖父的字为氏。书中还提到一位古代贤人乘睢，说他见于《世本》。
-    en: The Cheng descend from Zicheng, a grandee of the state of Chu, whose grandsons took part of his courtesy name as their surname. So says the Han work Fengsu Tong, as quoted in the Tang Yuanhe Xingzuan, which also cites an early genealogy for an ancient worthy called Cheng Sui.
+    en: The Cheng descend from Zicheng, a grandee of the state of Chu, whose grandsons took part of his courtesy name as their surname. So says the Han work Fengsu Tongyi, as quoted in the Tang Yuanhe Xingzuan, which also cites an early genealogy for an ancient worthy called Cheng Sui.
   - zh: 几部旧姓氏书都举汉代的“煮枣侯乘昌”为例。但《元和姓纂》的校订者指出，这位侯爵是革朱的孙子，姓革，并不姓乘。
     en: Several old surname books list a Han noble, “Cheng Chang, Marquis of Zhuzao”. Later editors of the Yuanhe Xingzuan pointed out that this marquis was a grandson of Ge Zhu, and so a Ge rather than a Cheng.
 commanderies: []

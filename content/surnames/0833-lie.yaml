@@ -16,7 +16,7 @@ trivia:
   en: The fable of the old man who moved the mountains comes from the Liezi, a book named after Lie Yukou, who was said to ride the wind.
 origins:
   - zh: 列姓相传出自上古的列山氏。《元和姓纂》引《风俗通》说，列山氏是古代帝王，子孙取他的名号为氏。列山也写作烈山，古人多认为就是炎帝神农氏，并说今湖北随州的厉山是他的出生地。
-    en: Tradition traces the Lie to Lieshan, a ruler of legendary antiquity. The Han work Fengsu Tong, quoted in the Yuanhe Xingzuan, says that his descendants took their surname from his name. Lieshan was widely identified with Shennong, the Divine Farmer, and Mount Li at Suizhou in Hubei was held to be his birthplace.
+    en: Tradition traces the Lie to Lieshan, a ruler of legendary antiquity. The Han work Fengsu Tongyi, quoted in the Yuanhe Xingzuan, says that his descendants took their surname from his name. Lieshan was widely identified with Shennong, the Divine Farmer, and Mount Li at Suizhou in Hubei was held to be his birthplace.
 commanderies: []
 halls: []
 migration: []

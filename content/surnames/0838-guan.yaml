@@ -15,7 +15,7 @@ trivia:
   en: This surname is said to come from a hat. A hermit of ancient Chu wore one made of pheasant feathers and was known as the Pheasant Cap Master.
 origins:
   - zh: 据《风俗通》，冠姓是鹖冠子的后代，取他的名号为氏。《汉书》说鹖冠子是楚国人，住在深山里，用鹖鸟的羽毛做冠，并著录了《鹖冠子》一书。
-    en: According to the Han work Fengsu Tong, the Guan descend from Heguanzi, the Pheasant Cap Master, and took their surname from his nickname. The Book of Han, which lists a book under his name, says that he was a man of Chu who lived deep in the mountains and made his cap of pheasant feathers.
+    en: According to the Han work Fengsu Tongyi, the Guan descend from Heguanzi, the Pheasant Cap Master, and took their surname from his nickname. The Book of Han, which lists a book under his name, says that he was a man of Chu who lived deep in the mountains and made his cap of pheasant feathers.
   - zh: 这个姓自古有两读。《广韵》把鹖冠子的后人列在平声，读 guān；又在去声下另收一姓，读 guàn，以《列仙传》中的冠先为例。《万姓统谱》认为两个读音是两个姓。
     en: The name has long had two pronunciations. The Song dictionary Guangyun puts the hermit’s descendants under guān, “cap”, and lists the surname again under guàn, citing the immortal Guan Xian. The Ming Wanxing Tongpu counts them as two separate surnames.
 commanderies: []

@@ -16,7 +16,7 @@ trivia:
   en: Jia is the Chinese equivalent of the letter A, as in “Party A” to a contract. It is also a real surname, traced to the Shang king Tai Jia.
 origins:
   - zh: 甲姓相传取自祖先的名号。《元和姓纂》引《风俗通》，说是商王太甲的后代；又记一说，是春秋时郑国大夫石甲父的后人，以祖父的字为氏。
-    en: Jia is said to come from an ancestor’s name. The Yuanhe Xingzuan, quoting the Han work Fengsu Tong, traces it to King Tai Jia of the Shang. It also records a second account, in which the grandsons of Shi Jiafu, a grandee of Zheng in the Spring and Autumn period, took it from his courtesy name.
+    en: Jia is said to come from an ancestor’s name. The Yuanhe Xingzuan, quoting the Han work Fengsu Tongyi, traces it to King Tai Jia of the Shang. It also records a second account, in which the grandsons of Shi Jiafu, a grandee of Zheng in the Spring and Autumn period, took it from his courtesy name.
   - zh: 《古今姓氏书辩证》则根据《庄子》，认为甲氏是楚国王族的一支。书中还引了唐人李善的看法：晋代羌人中的甲姓，祖先是春秋时被晋国灭掉的赤狄甲氏。
     en: The Song Gujin Xingshi Shu Bianzheng prefers a passage of the Zhuangzi that makes the Jia a branch of the royal house of Chu. It also cites the Tang commentator Li Shan, who traced a Jia among the Qiang people to the Jia tribe of the Red Di, conquered by the state of Jin in the Spring and Autumn period.
 commanderies: []

@@ -34,7 +34,7 @@ figures:
     era: westernHan
     note:
       zh: 陕县的游侠，见于《汉书》；《史记》写作韩孺。
-      en: Knight-errant of Shan county named in the Book of Han. The Shiji writes his surname with the commoner character.
+      en: Knight-errant of Shan County named in the Book of Han. The Shiji writes his surname with the commoner character.
   - name: { zh: 寒朗, en: Han Lang }
     era: easternHan
     note:

@@ -15,9 +15,9 @@ trivia:
   en: Duke Huan of Qi was once a refugee in the state of Ju. “Do not forget the time in Ju” still warns the successful to remember their hard days.
 origins:
   - zh: 莒姓以国为氏。相传周武王把少昊的后裔兹舆期封在莒，莒国的故城在今山东莒县。莒国后来被楚国所灭，子孙便以国名为氏。
-    en: Ju was a state whose capital lay in present-day Ju county, Shandong. King Wu of Zhou is said to have granted it to Ziyuqi, a descendant of the legendary ruler Shaohao. After Chu destroyed it, the ruling family took its name as their surname.
+    en: Ju was a state whose capital lay in present-day Ju County, Shandong. King Wu of Zhou is said to have granted it to Ziyuqi, a descendant of the legendary ruler Shaohao. After Chu destroyed it, the ruling family took its name as their surname.
   - zh: 莒国国君本来姓什么，古书说法不一：多数说是嬴姓，《世本》说从莒纪公起为己姓，《国语》又说是曹姓。《通志》把几种说法都记了下来，承认“未知孰是”。
-    en: Old books disagree about which clan its rulers belonged to. Most say Ying, but the Shiben genealogies say that the later rulers were of the Ji clan written 己, and the Discourses of the States says Cao. The Song Tongzhi sets out all three and admits that it does not know which is right.
+    en: Old books disagree about which clan its rulers belonged to. Most say Ying, but the Shiben genealogies say that the later rulers were of the Ji clan written 己, and the Guoyu says Cao. The Song Tongzhi sets out all three and admits that it does not know which is right.
 commanderies: []
 halls: []
 migration:

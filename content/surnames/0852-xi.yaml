@@ -15,7 +15,7 @@ trivia:
   en: When the army of Qi ran out of water in the mountains, the story goes, Xi Peng told the men to dig beneath an anthill. They struck water.
 origins:
   - zh: 隰姓出自姜姓，是齐国公族的一支。《通志》说，齐庄公的儿子廖受封于隰阴，做了大夫，后人便以封邑为氏；隰阴在今山东济南附近。辅佐齐桓公的隰朋，据《国语》旧注是齐庄公的曾孙、戴仲的儿子。
-    en: The Xi are a branch of the Jiang, the ruling house of Qi. The Song Tongzhi says that Liao, a son of Duke Zhuang, was made a grandee with the fief of Xiyin, near present-day Jinan in Shandong, and that the family took its name from the estate. An old commentary on the Discourses of the States makes the statesman Xi Peng a great-grandson of the same duke and a son of Dai Zhong.
+    en: The Xi are a branch of the Jiang, the ruling house of Qi. The Song Tongzhi says that Liao, a son of Duke Zhuang, was made a grandee with the fief of Xiyin, near present-day Jinan in Shandong, and that the family took its name from the estate. An old commentary on the Guoyu makes the statesman Xi Peng a great-grandson of the same duke and a son of Dai Zhong.
 commanderies: []
 halls: []
 migration: []

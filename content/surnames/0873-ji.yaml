@@ -26,7 +26,7 @@ figures:
     era: springAutumn
     note:
       zh: 晋国大夫，曾出使周王室，《左传》写作籍谈。
-      en: Officer of Jin and envoy to the Zhou court. The Zuozhuan writes his surname with the other character.
+      en: Officer of Jin and envoy to the Zhou court. The Zuo Zhuan writes his surname with the other character.
   - name: { zh: 藉福, en: Ji Fu }
     era: westernHan
     note:

@@ -15,7 +15,7 @@ trivia:
   en: Yin Gang, a Ming magistrate of Cangzhou, took not a thread from the people and dressed like a poor student. They called him “Master Yin of the Cloth Gown”.
 origins:
   - zh: 因氏是春秋时遂国的四个宗族之一，《通志》列为以族为氏。遂是今山东境内的小国，被齐国灭掉后由齐军驻守。《左传》记载，因氏与颌氏、工娄氏、须遂氏设宴款待驻军，把他们灌醉后全部杀死。这个族名更早的来历已不可知。
-    en: The Yin were one of four clans of Sui, a small state in Shandong in the Spring and Autumn period, and the Tongzhi classes the surname as a clan name. After Qi conquered and garrisoned Sui, the Zuozhuan relates, the Yin and the other three clans feasted the soldiers, made them drunk and killed them all. How the clan first came by its name is unknown.
+    en: The Yin were one of four clans of Sui, a small state in Shandong in the Spring and Autumn period, and the Tongzhi classes the surname as a clan name. After Qi conquered and garrisoned Sui, the Zuo Zhuan relates, the Yin and the other three clans feasted the soldiers, made them drunk and killed them all. How the clan first came by its name is unknown.
 commanderies: []
 halls: []
 migration:

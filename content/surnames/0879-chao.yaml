@@ -15,7 +15,7 @@ trivia:
   en: The most famous Chao of the Tang was Japanese. He came with an embassy, took the name Chao Heng and stayed in the capital for fifty years.
 origins:
   - zh: 朝姓出自姬姓，是春秋时蔡国公族的一支。据《古今姓氏书辩证》，蔡文侯的儿子子朝生声子，声子的儿子吴以祖父的字为氏，就是《左传》里的朝吴。这部书主张读“朝廷”的 cháo，《万姓统谱》则兼收 zhāo 的读法。
-    en: The Chao are a branch of the Ji, the ruling house of Cai in Henan in the Spring and Autumn period. A Song surname study says that Zichao, a son of Marquis Wen, had a grandson Wu, who made a surname of his grandfather’s courtesy name and appears in the Zuozhuan as Chao Wu. That study reads it cháo, as in “court”; the Wanxing Tongpu also gives zhāo, as in “morning”.
+    en: The Chao are a branch of the Ji, the ruling house of Cai in Henan in the Spring and Autumn period. A Song surname study says that Zichao, a son of Marquis Wen, had a grandson Wu, who made a surname of his grandfather’s courtesy name and appears in the Zuo Zhuan as Chao Wu. That study reads it cháo, as in “court”; the Wanxing Tongpu also gives zhāo, as in “morning”.
   - zh: 唐代又有日本人取朝为汉姓。两《唐书》记载，使者朝臣仲满仰慕中国文化，留下不走，改姓名为朝衡。
     en: In the Tang it was also adopted by a visitor from Japan. The Tang histories record that a member of an embassy so admired China that he stayed on, changing his name to Chao Heng.
 commanderies: []

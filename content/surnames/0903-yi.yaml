@@ -15,7 +15,7 @@ trivia:
   en: Yi means “to move”, but the surname has nothing to do with migration. A Han-era book says that Yi was the estate of a prince of Qi.
 origins:
   - zh: 移姓出自齐国公族，以封邑为氏。《古今姓氏书辩证》引东汉《风俗通》说，齐国的公子雍以移为食邑，后代便姓移。齐国在今山东，移邑的具体位置则没有记载。
-    en: This Yi is a branch of the ruling house of Qi, named after a fief. The Eastern Han Fengsu Tong, quoted in the Gujin Xingshi Shu Bianzheng, says that Prince Yong of Qi drew his income from a place called Yi, and that his descendants took its name. Qi lay in today’s Shandong; the book does not say exactly where the fief was.
+    en: This Yi is a branch of the ruling house of Qi, named after a fief. The Eastern Han Fengsu Tongyi, quoted in the Gujin Xingshi Shu Bianzheng, says that Prince Yong of Qi drew his income from a place called Yi, and that his descendants took its name. Qi lay in today’s Shandong; the book does not say exactly where the fief was.
 commanderies: []
 halls: []
 migration: []

@@ -26,7 +26,7 @@ figures:
     era: westernHan
     note:
       zh: 汉元帝时的兖州刺史，《汉书》记他曾禁止百姓私自立社祭神。
-      en: Inspector of Yanzhou under Emperor Yuan, noted in the Han Shu for banning private altars to the god of the soil.
+      en: Inspector of Yanzhou under Emperor Yuan, noted in the Book of Han for banning private altars to the god of the soil.
   - name: { zh: 浩周, en: Hao Zhou }
     era: threeKingdoms
     note:

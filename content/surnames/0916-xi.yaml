@@ -12,7 +12,7 @@ englishMeaning: tin; to bestow
 spellings: []
 trivia:
   zh: 《后汉书》说，岭南有中原的礼俗，是从锡光和任延两位太守开始的。
-  en: The Hou Hanshu says that the customs of the Chinese heartland first took root in the far south under two governors, Xi Guang and Ren Yan.
+  en: The Book of the Later Han says that the customs of the Chinese heartland first took root in the far south under two governors, Xi Guang and Ren Yan.
 origins:
   - zh: 锡姓的来历没有定论。《元和姓纂》记下的传说是，锡氏为仙人锡寿的后代。《古今姓氏书辩证》则推测是以邑为氏：春秋时宋、郑两国之间的空地上有六个邑，其中一个叫锡。不过这个地名在今本《左传》中写作形近的“钖”，读 yáng。
     en: The origin is unsettled. The Yuanhe Xingzuan records a legend that the family descends from an immortal called Xi Shou. The Gujin Xingshi Shu Bianzheng suggests a town instead, one of six in the unclaimed land between the states of Song and Zheng. In the Zuo Zhuan as we have it, however, that town is written with a very similar character, read yáng.

@@ -15,7 +15,7 @@ trivia:
   en: The name means “diligent”, and the Qin of Liuyang in Hunan lived up to it. Three of them passed the imperial examinations in the Yuan and Ming.
 origins:
   - zh: 勤姓在东汉的《风俗通》中已有记载，书中说鲁国有位大夫叫勤成。后来的姓书都沿用这一条，又补上唐代的馆陶县尉勤曾，但没有说明这个姓从何而来。
-    en: The Fengsu Tong of the Eastern Han already lists the name, citing Qin Cheng, an officer of the old state of Lu in Shandong. Later surname books repeat this and add Qin Zeng, a county officer at Guantao in the Tang, but none explains how the name arose.
+    en: The Fengsu Tongyi of the Eastern Han already lists the name, citing Qin Cheng, an officer of the old state of Lu in Shandong. Later surname books repeat this and add Qin Zeng, a county officer at Guantao in the Tang, but none explains how the name arose.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: Students know this character as quē, in the word for acetylene. As a surname it is read guì, and was in use two thousand years ago.
 origins:
   - zh: 炔姓相传因避难改姓而来。《广韵》引汉代碑文说，城阳人炅横在汉末被杀，四个儿子分散各地，分别姓炅、昋、桂、炔，四字同音；住到华阳的那一个姓炔。不过《汉书》里已有西汉的齐人炔钦，可见这个姓比故事所说的更早。
-    en: The name is said to have been taken in hiding. The Guangyun, citing a Han inscription, tells how Gui Heng of Chengyang in Shandong was put to death late in the dynasty. His four sons parted, each writing the sound gui with a different character, and the one who went to Huayang used this one. Yet the Han Shu already has a Gui Qin of Qi in the Western Han, so the name is older than the story.
+    en: The name is said to have been taken in hiding. The Guangyun, citing a Han inscription, tells how Gui Heng of Chengyang in Shandong was put to death late in the dynasty. His four sons parted, each writing the sound gui with a different character, and the one who went to Huayang used this one. Yet the Book of Han already has a Gui Qin of Qi in the Western Han, so the name is older than the story.
 commanderies: []
 halls: []
 migration: []

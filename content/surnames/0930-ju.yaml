@@ -12,7 +12,7 @@ englishMeaning: seed-bearing hemp; sackcloth
 spellings: []
 trivia:
   zh: 《汉书》列举西汉末年京城一带的巨富，平陵的苴家榜上有名。
-  en: The Han Shu lists the richest families around the capital in the last decades of the Western Han, and the Ju of Pingling are among them.
+  en: The Book of Han lists the richest families around the capital in the last decades of the Western Han, and the Ju of Pingling are among them.
 origins:
   - zh: 苴姓以祖先的名字为氏。《通志》说，苴氏是春秋时齐国名将司马穰苴的后代，取他名字中的“苴”为姓。《姓氏急就篇》在苴氏下还提到另一条线索：古蜀王曾把弟弟封在汉中，号称苴侯。
     en: The Tongzhi says that the Ju descend from Sima Rangju, a famous general of Qi in the Spring and Autumn period, and took the last syllable of his name. The Xingshi Jijiu Pian adds another lead under this surname. A king of ancient Shu, in Sichuan, gave his younger brother a domain in Hanzhong and the title Marquis of Ju.

@@ -15,7 +15,7 @@ trivia:
   en: The Shou of Jiangyong tell of fugitive ancestors who, asked their name, bowed and held out a hand. “Hand” and “head” are both shou, and the name stuck.
 origins:
   - zh: 首姓的来历没有定论。《万姓统谱》说它见于《姓苑》；后来的《姓氏考略》引学者张澍的推测，认为出自首阳、首止一类地名。湖南江永的家谱则说，首氏是后蜀开国君主孟知祥的后代，后蜀降宋后，族人为躲避追捕而改姓，这是家族世代相传的说法。
-    en: The origin is unsettled. The Wanxing Tongpu says that the name was in the older Xingyuan, and the later Xingshi Kaolue quotes the scholar Zhang Shu’s guess that it came from a place such as Shouyang or Shouzhi. A genealogy from Jiangyong in Hunan preserves a family tradition of descent from Meng Zhixiang, founder of the tenth-century kingdom of Later Shu, whose kin changed their name to escape pursuit after it fell to the Song.
+    en: The origin is unsettled. The Wanxing Tongpu says that the name was in the older Xingyuan, and the later Xingshi Kaolüe quotes the scholar Zhang Shu’s guess that it came from a place such as Shouyang or Shouzhi. A genealogy from Jiangyong in Hunan preserves a family tradition of descent from Meng Zhixiang, founder of the tenth-century kingdom of Later Shu, whose kin changed their name to escape pursuit after it fell to the Song.
 commanderies: []
 halls: []
 migration:

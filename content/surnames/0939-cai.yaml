@@ -27,7 +27,7 @@ figures:
     era: han
     note:
       zh: 据《风俗通》，曾任镇守北方边境的度辽将军。
-      en: According to the Fengsu Tong, held the northern frontier command of General Who Crosses the Liao.
+      en: According to the Fengsu Tongyi, held the northern frontier command of General Who Crosses the Liao.
   - name: { zh: 采宣明, en: Cai Xuanming }
     era: tang
     note:

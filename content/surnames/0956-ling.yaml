@@ -15,7 +15,7 @@ trivia:
   en: Was the Han general Ling Mian really surnamed Ling, or is “ling” just the last word of his title? The old commentators on the Shiji could not agree.
 origins:
   - zh: 令姓相传出自春秋时楚国的令尹子文。《史记索隐》引《风俗通》说：“令姓，令尹子文之后也。”令尹是楚国的最高官职，相当于宰相。此外，也有复姓令狐的人家省称为令。
-    en: The Ling are said to descend from Ziwen, who was lingyin, or chief minister, of Chu in the Spring and Autumn period. The account comes from the Han-dynasty Fengsu Tong, as quoted in a Tang commentary on the Shiji. Some other families have shortened the two-syllable surname Linghu to Ling.
+    en: The Ling are said to descend from Ziwen, who was lingyin, or chief minister, of Chu in the Spring and Autumn period. The account comes from the Han-dynasty Fengsu Tongyi, as quoted in a Tang commentary on the Shiji. Some other families have shortened the two-syllable surname Linghu to Ling.
   - zh: 这个姓的读音，《万姓统谱》兼收去声和平声两种，即今天的 lìng 和 líng。
     en: The Ming compendium Wanxing Tongpu enters the surname under two tones, corresponding to today’s lìng and líng.
 commanderies: []

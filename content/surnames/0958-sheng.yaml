@@ -15,7 +15,7 @@ trivia:
   en: The Chinese for “Mr” ends in this very character, so Mr Sheng is written 生先生 and reads the same in both directions.
 origins:
   - zh: 生姓早见于《姓苑》。《万姓统谱》说它是阴饴生的后代，以祖先的名字为氏；此人在《左传》中写作阴饴甥，是春秋时晋国的大夫。公元前645年晋惠公被秦国俘虏，他去会见秦穆公，一番应对之后，秦国改以礼相待，放惠公回国。
-    en: Sheng appears in the early surname book Xingyuan. The Wanxing Tongpu derives it from the name of Yin Yisheng, a grandee of Jin in the Spring and Autumn period, although the Zuozhuan writes that syllable with a different character. When Qin captured Duke Hui of Jin in 645 BC, Yin Yisheng argued his case so well before Duke Mu of Qin that the prisoner was treated as a guest and sent home.
+    en: Sheng appears in the early surname book Xingyuan. The Wanxing Tongpu derives it from the name of Yin Yisheng, a grandee of Jin in the Spring and Autumn period, although the Zuo Zhuan writes that syllable with a different character. When Qin captured Duke Hui of Jin in 645 BC, Yin Yisheng argued his case so well before Duke Mu of Qin that the prisoner was treated as a guest and sent home.
   - zh: 《路史》另把生氏与归生氏一起，列在蔡国的后裔之中。
     en: The Lushi, a Song history of antiquity, instead lists Sheng, together with Guisheng, among the families descended from the house of Cai.
 commanderies: []

@@ -17,7 +17,7 @@ trivia:
   en: One Ming official was surnamed Qian, “thousand”, and given the name Wan, “ten thousand”. Together they make the Chinese for “ten million”.
 origins:
   - zh: 千姓的来历，旧姓氏书没有说明，只据《风俗通》记下汉代有一位蜀郡都尉千献。后世的说法多指向四川：河南孟津上古村的千姓碑记说，先人起于蜀地；另一说认为千姓出自氐族，三国时开始用这个姓。
-    en: The old surname books give no origin for Qian, noting only, from the Fengsu Tong, a Han-dynasty commandant of Shu named Qian Xian. Later accounts also point to Shu, today’s Sichuan. A family stele at Shanggu village in Mengjin, Henan, says that the ancestors came from there, and another account derives them from the Di people, who are said to have begun using the name in the Three Kingdoms period.
+    en: The old surname books give no origin for Qian, noting only, from the Fengsu Tongyi, a Han-dynasty commandant of Shu named Qian Xian. Later accounts also point to Shu, today’s Sichuan. A family stele at Shanggu village in Mengjin, Henan, says that the ancestors came from there, and another account derives them from the Di people, who are said to have begun using the name in the Three Kingdoms period.
 commanderies: []
 halls: []
 migration:
@@ -30,7 +30,7 @@ figures:
     era: han
     note:
       zh: 蜀郡都尉，见于《风俗通》。
-      en: Military commandant of Shu Commandery, recorded in the Fengsu Tong.
+      en: Military commandant of Shu Commandery, recorded in the Fengsu Tongyi.
   - name: { zh: 千万里, en: Qian Wanli }
     era: ming
     note:

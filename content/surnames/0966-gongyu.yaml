@@ -15,7 +15,7 @@ trivia:
   en: Emperor Wu of Han wanted a ritual hall below Mount Tai but had no design. Gongyu Dai produced what he called the Yellow Emperor’s plan, and it was built.
 origins:
   - zh: 公玉是出自齐地的复姓，《通志》把它归入“以字为氏”，即取自祖先的字，但这位祖先已不可考。《吕氏春秋》记齐国有公玉丹；《史记索隐》引《风俗通》，说战国时齐湣王有臣子公玉冉，汉武帝时的济南人公玉带就是其后人。
-    en: Gongyu is a two-syllable surname from Qi, in today’s Shandong. The Tongzhi classes it among those taken from an ancestor’s courtesy name, though the ancestor is unknown. The Lüshi Chunqiu mentions a Gongyu Dan in Qi. A Tang commentary on the Shiji, citing the Fengsu Tong, names a Gongyu Ran who served King Min of Qi in the Warring States period, and makes Gongyu Dai of the Han his descendant.
+    en: Gongyu is a two-syllable surname from Qi, in today’s Shandong. The Tongzhi classes it among those taken from an ancestor’s courtesy name, though the ancestor is unknown. The Annals of Lü Buwei mentions a Gongyu Dan in Qi. A Tang commentary on the Shiji, citing the Fengsu Tongyi, names a Gongyu Ran who served King Min of Qi in the Warring States period, and makes Gongyu Dai of the Han his descendant.
 commanderies: []
 halls: []
 migration: []
@@ -24,7 +24,7 @@ figures:
     era: warringStates
     note:
       zh: 齐国人，见于《吕氏春秋》。
-      en: A man of Qi who appears in the Lüshi Chunqiu.
+      en: A man of Qi who appears in the Annals of Lü Buwei.
   - name: { zh: 公玉带, en: Gongyu Dai }
     era: westernHan
     note:
