@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: []
 englishMeaning: water; river
-spellings:
-  - { text: Sui, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 相传水姓是治水英雄大禹的后人，祖先留居会稽，就以“水”为姓。
   en: The name means “water”, and tradition traces it to a grandson of Yu the Great, the hero who tamed the floods.

@@ -13,7 +13,6 @@ englishMeaning: hole; opening
 spellings:
   - { text: Tou, languages: [mandarin], regions: [taiwan] }
   - { text: Đậu, languages: [vietnamese], regions: [vietnam] }
-  - { text: Tau, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 西汉窦太后喜欢黄老之学，连皇帝、太子和窦家子弟都不得不跟着读《老子》。
   en: Empress Dowager Dou of the Han was so fond of Daoist teaching that the emperor, the crown prince and all her family had no choice but to read Laozi.

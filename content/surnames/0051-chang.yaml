@@ -9,9 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: prosperous; flourishing
-spellings:
-  - { text: Cheung, languages: [cantonese], regions: [hongKong] }
-  - { text: Cheong, languages: [cantonese], regions: [macau, malaysia] }
+spellings: []
 trivia:
   zh: 南朝名将昌义之曾以三千人坚守钟离城，挡住了北魏数十万大军。
   en: With only 3,000 men, the Liang general Chang Yizhi held the town of Zhongli against a Northern Wei army said to number hundreds of thousands.

@@ -10,7 +10,6 @@ originTag: ancestorName
 otherOriginTags: [nonHan, office, ancientClan]
 englishMeaning: phoenix
 spellings:
-  - { text: Fung, languages: [cantonese], regions: [hongKong] }
   - { text: Bong, languages: [korean], regions: [korea] }
 trivia:
   zh: 南诏王室父子连名：阁罗凤生凤迦异，凤迦异生异牟寻。相传凤姓由此而来。

@@ -9,8 +9,7 @@ popRank: null
 originTag: state
 otherOriginTags: []
 englishMeaning: null
-spellings:
-  - { text: Fung, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 酆姓与“鬼城”酆都同用一个字，来历却在陕西：酆是周文王的都城。
   en: The name shares a character with Fengdu, the famous “ghost city”, but comes from somewhere else entirely, King Wen of Zhou’s capital in Shaanxi.

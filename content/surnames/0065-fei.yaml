@@ -13,7 +13,6 @@ englishMeaning: fee; to spend
 spellings:
   - { text: Phí, languages: [vietnamese], regions: [vietnam] }
   - { text: Pei, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Hui, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 大军即将出发，蜀汉的费祎还在专心陪客人下棋。客人说：我是试你的，你一定能退敌。
   en: With his army about to march, Fei Yi of Shu calmly played go with a visitor. “I was only testing you,” said the guest. “You will surely win.”

@@ -13,7 +13,6 @@ englishMeaning: honest; incorruptible; inexpensive
 spellings:
   - { text: Lien, languages: [mandarin], regions: [taiwan] }
   - { text: Lim, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Liam, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Yeom, languages: [korean], regions: [korea] }
 trivia:
   zh: 廉希宪正读《孟子》，忽必烈召见，他揣着书就去了，从此得了个外号“廉孟子”。

@@ -11,8 +11,6 @@ originTag: fief
 otherOriginTags: [ancestorName, title]
 englishMeaning: level; equal; peaceful
 spellings:
-  - { text: Peng, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
-  - { text: Pheng, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Pyeong, languages: [korean], regions: [korea] }
 trivia:
   zh: 《汉书》说，汉朝开国以来，父子都做到宰相的只有韦、平两家。平家父子就是平当和平晏。

@@ -12,7 +12,6 @@ otherOriginTags: [title, state]
 englishMeaning: null
 spellings:
   - { text: Woo, languages: [korean], regions: [korea] }
-  - { text: U, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 治水的大禹自己并不姓禹，而是姓姒；相传是他的后人把“禹”用作了姓。
   en: Yu the Great, tamer of the flood, was not surnamed Yu. His clan name was Si; it was his descendants, tradition says, who made Yu a surname.

@@ -14,7 +14,6 @@ spellings:
   - { text: Ti, languages: [mandarin], regions: [taiwan] }
   - { text: Tik, languages: [cantonese], regions: [hongKong] }
   - { text: Dick, languages: [cantonese], regions: [hongKong] }
-  - { text: Tek, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
 trivia:
   zh: 狄青当兵时脸上刺了字。显贵后皇帝让他用药除去，他不肯，说要留着激励士兵。
   en: Di Qing’s face was tattooed when he was a private. After he rose to high command the emperor told him to remove the mark, but he kept it to encourage the ranks.

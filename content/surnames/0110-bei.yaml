@@ -12,7 +12,6 @@ englishMeaning: cowrie; shellfish
 spellings:
   - { text: Pei, languages: [mandarin], regions: [taiwan, northAmerica] }
   - { text: Pui, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Puay, languages: [teochew, hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 苏州名园狮子林曾是贝家的产业，建筑师贝聿铭在园中度过一段童年时光。
   en: The Lion Grove, one of Suzhou’s great gardens, once belonged to the Bei family. The architect I. M. Pei spent part of his childhood there.

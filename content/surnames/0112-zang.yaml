@@ -12,7 +12,6 @@ otherOriginTags: [ancestorName]
 englishMeaning: good; right
 spellings:
   - { text: Tsang, languages: [mandarin], regions: [taiwan] }
-  - { text: Chong, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 《左传》讲“立德、立功、立言”三不朽时，所举的榜样就是鲁国大夫臧文仲。
   en: Virtue, deeds and words are China’s “three things that do not decay”. The classic passage that names them takes Zang Wenzhong of Lu as its example.

@@ -10,8 +10,7 @@ population: { count: 143000, year: 2013, topProvince: CN-SC, source: fuxi-2013 }
 originTag: ancientClan
 otherOriginTags: [ancestorName, nonHan]
 englishMeaning: to lie low; to bend over
-spellings:
-  - { text: Fuk, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 汉代伏家世代研习经书，清静自守，从不与人相争，乡里送了个称号叫“伏不斗”。
   en: The Fu of the Han dynasty studied the classics for generations and quarrelled with no one, earning the nickname “the Fu who don’t fight”.

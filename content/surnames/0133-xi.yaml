@@ -12,8 +12,6 @@ otherOriginTags: [office]
 englishMeaning: mat; seat; banquet
 spellings:
   - { text: Hsi, languages: [mandarin], regions: [taiwan] }
-  - { text: Tsik, languages: [cantonese], regions: [hongKong] }
-  - { text: Chek, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 据《元和姓纂》，席家原本姓籍，因为西楚霸王项羽名“籍”，才避讳改姓席。
   en: A Tang genealogy says that the Xi were once called Ji. They changed it because Ji was the personal name of the warlord Xiang Yu, and so was taboo.

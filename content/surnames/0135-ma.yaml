@@ -10,8 +10,7 @@ population: { count: 330000, year: 2013, topProvince: CN-ZJ, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: [adopted]
 englishMeaning: hemp; numb
-spellings:
-  - { text: Mua, languages: [hokkien], regions: [singapore, malaysia] }
+spellings: []
 trivia:
   zh: 明代大同麻家名将辈出，与辽东铁岭的李家齐名，人称“东李西麻”。
   en: The Ma of Datong bred so many Ming generals that they were paired with the Li of Tieling in the saying “Li in the east, Ma in the west”.

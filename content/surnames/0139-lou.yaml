@@ -12,8 +12,6 @@ otherOriginTags: [fief, adopted, nonHan]
 englishMeaning: a Chinese constellation
 spellings:
   - { text: Lau, languages: [cantonese], regions: [hongKong] }
-  - { text: Lao, languages: [cantonese], regions: [macau] }
-  - { text: Loo, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 西汉定都关中，出自一个路过洛阳的戍卒娄敬的建议，刘邦还因此赐他姓刘。
   en: The Han placed their capital at Chang’an on the advice of Lou Jing, a conscript passing through Luoyang. He was rewarded with the imperial surname.

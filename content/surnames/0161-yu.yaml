@@ -10,8 +10,7 @@ population: { count: 350000, year: 2013, topProvince: CN-ZJ, source: fuxi-2013 }
 originTag: state
 otherOriginTags: []
 englishMeaning: to anticipate; worry
-spellings:
-  - { text: U, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 东晋的虞喜发现冬至点在星空中缓缓移动，这就是天文学上的“岁差”。
   en: In the fourth century Yu Xi saw that the winter solstice slowly shifts against the stars. It was China’s discovery of the precession of the equinoxes.

@@ -11,8 +11,6 @@ originTag: state
 otherOriginTags: []
 englishMeaning: should; to respond
 spellings:
-  - { text: Ieng, languages: [cantonese], regions: [macau] }
-  - { text: Eng, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Ứng, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 东汉应奉只见过一位车匠从门后露出的半张脸，多年后在路上相遇，还能认出他来。

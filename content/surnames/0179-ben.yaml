@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: [ancientClan]
 englishMeaning: energetic; brightly adorned (read bì)
-spellings:
-  - { text: Pen, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 贲姓今天读“奔”，可按古人的注音，西汉期思侯贲赫的姓要读“肥”。
   en: The surname is pronounced Ben today, but old commentators say that its best-known Han bearer, the Marquis of Qisi, was called Fei.

@@ -12,7 +12,6 @@ otherOriginTags: [state, fief]
 englishMeaning: fragrant; richly cultured
 spellings:
   - { text: Yuk, languages: [cantonese], regions: [hongKong] }
-  - { text: Iok, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 1697年，郁永河渡海到台湾采硫磺，坐牛车一路北上，把见闻写成了《裨海纪游》。
   en: In 1697 Yu Yonghe crossed to Taiwan to mine sulphur, rode north by ox cart, and wrote one of the most valued early accounts of the island.

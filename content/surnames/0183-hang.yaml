@@ -10,8 +10,7 @@ population: { count: 128000, year: 2013, topProvince: CN-JS, source: fuxi-2013 }
 originTag: state
 otherOriginTags: []
 englishMeaning: Hangzhou (short form)
-spellings:
-  - { text: Hong, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 相传杭姓的祖先替大禹掌管治水剩下的船，后人把“航”的舟旁换成了木旁。
   en: Legend says the first Hang kept the boats left over from Yu the Great’s flood works. His heirs swapped the “boat” in their name’s character for “wood”.

@@ -12,7 +12,6 @@ otherOriginTags: []
 englishMeaning: all; various
 spellings:
   - { text: Chu, languages: [mandarin, cantonese], regions: [taiwan, hongKong, macau] }
-  - { text: Choo, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Je, languages: [korean], regions: [korea] }
 trivia:
   zh: 诸姓相传的两位祖先都与越国有关：一位是勾践的使臣，一位是勾践的后裔。

@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: []
 englishMeaning: button; knob of a seal
-spellings:
-  - { text: Nau, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 浙江湖州有座钮氏“状元厅”，因清代状元钮福保而得名。
   en: The Niu family hall in Huzhou is known as the Top Scholar’s Hall, after Niu Fubao, who came first in the empire in a Qing palace examination.

@@ -10,8 +10,6 @@ originTag: state
 otherOriginTags: [fief]
 englishMeaning: a herb named in ancient texts
 spellings:
-  - { text: Hsun, languages: [mandarin], regions: [taiwan] }
-  - { text: Soon, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Sun, languages: [korean], regions: [korea] }
 trivia:
   zh: 晋代少女荀灌十三岁时趁夜率众突围，搬来救兵，解了父亲被困之城。

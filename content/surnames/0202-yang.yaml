@@ -12,7 +12,6 @@ otherOriginTags: [office, adopted]
 englishMeaning: sheep; goat
 spellings:
   - { text: Yeung, languages: [cantonese], regions: [hongKong] }
-  - { text: Ieong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 东汉太守羊续把下属送的鱼挂在庭中，那人再来送，他就拿出先前那条。“悬鱼”从此成了清廉的典故。
   en: Given a fish by a subordinate, the Han governor Yang Xu hung it in his courtyard. When the man brought another, Yang showed him the first, and the gifts stopped.

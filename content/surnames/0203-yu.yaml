@@ -10,8 +10,7 @@ population: { count: 99000, year: 2013, topProvince: CN-JS, source: fuxi-2013 }
 originTag: fief
 otherOriginTags: []
 englishMeaning: in; at
-spellings:
-  - { text: U, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 传说鞋子是黄帝的臣子於则发明的，於姓常把他奉为祖先。
   en: Legend credits the invention of shoes to Yu Ze, a minister of the Yellow Emperor whom Yu families often claim as their ancestor.

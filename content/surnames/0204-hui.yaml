@@ -12,8 +12,6 @@ otherOriginTags: []
 englishMeaning: kindness; favour
 spellings:
   - { text: Wai, languages: [cantonese], regions: [hongKong] }
-  - { text: Vai, languages: [cantonese], regions: [macau] }
-  - { text: Hwee, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: “子非鱼，安知鱼之乐？”在濠水桥上这样反问庄子的，就是惠施。
   en: “You are not a fish, so how do you know that the fish are happy?” It was Hui Shi who put that famous question to his friend Zhuangzi.

@@ -9,8 +9,7 @@ popRank: null
 originTag: adopted
 otherOriginTags: [office, ancestorName]
 englishMeaning: brewer’s yeast
-spellings:
-  - { text: Chu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 《西游记》里唐僧是唐太宗的“御弟”；历史上与玄奘结拜的，是高昌王麴文泰。
   en: In Journey to the West the pilgrim monk is the Tang emperor’s sworn brother. The real Xuanzang swore brotherhood with Qu Wentai, King of Gaochang.

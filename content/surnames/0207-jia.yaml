@@ -9,9 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: [adopted]
 englishMeaning: home; family
-spellings:
-  - { text: Chia, languages: [mandarin], regions: [taiwan] }
-  - { text: Ka, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 眉山的家勤国和堂兄安国、定国，与苏轼、苏辙兄弟是同门学友。
   en: Three cousins of Meishan, Jia Qinguo, Anguo and Dingguo, studied under the same teacher as the great poet Su Shi and his brother.

@@ -13,7 +13,6 @@ englishMeaning: to seal; to confer
 spellings:
   - { text: Fung, languages: [cantonese], regions: [hongKong] }
   - { text: Fong, languages: [cantonese], regions: [macau] }
-  - { text: Hong, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 唐代封敖替皇帝写诏书慰问受伤边将，凭“伤居尔体，痛在朕躬”八个字获赐宫锦。
   en: Drafting the emperor’s words to wounded officers, Feng Ao wrote, “The wound is in your body, the pain in mine.” The line earned him a gift of palace brocade.

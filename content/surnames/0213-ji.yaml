@@ -9,8 +9,7 @@ popRank: null
 originTag: residence
 otherOriginTags: [fief]
 englishMeaning: to draw water
-spellings:
-  - { text: Chi, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “后来居上”原是汲黯的牢骚：他说汉武帝用人像堆柴，后来的反而放在上面。
   en: The saying “latecomers end up on top” began as Ji An’s complaint that Emperor Wu of Han promoted ministers the way one stacks firewood.

@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [adopted]
 englishMeaning: null
-spellings:
-  - { text: Ping, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 汉末华歆、邴原、管宁三位好友合称“一龙”，邴原是龙腹。
   en: Three scholar friends of the late Han were together called “the Dragon”. Hua Xin was its head, Bing Yuan its belly and Guan Ning its tail.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: [state, fief, ancestorName]
 englishMeaning: rice gruel; millet (read méi)
-spellings:
-  - { text: Mei, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 刘备兵败困顿时，富商糜竺送上两千家仆和大批金银，助他重整旗鼓。
   en: When Liu Bei, the future emperor of Shu, was beaten and penniless, the merchant Mi Zhu put him back on his feet with gold, silver and 2,000 retainers.

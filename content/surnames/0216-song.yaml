@@ -9,9 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: [title]
 englishMeaning: pine tree
-spellings:
-  - { text: Sung, languages: [mandarin], regions: [taiwan] }
-  - { text: Chung, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 秦始皇在泰山树下避雨，封那棵树为“五大夫”，相传松姓就由此而来。
   en: The First Emperor ennobled a tree that sheltered him from a storm on Mount Tai. Legend says the surname Song, “pine”, commemorates it.

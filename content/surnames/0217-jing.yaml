@@ -12,7 +12,6 @@ otherOriginTags: [ancestorName]
 englishMeaning: a well
 spellings:
   - { text: Ching, languages: [mandarin], regions: [taiwan] }
-  - { text: Cheng, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 东汉京城流传一句“五经纷纶井大春”，夸井丹学问渊博。五位亲王轮番请他做客，都没请动。
   en: Jing Dan knew the Five Classics so well that the Han capital had a rhyme about it. Five princes invited him in turn, and he refused them all.

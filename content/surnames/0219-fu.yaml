@@ -10,8 +10,7 @@ population: { count: 84000, year: 2013, topProvince: CN-LN, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: [adopted]
 englishMeaning: rich; abundant
-spellings:
-  - { text: Foo, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 北宋河北大水，富弼在青州腾出公私房舍安置灾民，史载救活了五十多万人。
   en: When floods struck the north in the Song, Fu Bi housed the refugees in public and private buildings across Qingzhou. He is credited with saving over 500,000 lives.

@@ -11,7 +11,6 @@ originTag: office
 otherOriginTags: [ancientClan, nonHan]
 englishMeaning: crow; black
 spellings:
-  - { text: Woo, languages: [cantonese], regions: [hongKong, singapore, malaysia] }
   - { text: Ô, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 战国时秦武王喜欢比力气，大力士乌获就凭一身力气做到了大官。

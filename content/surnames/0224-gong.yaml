@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: archer’s bow; to bend
-spellings:
-  - { text: Kung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
+spellings: []
 trivia:
   zh: 前秦猛将张蚝其实本姓弓，因为被张平收为养子，才改姓了张。
   en: Zhang Hao, one of the fiercest generals of the Former Qin, was born a Gong. He owed his better-known surname to his adoptive father.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: to herd; to govern
-spellings:
-  - { text: Muk, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 相传黄帝梦见有人手持强弩、驱赶万群羊，依梦寻访，找到了牧姓始祖力牧。
   en: Legend says the Yellow Emperor dreamt of a man driving vast flocks with a mighty crossbow, searched for him, and found Li Mu, ancestor of the Mu.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: to look up; to admire
-spellings:
-  - { text: Yeung, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 明代宦官王振得势，百官争相登门，仰瞻和上司薛瑄却偏偏不去。
   en: When Ming officials were flocking to the door of the all-powerful eunuch Wang Zhen, the judge Yang Zhan and his chief, Xue Xuan, stayed away.

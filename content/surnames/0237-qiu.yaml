@@ -10,8 +10,6 @@ originTag: ancestorName
 otherOriginTags: []
 englishMeaning: autumn
 spellings:
-  - { text: Chiu, languages: [mandarin], regions: [taiwan] }
-  - { text: Chau, languages: [cantonese], regions: [hongKong] }
   - { text: Chu, languages: [korean], regions: [korea] }
 trivia:
   zh: 秋瑾能骑马击剑，自号“鉴湖女侠”，写下过“休言女子非英物”的名句。

@@ -12,7 +12,6 @@ otherOriginTags: [fief, adopted]
 englishMeaning: palace
 spellings:
   - { text: Kung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Kong, languages: [cantonese], regions: [macau] }
   - { text: Cung, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: “唇亡齿寒”因宫之奇而流传：他引这句谚语，劝虞国国君别借路给晋国去打邻国。

@@ -10,8 +10,7 @@ population: { count: 400000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: fief
 otherOriginTags: [ancestorName]
 englishMeaning: golden rain tree
-spellings:
-  - { text: Luen, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 主帅下令“唯余马首是瞻”，晋将栾黡偏说“余马首欲东”，带着队伍回了国。
   en: “Watch my horse’s head” is a Chinese idiom for following the leader. When the order was first given, Luan Yan said “My horse wants to go east” and went home.

@@ -9,8 +9,7 @@ popRank: null
 originTag: state
 otherOriginTags: []
 englishMeaning: sudden; violent
-spellings:
-  - { text: Pao, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 古书《世本》说，陶土吹奏乐器“埙”是暴姓始祖暴辛公造的。
   en: The Shiben, an ancient book of origins, credits the family’s ancestor, Duke Xin of Bao, with making the xun, China’s clay ocarina.

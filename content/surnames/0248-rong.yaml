@@ -13,7 +13,6 @@ englishMeaning: arms; military affairs
 spellings:
   - { text: Jung, languages: [mandarin], regions: [taiwan] }
   - { text: Yung, languages: [cantonese], regions: [hongKong] }
-  - { text: Iong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 唐代有高官想招诗人戎昱为婿，条件是改姓，他写诗回绝：“千金未必能移姓。”
   en: A Tang grandee offered the poet Rong Yu his daughter if he would change his surname. He replied in verse that a thousand in gold might not buy that.

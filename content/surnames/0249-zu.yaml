@@ -13,7 +13,6 @@ englishMeaning: ancestor; grandparent
 spellings:
   - { text: Tsu, languages: [mandarin], regions: [taiwan] }
   - { text: Cho, languages: [cantonese], regions: [hongKong] }
-  - { text: Chou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 一千五百多年前，祖冲之已算出圆周率在3.1415926与3.1415927之间。
   en: More than fifteen centuries ago, Zu Chongzhi worked out that pi lies between 3.1415926 and 3.1415927.

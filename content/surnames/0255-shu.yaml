@@ -10,8 +10,7 @@ population: { count: 91000, year: 2013, topProvince: CN-JS, source: fuxi-2013 }
 originTag: adopted
 otherOriginTags: []
 englishMeaning: to bind; bundle
-spellings:
-  - { text: Chok, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 束姓是减笔减出来的：“疏”字旧时也写作“疎”，祖先避难时去掉左半边，就成了“束”。
   en: The Shu made their name by subtraction. An ancestor fleeing danger dropped the left half of his surname, 疎, and was left with 束.

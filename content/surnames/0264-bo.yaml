@@ -12,7 +12,6 @@ otherOriginTags: [fief, nonHan, adopted]
 englishMeaning: thin; slight
 spellings:
   - { text: Po, languages: [mandarin], regions: [taiwan] }
-  - { text: Pok, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 汉文帝能当上皇帝，多亏母亲薄家的好名声：大臣们受够了吕氏专权，都称赞“薄氏仁善”。
   en: Emperor Wen of Han owed his throne partly to his mother’s family. Weary of the overbearing Lü clan, the ministers agreed that the Bo were kind and decent.

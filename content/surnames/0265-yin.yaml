@@ -11,8 +11,6 @@ originTag: ancestorName
 otherOriginTags: []
 englishMeaning: seal; to print; mark
 spellings:
-  - { text: Yan, languages: [cantonese], regions: [hongKong] }
-  - { text: Ian, languages: [cantonese], regions: [macau] }
   - { text: In, languages: [korean], regions: [korea] }
 trivia:
   zh: 印姓并非来自掌印的官职，而是来自春秋时郑国一位公子的字：子印。

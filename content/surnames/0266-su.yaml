@@ -10,9 +10,7 @@ population: { count: 123000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: state
 otherOriginTags: [nonHan, adopted]
 englishMeaning: to stay overnight; long-standing
-spellings:
-  - { text: Suk, languages: [cantonese], regions: [hongKong] }
-  - { text: Sok, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 《春秋》开篇第一年就记有“盟于宿”，这个宿国正是宿姓的来处。
   en: The very first year of the Spring and Autumn Annals records a treaty sworn at Su, the small state from which this surname comes.

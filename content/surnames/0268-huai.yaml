@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: [fief]
 englishMeaning: bosom; to cherish
-spellings:
-  - { text: Wai, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 《左传》记载，晋国始祖唐叔受封时分得“怀姓九宗”，可见周初已有怀姓。
   en: When the founder of the state of Jin received his lands some three thousand years ago, the grant included “nine lineages of the Huai name”.

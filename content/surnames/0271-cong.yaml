@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [adopted, state]
 englishMeaning: from; to follow
-spellings:
-  - { text: Tsung, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 明代武官从贞出门只带一个家僮，俭朴得像个穷书生，连小孩子都能说出他的好处。
   en: The Ming officer Cong Zhen went about with a single servant boy, as plainly as a poor scholar. Even small children could recite his praises.

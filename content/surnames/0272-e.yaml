@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [residence, state, nonHan]
 englishMeaning: short name of Hubei province
-spellings:
-  - { text: O, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 汉初排功臣座次，众人都推曹参，鄂千秋却力主萧何第一，自己也因此封了安平侯。
   en: When the Han court ranked its founders, E Qianqiu argued that Xiao He, who fed the army, outranked the top general. He won, and was made Marquis of Anping.

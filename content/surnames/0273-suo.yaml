@@ -12,7 +12,6 @@ otherOriginTags: []
 englishMeaning: rope; to search; to demand
 spellings:
   - { text: So, languages: [mandarin], regions: [taiwan] }
-  - { text: Sok, languages: [cantonese], regions: [macau, singapore, malaysia] }
 trivia:
   zh: 媒人又叫“冰人”，源于晋代索紞解梦：梦见站在冰上和冰下的人说话，是要替人做媒了。
   en: Matchmakers are called “ice people” thanks to Suo Dan, who told a man that his dream of talking to someone under the ice meant he would arrange a marriage.

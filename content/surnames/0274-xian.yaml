@@ -10,8 +10,7 @@ originTag: ancestorName
 otherOriginTags: []
 englishMeaning: salty; all
 spellings:
-  - { text: Ham, languages: [korean, cantonese], regions: [korea, hongKong] }
-  - { text: Hsien, languages: [mandarin], regions: [taiwan] }
+  - { text: Ham, languages: [korean], regions: [korea] }
 trivia:
   zh: 咸姓的“咸”与盐无关，它是“老少咸宜”的咸，意思是“全、都”。
   en: The surname Xian has nothing to do with salt. Its character means “all”, and only took on “salty” as well when the script was simplified.

@@ -10,8 +10,7 @@ population: { count: 228000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: fief
 otherOriginTags: []
 englishMeaning: rush (the plant)
-spellings:
-  - { text: Lun, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 蔺相如带和氏璧出使秦国，又让它完好地回到赵国。至今原物奉还仍叫“完璧归赵”。
   en: Lin Xiangru took a priceless jade to the king of Qin and got it safely home. Giving something back intact is still called “returning the jade to Zhao”.

@@ -12,7 +12,6 @@ otherOriginTags: [state, residence]
 englishMeaning: to slaughter; butcher
 spellings:
   - { text: To, languages: [cantonese], regions: [hongKong] }
-  - { text: Tou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 明代的屠本畯爱给吃的东西写书：福建的海产、荔枝，乃至野菜，他都各写了一部。
   en: 'The Ming naturalist Tu Benjun liked writing about things one can eat: he gave a book each to Fujian’s sea creatures, its lychees, and wild greens.'

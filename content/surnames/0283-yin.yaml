@@ -11,7 +11,6 @@ originTag: fief
 otherOriginTags: [ancientClan, state]
 englishMeaning: shade; overcast; yin (of yin and yang)
 spellings:
-  - { text: Yam, languages: [cantonese], regions: [hongKong] }
   - { text: Eum, languages: [korean], regions: [korea] }
 trivia:
   zh: 刘秀年轻时感叹“娶妻当得阴丽华”。后来他做了皇帝，阴丽华真成了他的皇后。

@@ -12,7 +12,6 @@ otherOriginTags: [ancientClan]
 englishMeaning: all; petty official
 spellings:
   - { text: Hsu, languages: [mandarin], regions: [taiwan] }
-  - { text: Sui, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 城濮之战中，晋将胥臣给战马蒙上虎皮，率先冲阵，楚军右翼随即溃散。
   en: At the battle of Chengpu, Xu Chen draped his horses in tiger skins and charged first. The right wing of the Chu army broke and ran.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: [ancientClan]
 englishMeaning: deep blue or green; grey
-spellings:
-  - { text: Tsang, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 晋军围攻阳樊，苍葛高喊：城里谁不是天子的亲戚，怎能当俘虏？晋军便放百姓出了城。
   en: “Who here is not the king’s kin? Will you make captives of us?” cried Cang Ge from besieged Yangfan. The army of Jin let the townspeople go.

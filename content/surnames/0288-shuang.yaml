@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [nonHan]
 englishMeaning: pair; double
-spellings:
-  - { text: Sheung, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 南朝勇士双泰真，二十名甲士都捉不住他；母亲被带走后，他却自己回来了。
   en: Twenty armoured men could not catch the fifth-century strongman Shuang Taizhen. When they took his mother instead, he came back of his own accord.

@@ -12,7 +12,6 @@ otherOriginTags: [ancientClan, residence]
 englishMeaning: party; faction
 spellings:
   - { text: Tang, languages: [mandarin], regions: [taiwan] }
-  - { text: Tong, languages: [cantonese], regions: [hongKong, macau] }
 trivia:
   zh: 党怀英与辛弃疾少年同窗，并称“辛党”；后来一个留在金朝，一个南归宋朝。
   en: Dang Huaiying and the poet Xin Qiji were schoolmates, famed as a pair. One stayed to serve the Jurchen Jin; the other went south to its enemy, the Song.

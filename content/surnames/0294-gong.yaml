@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: tribute; to contribute
-spellings:
-  - { text: Kung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
+spellings: []
 trivia:
   zh: 汉代人说“王阳在位，贡公弹冠”：好友做了官，贡禹也掸帽待用。“弹冠相庆”由此而来。
   en: “When Wang Yang takes office, Master Gong dusts off his cap.” This Han saying about Gong Yu and his friend is still an idiom for cheering an ally’s promotion.

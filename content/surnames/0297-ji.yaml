@@ -12,7 +12,6 @@ otherOriginTags: [residence]
 englishMeaning: lady; concubine
 spellings:
   - { text: Chi, languages: [mandarin], regions: [taiwan] }
-  - { text: Kei, languages: [cantonese], regions: [hongKong, macau] }
 trivia:
   zh: 姬是周天子的姓。后人称周文王为姬昌、周武王为姬发，周公也是姬家人。
   en: Ji was the surname of the kings of Zhou, China’s longest dynasty. King Wen, King Wu and the Duke of Zhou all belonged to this clan.

@@ -9,8 +9,7 @@ popRank: null
 originTag: adopted
 otherOriginTags: [nonHan]
 englishMeaning: to support; to help up
-spellings:
-  - { text: Foo, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 相传扶姓是汉高祖刘邦赐的，取“扶助汉室”的意思。
   en: Fu means “to support”. The founder of the Han is said to have bestowed it as a surname on a man who had supported his cause.

@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: []
 englishMeaning: to block; wall
-spellings:
-  - { text: Tu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 李自成死后，余部三十万人压境，堵胤锡亲自走进他们的军营，把对手劝成了盟友。
   en: Faced with 300,000 followers of the dead rebel Li Zicheng, the Ming loyalist Du Yinxi went into their camp himself and talked them into an alliance.

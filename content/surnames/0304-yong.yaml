@@ -12,7 +12,6 @@ otherOriginTags: [fief]
 englishMeaning: harmonious; dignified
 spellings:
   - { text: Yung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Iong, languages: [cantonese], regions: [macau] }
   - { text: Ung, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 刘邦为安定人心，先给自己最恨的雍齿封侯。群臣都放心了：“雍齿尚且封侯，我们还愁什么！”

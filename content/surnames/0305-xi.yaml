@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: []
 englishMeaning: gap; crack
-spellings:
-  - { text: Hsi, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 郤缺在田里锄草，妻子来送饭，两人彼此恭敬如待宾客。“相敬如宾”说的就是他们。
   en: When Xi Que’s wife brought lunch to the field he was weeding, each treated the other like an honoured guest. It is still the idiom for a respectful marriage.

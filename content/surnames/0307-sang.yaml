@@ -10,8 +10,7 @@ population: { count: 370000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: [ancientClan]
 englishMeaning: mulberry tree
-spellings:
-  - { text: Song, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 桑维翰初考进士，考官嫌“桑”与“丧”同音。他不肯改行，终于考中，后来做到宰相。
   en: An examiner disliked Sang Weihan’s surname because it sounds like “mourning”. He refused to give up, passed at last and became chancellor.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: [fief, adopted]
 englishMeaning: long life
-spellings:
-  - { text: Sau, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 鲁迅笔下的三味书屋是绍兴寿家的私塾，那位“方正、质朴、博学”的先生就是寿镜吾。
   en: The Three Flavours Study, a schoolroom that Chinese children know from Lu Xun’s memoir, belonged to the Shou family. His teacher was Shou Jingwu.

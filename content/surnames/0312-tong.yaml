@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [adopted]
 englishMeaning: to pass through; to know well
-spellings:
-  - { text: Tung, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 姓书说通姓得名于巴国的通川。这个地名今天还在用：四川达州有个通川区。
   en: The old books derive Tong from Tongchuan in the ancient land of Ba. The place name is still in use, for a district of Dazhou in Sichuan.

@@ -12,7 +12,6 @@ otherOriginTags: [state]
 englishMeaning: side; edge; border
 spellings:
   - { text: Pien, languages: [mandarin], regions: [taiwan] }
-  - { text: Pin, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Byun, languages: [korean], regions: [korea] }
 trivia:
   zh: 成语“大腹便便”来自东汉学者边韶：他白天打盹，被学生编了顺口溜取笑。

@@ -11,7 +11,6 @@ originTag: state
 otherOriginTags: [ancientClan, nonHan]
 englishMeaning: retinue; to escort
 spellings:
-  - { text: Woo, languages: [cantonese], regions: [hongKong] }
   - { text: Ho, languages: [korean], regions: [korea] }
 trivia:
   zh: 后周时，扈蒙、扈载这对堂兄弟同时为皇帝起草诏令，人称“二扈”。

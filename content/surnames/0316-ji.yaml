@@ -12,7 +12,6 @@ otherOriginTags: [fief]
 englishMeaning: to hope; short name for Hebei
 spellings:
   - { text: Chi, languages: [mandarin], regions: [taiwan] }
-  - { text: Kei, languages: [cantonese], regions: [hongKong, macau] }
 trivia:
   zh: “相敬如宾”说的是春秋时的冀缺夫妇：丈夫锄草，妻子送饭，彼此恭敬得像对待客人。
   en: The idiom for a good marriage, “respecting each other like guests”, comes from Ji Que and his wife, seen as she brought his meal to the field he was weeding.

@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [residence]
 englishMeaning: name of a county in Henan
-spellings:
-  - { text: Chia, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 北宋郏亶因治水被罢官，回乡照自己的方案修圩种田，大获丰收，凭这份成绩复了职。
   en: Dismissed over his water-control scheme, Jia Dan of the Song tried it on the fields beside his home. The harvest was so good that he got his post back.

@@ -12,7 +12,6 @@ otherOriginTags: []
 englishMeaning: riverside; river mouth
 spellings:
   - { text: Po, languages: [cantonese], regions: [hongKong] }
-  - { text: Pou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 明初浦源翻山入闽拜访诗人林鸿，先在门前背诵自己的诗，得到一句“吾家诗也”，才被请进诗社。
   en: Pu Yuan crossed the mountains to meet the poet Lin Hong and was asked to recite at the door. “That is our kind of poetry” came the verdict, and he was let in.

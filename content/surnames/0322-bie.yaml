@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: [title]
 englishMeaning: to part; other; do not
-spellings:
-  - { text: Pieh, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 别姓出过一位副宰相：南宋的别之杰多次镇守江陵，后来官至参知政事。
   en: 'The Bie family produced a deputy chief minister: Bie Zhijie of the Southern Song, who had several times governed the stronghold of Jiangling.'

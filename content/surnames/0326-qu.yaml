@@ -13,7 +13,6 @@ englishMeaning: startled
 spellings:
   - { text: Chu, languages: [mandarin], regions: [taiwan] }
   - { text: Kui, languages: [cantonese], regions: [hongKong] }
-  - { text: Koi, languages: [cantonese], regions: [macau] }
   - { text: Cù, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: “瞿”字上面是两只眼睛，下面的“隹”是鸟，本义是鹰隼张目而视。

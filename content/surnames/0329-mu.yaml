@@ -12,7 +12,6 @@ otherOriginTags: [adopted]
 englishMeaning: to admire; to long for
 spellings:
   - { text: Mo, languages: [cantonese], regions: [hongKong] }
-  - { text: Mou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 清代慕天颜奏请在长江险段设十艘官船护航，部里不准，康熙帝亲自批准了。
   en: Mu Tianyan asked for ten state rescue boats on a dangerous Yangtze crossing. The ministry said no, but the Kangxi Emperor overruled it.

@@ -13,8 +13,6 @@ englishMeaning: to eat; to endure
 spellings:
   - { text: Ju, languages: [mandarin], regions: [taiwan] }
   - { text: Yu, languages: [cantonese], regions: [hongKong] }
-  - { text: U, languages: [cantonese], regions: [macau] }
-  - { text: Joo, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 茹太素上了一道万言奏章，朱元璋说五百多字就够了，随即下令规定奏章格式。
   en: Ru Taisu sent the first Ming emperor a report of over 10,000 characters. The emperor said some 500 would have done, and ordered rules against padding.

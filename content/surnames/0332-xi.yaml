@@ -9,8 +9,7 @@ popRank: null
 originTag: state
 otherOriginTags: [nonHan, adopted]
 englishMeaning: to practise; to study; habit
-spellings:
-  - { text: Hsi, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 高僧道安自报家门“弥天释道安”，习凿齿应声对道“四海习凿齿”，一时传为佳对。
   en: “Shi Dao’an, who fills the heavens,” said a great monk, introducing himself. “Xi Zaochi, of the four seas,” replied the historian, in a much-admired match.

@@ -10,8 +10,7 @@ originTag: office
 otherOriginTags: []
 englishMeaning: open-air granary
 spellings:
-  - { text: Yu, languages: [cantonese, korean], regions: [hongKong, korea] }
-  - { text: U, languages: [cantonese], regions: [macau] }
+  - { text: Yu, languages: [korean], regions: [korea] }
 trivia:
   zh: 南齐庾杲之清贫，下饭只有三样韭菜。“三韭”谐音“三九”，人们便笑说他顿顿有二十七道菜。
   en: Yu Gaozhi was so poor that he dined on chives done three ways. As “three chives” sounds like “three nines”, a wit said that he always had twenty-seven dishes.

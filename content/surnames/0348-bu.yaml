@@ -9,9 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [nonHan]
 englishMeaning: step; to walk
-spellings:
-  - { text: Pu, languages: [mandarin], regions: [taiwan] }
-  - { text: Po, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 孙权宠爱的步夫人生了两个女儿，一个字“大虎”，一个字“小虎”。
   en: Lady Bu, the favourite of the Wu emperor Sun Quan, bore him two daughters. The princesses were styled Big Tiger and Little Tiger.

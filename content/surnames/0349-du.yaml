@@ -12,7 +12,6 @@ otherOriginTags: [adopted]
 englishMeaning: capital city; all
 spellings:
   - { text: Tu, languages: [mandarin], regions: [taiwan] }
-  - { text: To, languages: [cantonese], regions: [hongKong] }
   - { text: Do, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传都姓的先祖子都是有名的美男子。孟子说，看不出子都俊美的人，简直是没长眼睛。

@@ -10,8 +10,7 @@ population: { count: 219000, year: 2013, topProvince: CN-SD, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: [nonHan, state, adopted]
 englishMeaning: full; satisfied
-spellings:
-  - { text: Mun, languages: [cantonese], regions: [hongKong, macau] }
+spellings: []
 trivia:
   zh: 晋人满奋怕风，见了透亮的琉璃屏也发怵，自嘲像吴牛见月而喘，成语“吴牛喘月”由此流传。
   en: Man Fen so dreaded draughts that even a glass screen worried him. He joked that he was like a southern buffalo panting at the moon, mistaking it for the sun.

@@ -12,9 +12,6 @@ otherOriginTags: []
 englishMeaning: country; nation
 spellings:
   - { text: Kuo, languages: [mandarin], regions: [taiwan] }
-  - { text: Kwok, languages: [cantonese], regions: [hongKong] }
-  - { text: Kuok, languages: [cantonese], regions: [macau] }
-  - { text: Kok, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 汉末报战功，惯例是杀敌一个报十个。国渊偏偏照实数上报，曹操问明缘故，十分高兴。
   en: Victory reports in the late Han routinely multiplied the enemy dead by ten. Guo Yuan sent in the true figure, and Cao Cao was delighted when he heard why.

@@ -12,7 +12,6 @@ otherOriginTags: [nonHan]
 englishMeaning: bandit; to invade
 spellings:
   - { text: Kau, languages: [cantonese], regions: [hongKong] }
-  - { text: Kao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: “寇”是盗贼，寇姓的祖先却是管捉贼判案的：这个姓来自周代的官名“司寇”。
   en: Kou means “bandit”, yet the family began on the other side of the law. The name is short for sikou, the Zhou minister of justice.

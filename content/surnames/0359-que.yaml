@@ -12,7 +12,6 @@ otherOriginTags: [fief, office]
 englishMeaning: gate tower; palace
 spellings:
   - { text: Chueh, languages: [mandarin], regions: [taiwan] }
-  - { text: Kuet, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 相传阙姓的先人是《论语》里那个传话的“阙党童子”，孔子曾说这孩子太急于求成。
   en: The Que are said to descend from a messenger boy in the Analects, who struck Confucius as being in too much of a hurry to grow up.

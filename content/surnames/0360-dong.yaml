@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: [ancestorName, residence]
 englishMeaning: east; host
-spellings:
-  - { text: Tung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
+spellings: []
 trivia:
   zh: 传说舜有七位好友，其中一位叫东不訾，东姓人把他奉为祖先。
   en: Legend gives the sage-king Shun seven close friends. One of them, Dong Buzi, is honoured as an ancestor by the family whose name means “east”.

@@ -9,8 +9,7 @@ popRank: null
 originTag: state
 otherOriginTags: [nonHan]
 englishMeaning: to cross; to exceed
-spellings:
-  - { text: Yueh, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 越姓的“越”就是“卧薪尝胆”的那个越国，旧姓氏书说这一姓是越王勾践的后人。
   en: The Yue claim descent from King Goujian, who in the proverb slept on brushwood and tasted gall so as never to forget a defeat.

@@ -12,7 +12,6 @@ otherOriginTags: [occupation, ancestorName]
 englishMeaning: teacher; master
 spellings:
   - { text: Shih, languages: [mandarin], regions: [taiwan] }
-  - { text: Sze, languages: [cantonese], regions: [hongKong, singapore, malaysia] }
 trivia:
   zh: 孟子说完“不以规矩，不能成方圆”，接着就举师旷为例：耳朵再好，定音也要靠律管。
   en: 'Mencius used a Shi to show why everyone needs rules: even with the ear of the great musician Shi Kuang, you cannot tune the five notes without pitch pipes.'

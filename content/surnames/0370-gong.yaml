@@ -12,7 +12,6 @@ otherOriginTags: [adopted]
 englishMeaning: firm; to secure
 spellings:
   - { text: Kung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Kiong, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 巩姓得名的那座周代城邑，名字一直留在地图上，就是今天河南的巩义。
   en: The Zhou fief that gave the Gong their surname has never left the map. Its name survives in the city of Gongyi in Henan.

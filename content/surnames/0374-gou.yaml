@@ -12,7 +12,6 @@ otherOriginTags: [office, ancestorName, adopted]
 englishMeaning: to hook; to tick off
 spellings:
   - { text: Kou, languages: [mandarin], regions: [taiwan] }
-  - { text: Ngao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 为避宋高宗赵构名字的读音，勾姓人有的改读音，有的改姓钩、苟或勾龙。
   en: Because Gou sounded like a Song emperor’s personal name, the family had to dodge it. Some changed the sound, some the character, and some added a syllable.

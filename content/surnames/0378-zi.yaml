@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: [fief, adopted]
 englishMeaning: to criticise; to reckon
-spellings:
-  - { text: Tzu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “訾”当“说人坏话”讲时读 zǐ，作姓今天读 zī。宋代的姓氏书拿不准，索性两个读音都收。
   en: Read zǐ, this character means “to speak ill of”; as a surname it is now zī. A Song surname book, unable to decide, recorded both readings.

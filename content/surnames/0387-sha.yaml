@@ -12,7 +12,6 @@ otherOriginTags: [ancientClan, adopted, nonHan]
 englishMeaning: sand
 spellings:
   - { text: Sa, languages: [cantonese], regions: [macau] }
-  - { text: Sua, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 明代涉县知县沙玉催百姓昼夜抢收，不久飞蝗大至，邻县庄稼被吃光，涉县却得以保全。
   en: The Ming magistrate Sha Yu had his farmers reap day and night. Locusts soon stripped the neighbouring counties bare, but his own people were saved.

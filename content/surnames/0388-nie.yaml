@@ -9,8 +9,7 @@ popRank: null
 originTag: nonHan
 otherOriginTags: [adopted, fief, ancestorName]
 englishMeaning: to squint
-spellings:
-  - { text: Nieh, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “乜”只有两笔，比“也”少一竖；作姓读 niè，和“聂”同音。
   en: The surname 乜 takes just two strokes, one fewer than the everyday word 也, “also”. As a name it is read Niè.

@@ -9,8 +9,7 @@ popRank: null
 originTag: state
 otherOriginTags: []
 englishMeaning: must; beard
-spellings:
-  - { text: Hsu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “须”的本义是胡须，后来才借作“必须”的“须”。作姓时繁体写“須”，不写胡须的“鬚”。
   en: The character first meant “beard” and was later borrowed for “must”. Traditional script keeps the two apart, and the surname is always 須, never the whiskery 鬚.

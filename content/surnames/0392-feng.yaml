@@ -12,8 +12,6 @@ otherOriginTags: [state, fief]
 englishMeaning: abundant; plentiful
 spellings:
   - { text: Fung, languages: [cantonese], regions: [hongKong] }
-  - { text: Fong, languages: [cantonese], regions: [macau] }
-  - { text: Hong, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 丰子恺写过一篇《姓》，说姓丰的人少得很，在他的故乡石门湾“只此一家”。
   en: In an essay on his surname, the artist Feng Zikai wrote that it was so rare that his was the only Feng household in his home town of Shimenwan.

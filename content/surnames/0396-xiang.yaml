@@ -12,7 +12,6 @@ otherOriginTags: [ancestorName, nonHan]
 englishMeaning: mutual; appearance; chief minister
 spellings:
   - { text: Hsiang, languages: [mandarin], regions: [taiwan] }
-  - { text: Sheung, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 后秦君主姚兴爱打猎、误农事，相云写《德猎赋》规劝。姚兴读后称好，赏了金帛，却照猎不误。
   en: Xiang Yun wrote a poem warning the ruler Yao Xing that his hunts harmed the farmers. Yao praised it, rewarded him with gold and silk, and went on hunting.

@@ -13,7 +13,6 @@ englishMeaning: chaste tree; bramble
 spellings:
   - { text: Ching, languages: [mandarin], regions: [taiwan] }
   - { text: King, languages: [cantonese], regions: [hongKong] }
-  - { text: Keng, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
 trivia:
   zh: 荆轲并非走到哪里都姓荆：《史记》说卫国人叫他“庆卿”，到了燕国才被叫作“荆卿”。
   en: The assassin Jing Ke was not a Jing everywhere. The Shiji says that he was Master Qing in the state of Wei, and became Master Jing only in Yan.

@@ -12,7 +12,6 @@ otherOriginTags: [nonHan]
 englishMeaning: lid; to cover
 spellings:
   - { text: Ko, languages: [mandarin], regions: [taiwan] }
-  - { text: Koi, languages: [cantonese], regions: [hongKong, macau] }
 trivia:
   zh: 盖公告诉曹参，治国贵在清静，百姓自会安定。曹参听了，把自己的正堂让给他住。
   en: Master Ge told the Han statesman Cao Shen that if government keeps quiet, people settle themselves. Cao gave up his own main hall to lodge him.

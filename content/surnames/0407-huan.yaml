@@ -9,8 +9,7 @@ popRank: null
 originTag: title
 otherOriginTags: [nonHan]
 englishMeaning: pillar; mighty
-spellings:
-  - { text: Wun, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 相传东汉桓景在九月九日带全家登山避灾，重阳登高、佩茱萸的风俗由此而来。
   en: Legend traces the Double Ninth custom of climbing hills to Huan Jing, who led his family up a mountain on that day and so escaped disaster.

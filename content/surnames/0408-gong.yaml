@@ -12,7 +12,6 @@ otherOriginTags: [adopted, ancestorName]
 englishMeaning: public; fair; duke
 spellings:
   - { text: Kung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Kong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 明代山东蒙阴的公家臣、公鼐父子，相隔三十年先后考中进士，又都进了翰林院。
   en: Gong Jiachen and his son Gong Nai passed the top Ming examination thirty years apart, and both were chosen for the elite Hanlin Academy.

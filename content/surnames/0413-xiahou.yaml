@@ -10,8 +10,7 @@ population: { count: 11000, year: 2020, topProvince: null, source: mps-2020 }
 originTag: title
 otherOriginTags: [state]
 englishMeaning: null
-spellings:
-  - { text: Hsia-hou, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 《三国志》注引的两部书都说，曹操的父亲曹嵩原是夏侯家的儿子，不过此说并无定论。
   en: Two early books claim that the father of the warlord Cao Cao was born a Xiahou and adopted into the Cao family. The claim has never been proved.

@@ -9,8 +9,7 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: [residence, office]
 englishMeaning: the east
-spellings:
-  - { text: Tung-fang, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 东方朔初到长安，给汉武帝上书用了三千片简牍，两个人才勉强抬得动。
   en: Dongfang Shuo introduced himself to Emperor Wu of Han with a letter written on three thousand wooden tablets. Two men could barely lift it.

@@ -10,8 +10,7 @@ population: { count: 19000, year: 2020, topProvince: null, source: mps-2020 }
 originTag: residence
 otherOriginTags: [state, office, adopted]
 englishMeaning: null
-spellings:
-  - { text: Shen-tu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 光武帝执意出游，申屠刚劝不住，就用头抵住车轮，皇帝只好作罢。
   en: Unable to talk Emperor Guangwu out of a pleasure trip in wartime, Shentu Gang wedged his head against the carriage wheel. The emperor stayed at home.

@@ -9,8 +9,7 @@ popRank: null
 originTag: title
 otherOriginTags: [ancientClan]
 englishMeaning: duke’s grandson
-spellings:
-  - { text: Kung-sun, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 在秦国变法的商鞅本来不姓商，他是卫国公族的后代，原名公孙鞅。
   en: Shang Yang, whose reforms made Qin a great power, was not born a Shang. He came from the ruling house of Wei, and his name was Gongsun Yang.

@@ -10,8 +10,7 @@ population: { count: 55000, year: 2020, topProvince: null, source: mps-2020 }
 originTag: fief
 otherOriginTags: []
 englishMeaning: null
-spellings:
-  - { text: Ling-hu, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 唐代令狐绹在宫中谈到深夜，皇帝用御车和金莲烛送他回翰林院，院吏还以为天子来了。
   en: After a late-night talk the Tang emperor sent Linghu Tao back in the imperial carriage, lit by golden lotus torches. The clerks thought the emperor had come.

@@ -12,7 +12,6 @@ otherOriginTags: []
 englishMeaning: to advance; to promote
 spellings:
   - { text: Chin, languages: [mandarin], regions: [taiwan] }
-  - { text: Chun, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 相传周成王把桐叶削成玉珪的样子，笑说要封弟弟叔虞。因为“天子无戏言”，才有了后来的晋国。
   en: Tradition says the state of Jin began as a game. King Cheng “ennobled” his brother with a leaf cut like a jade token, and was told that a king never jests.

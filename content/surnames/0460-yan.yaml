@@ -10,10 +10,7 @@ countedWithId: 327
 originTag: adopted
 otherOriginTags: [fief]
 englishMeaning: null
-spellings:
-  - { text: Yim, languages: [cantonese], regions: [hongKong] }
-  - { text: Yen, languages: [mandarin], regions: [taiwan] }
-  - { text: Im, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 闫和阎同音同源，通行本《百家姓》却各收一次；如今在身份证上，它们也是两个姓。
   en: 闫 and 阎, both Yan, share a sound and an ancestry, yet the Hundred Family Surnames lists each, and on an identity card they are different names.

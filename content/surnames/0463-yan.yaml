@@ -12,7 +12,6 @@ otherOriginTags: [fief]
 englishMeaning: null
 spellings:
   - { text: Yen, languages: [mandarin], regions: [taiwan] }
-  - { text: Yin, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 明代县令鄢高不肯搜刮百姓去孝敬上司，说：“剥民以媚人，吾弗为也。”
   en: Told to raise the customary gift for his superior, the Ming magistrate Yan Gao refused. “I will not fleece the people to flatter a man,” he said.

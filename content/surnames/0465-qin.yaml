@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: []
 englishMeaning: to respect; to admire
-spellings:
-  - { text: Chin, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 明宣宗三次向太医钦谦索要秘药，他三次都答“不知”，还劝皇帝爱惜身体。
   en: Three times a Ming emperor asked his physician Qin Qian for secret potions. Three times he said he knew of none, and then told the emperor to look after his health.

@@ -10,8 +10,7 @@ population: { count: 190000, year: 2013, topProvince: CN-SC, source: fuxi-2013 }
 originTag: adopted
 otherOriginTags: [office]
 englishMeaning: commander-in-chief; handsome
-spellings:
-  - { text: Soi, languages: [cantonese], regions: [macau] }
+spellings: []
 trivia:
   zh: 帅姓本来姓师。晋代为了避司马师的名讳，去掉一横，“师”就成了“帅”。
   en: The Shuai were once called Shi. To avoid the name of the Jin dynasty’s forefather Sima Shi they dropped one stroke, turning “teacher” into “commander”.

@@ -12,7 +12,6 @@ otherOriginTags: [fief]
 englishMeaning: situation; moreover
 spellings:
   - { text: Kwang, languages: [mandarin], regions: [taiwan] }
-  - { text: Fong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 明代苏州知府况钟任满当升，两万多百姓请求留人，朝廷便给他加俸留任。
   en: When Kuang Zhong was due to leave Suzhou on promotion, over 20,000 people begged to keep their prefect. The Ming court raised his pay and let him stay.

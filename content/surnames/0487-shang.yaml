@@ -12,8 +12,6 @@ otherOriginTags: [fief, adopted]
 englishMeaning: commerce; merchant; to discuss
 spellings:
   - { text: Sheung, languages: [cantonese], regions: [hongKong] }
-  - { text: Seong, languages: [cantonese], regions: [macau] }
-  - { text: Siang, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 商辂在乡试、会试、殿试中都考第一。《明史》说，整个明朝这样的人只有他一个。
   en: Shang Lu came first in the provincial, national and palace examinations. The History of Ming says that nobody else did so in the whole dynasty.

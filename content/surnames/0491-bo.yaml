@@ -9,8 +9,7 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: [title]
 englishMeaning: father’s elder brother; eldest
-spellings:
-  - { text: Po, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 伯州犁裁断争功，抬手指王子、垂手指县尹，暗示俘虏该怎么答。成语“上下其手”由此而来。
   en: Bo Zhouli coached a witness by raising his hand towards a prince and lowering it towards his rival. “Raising and lowering the hand” still means rigging a result.

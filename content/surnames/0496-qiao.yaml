@@ -9,8 +9,7 @@ popRank: null
 originTag: fief
 otherOriginTags: [state]
 englishMeaning: drum tower; watchtower
-spellings:
-  - { text: Chiao, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 《三国志》的作者陈寿，年轻时的老师是同郡的学者谯周。
   en: Chen Shou, author of the Records of the Three Kingdoms, studied as a young man under Qiao Zhou, a scholar from his own commandery.

@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: [adopted]
 englishMeaning: year
-spellings:
-  - { text: Nien, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: 大将军年羹尧的哥哥年希尧编过对数表和医方，还督造瓷器，世称“年窑”。
   en: Nian Xiyao, brother of the general Nian Gengyao, compiled logarithm tables and medical recipes, and oversaw the porcelain still called Nian ware.

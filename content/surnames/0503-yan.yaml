@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: [ancestorName]
 englishMeaning: words; to speak
-spellings:
-  - { text: Yen, languages: [mandarin], regions: [taiwan] }
+spellings: []
 trivia:
   zh: “割鸡焉用牛刀”是孔子笑言偃用礼乐治理小城的话。言偃认真反驳，孔子只好承认是开玩笑。
   en: “Why kill a chicken with an ox knife?” Confucius teased Yan Yan for teaching a small town music. When Yan objected, the Master admitted he was joking.

@@ -9,8 +9,7 @@ popRank: null
 originTag: uncertain
 otherOriginTags: [adopted, nonHan]
 englishMeaning: ant
-spellings:
-  - { text: Ngai, languages: [cantonese], regions: [hongKong] }
+spellings: []
 trivia:
   zh: 蚂蚁的“蚁”也是姓。广东澄海的南畔洲村，先后走出蚁光炎、蚁美厚两位泰国侨领。
   en: The word for “ant” is also a surname. One village in Chenghai, Guangdong, gave the Chinese of Thailand two leaders who bore it, Yi Guangyan and Yi Meihou.

@@ -11,7 +11,6 @@ otherOriginTags: [adopted]
 englishMeaning: source; origin
 spellings:
   - { text: Yuen, languages: [cantonese], regions: [hongKong] }
-  - { text: Un, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 源姓来自皇帝的一句话。北魏太武帝对前来投奔的南凉王子说：你与我同源，就姓源吧。
   en: This surname began with an emperor’s remark to a refugee prince. “You and I spring from one source,” he said, and named him Yuan, “source”.
