@@ -17,7 +17,7 @@ trivia:
   zh: 奚姓的始祖奚仲是夏朝掌管车辆的“车正”，相传车就是他发明的。
   en: The family’s founder, Xi Zhong, was master of carriages to the Xia dynasty, and Chinese tradition credits him with inventing the cart.
 origins:
-  - zh: 奚姓相传出自任姓，是夏朝车正奚仲的后代，以祖先的名字为氏。《左传》说奚仲住在薛，即今山东滕州一带，后来迁到邳。《百家姓考略》则认为奚是他的封邑，子孙以邑为氏。
+  - zh: 奚姓相传出自任姓，是夏朝车正奚仲的后代，“奚”字就取自他的名字。《左传》说奚仲住在薛，即今山东滕州一带，后来迁到邳。《百家姓考略》则认为奚是他的封邑，子孙以邑为氏。
     en: Tradition traces the Xi to Xi Zhong of the Ren clan, master of carriages under the Xia, whose descendants took his name. The Zuo Zhuan says that he lived at Xue, near Tengzhou in Shandong, and later moved to Pi. The Baijiaxing Kaolüe holds that Xi was his fief and that the surname came from the place.
   - zh: 另一支来自鲜卑。《魏书·官氏志》记载，与北魏皇室同宗的达奚氏改为奚氏，这就是河南奚氏。
     en: Another line is Xianbei, from the northern steppe. The Book of Wei records that the Daxi, kin to the Northern Wei emperors, shortened their name to Xi. They became the Xi of Henan.

@@ -14,7 +14,7 @@ trivia:
   zh: 殳是古代一种竹木做的长兵器，用在战车上。《诗经》里的“伯也执殳”，说的就是它。
   en: The shu was a long staff of bamboo or wood, wielded from a war chariot. A warrior carries one in the ancient Book of Songs.
 origins:
-  - zh: 殳姓相传是舜的臣子殳斨（qiāng）的后代，以祖先的名字为氏。《尚书·舜典》记载，舜任命垂掌管百工，垂谦让，推举的人里就有殳斨。
+  - zh: 殳姓相传是舜的臣子殳斨（qiāng）的后代，姓由他的名字而来。《尚书·舜典》记载，舜任命垂掌管百工，垂谦让，推举的人里就有殳斨。
     en: The Shu are said to take their name from Shu Qiang, who served the sage-king Shun. In the Book of Documents, when Shun puts Chui in charge of the craftsmen, Chui modestly proposes Shu Qiang and another man instead.
   - zh: 另一个传说把源头上推到炎帝：炎帝的后人伯陵有个儿子名叫殳，发明了箭靶，子孙便以殳为姓。
     en: Another legend goes back to the Flame Emperor. His descendant Boling had a son called Shu, who invented the archery target and passed his name to his heirs.

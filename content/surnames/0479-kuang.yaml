@@ -17,7 +17,7 @@ trivia:
   en: When Kuang Zhong was due to leave Suzhou on promotion, over 20,000 people begged to keep their prefect. The Ming court raised his pay and let him stay.
 origins:
   - zh: 古代姓氏书没有说明况姓的由来。《通志》只引南朝的《姓苑》说“庐江有此姓”，庐江在今安徽。《三国志》的注文提到过一位况长宁，后世有的况氏尊他为先祖。
-    en: The old surname books do not explain this name. The Tongzhi only quotes the fifth-century Xingyuan, which found it in Lujiang, now in Anhui. A commentary on the Records of the Three Kingdoms mentions one Kuang Changning, whom some families honour as an ancestor.
+    en: Early writers had little to say about Kuang. The Tongzhi only quotes the fifth-century Xingyuan, which found it in Lujiang, now in Anhui. A commentary on the Records of the Three Kingdoms mentions one Kuang Changning, whom some families honour as an ancestor.
   - zh: 况氏族谱则相传，周初舜的后人受封于今山东境内的况地，子孙以封地为氏。
     en: Family genealogies hold that a descendant of the sage-king Shun was granted a place called Kuang, in Shandong, early in the Zhou, and that his heirs took the name of the fief.
 commanderies: []

@@ -14,8 +14,8 @@ trivia:
   zh: “佴”作普通字读èr，作姓却读nài，宋代的《广韵》就已把这两个读音分开。
   en: As an ordinary word 佴 is read èr, but as a surname it is nài. The Song rhyme dictionary Guangyun already kept the two apart.
 origins:
-  - zh: 古代姓书没有记下佴姓的来历。《元和姓纂》《广韵》和《通志》举出的都是同一个人，即晋代《山公集》里提到的佴湛。明代的《万姓统谱》又从古印谱中找到一位佴毋伤，列为汉代人；如果可信，这个姓在汉代就已存在。
-    en: The old surname books record no origin for Nai. The Yuanhe Xingzuan, the Guangyun and the Tongzhi all cite the same man, Nai Zhan, who is mentioned in a Jin-dynasty collection, the Shangong Ji. The Ming-era Wanxing Tongpu adds a Nai Wushang from a catalogue of ancient seals and dates him to the Han, which, if right, takes the name back further.
+  - zh: 佴姓来历失传，早期只留下一两个人名。《元和姓纂》《广韵》和《通志》举出的都是同一个人，即晋代《山公集》里提到的佴湛。明代的《万姓统谱》又从古印谱中找到一位佴毋伤，列为汉代人；如果可信，这个姓在汉代就已存在。
+    en: Nai is known from a couple of early bearers, and its origin is lost. The Yuanhe Xingzuan, the Guangyun and the Tongzhi all cite the same man, Nai Zhan, who is mentioned in a Jin-dynasty collection, the Shangong Ji. The Ming-era Wanxing Tongpu adds a Nai Wushang from a catalogue of ancient seals and dates him to the Han, which, if right, takes the name back further.
 commanderies: []
 halls:
   - name: 双槐堂

@@ -14,8 +14,8 @@ trivia:
   zh: 郑成功进攻镇江时，笪重光用绳子吊下城墙去求援兵。他也是画论《画筌》的作者。
   en: When Koxinga attacked Zhenjiang, Da Chongguang had himself lowered from the wall by rope to fetch help. He also wrote a treatise on painting.
 origins:
-  - zh: 笪姓的来历，古代姓书没有说明。南宋的《通志》只记下它的读音，说“今建州多此姓”，建州即今福建建瓯一带；书中还举出笪深、笪揆两位宋代登科的人。可见最迟到宋代，笪姓已在南方几个地方落户。
-    en: The old surname books do not explain where Da came from. The Tongzhi, written in the Southern Song, gives its pronunciation and remarks that it was then common in Jianzhou, around Jian’ou in Fujian. It also names two Song examination graduates, Da Shen and Da Kui, so by that time the family was settled in several parts of the south.
+  - zh: 笪姓到宋代才见于姓书，如何得姓不详。南宋的《通志》只记下它的读音，说“今建州多此姓”，建州即今福建建瓯一带；书中还举出笪深、笪揆两位宋代登科的人。可见最迟到宋代，笪姓已在南方几个地方落户。
+    en: Da comes into view under the Song, with no word of how it arose. The Tongzhi, written in the Southern Song, gives its pronunciation and remarks that it was then common in Jianzhou, around Jian’ou in Fujian. It also names two Song examination graduates, Da Shen and Da Kui, so by that time the family was settled in several parts of the south.
 commanderies: []
 halls: []
 migration:

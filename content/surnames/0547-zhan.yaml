@@ -15,8 +15,8 @@ trivia:
   zh: 姓氏书里最早的战姓人物叫战兢，连名带姓正好是半个“战战兢兢”。
   en: Zhan means “battle”, yet the first bearer in the surname books was called Zhan Jing, which read as a phrase means “trembling with caution”.
 origins:
-  - zh: 古代姓氏书没有记下战姓的由来。《元和姓纂》和《通志》都说，东汉初年有谏议大夫战兢；《通志》还记有五代时考中进士的战贻庆。近人有一种说法，认为战姓是古代主管行军布阵的官员之后，但这些古书里并无此说。
-    en: The old surname books record no origin for Zhan. The Yuanhe Xingzuan and the Tongzhi both name Zhan Jing, a court counsellor early in the Eastern Han, and the Tongzhi adds Zhan Yiqing, a graduate of the Five Dynasties. A modern suggestion derives the name from an officer in charge of battle formations, but those books say nothing of it.
+  - zh: 战姓可以上溯到汉代，始祖则不详。《元和姓纂》和《通志》都说，东汉初年有谏议大夫战兢；《通志》还记有五代时考中进士的战贻庆。近人有一种说法，认为战姓是古代主管行军布阵的官员之后，但这些古书里并无此说。
+    en: Zhan can be followed back to the Han, though not to a founder. The Yuanhe Xingzuan and the Tongzhi both name Zhan Jing, a court counsellor early in the Eastern Han, and the Tongzhi adds Zhan Yiqing, a graduate of the Five Dynasties. A modern suggestion derives the name from an officer in charge of battle formations, but those books say nothing of it.
 commanderies: []
 halls: []
 migration:

@@ -15,7 +15,7 @@ trivia:
   en: The one word qing covers three colours. Said of grass it means green, of the sky blue, and of hair black.
 origins:
   - zh: 相传青姓是黄帝之子青阳的后人。《史记》说，嫘祖为黄帝生了两个儿子，其中的玄嚣就是青阳。他的子孙称青阳氏，也单称青氏，《通志》把它归入“以名为氏”一类。
-    en: Legend makes the Qing descendants of the Yellow Emperor. The Shiji says that his wife Leizu bore two sons, one of them Xuanxiao, also called Qingyang. His line was known as the Qingyang clan, or Qing for short, and the Tongzhi classes the surname among those taken from an ancestor’s name.
+    en: Legend makes the Qing descendants of the Yellow Emperor. The Shiji says that his wife Leizu bore two sons, one of them Xuanxiao, also called Qingyang. His line was known as the Qingyang clan, or Qing for short, and the Tongzhi sees the ancestor’s own name in the surname.
 commanderies: []
 halls: []
 migration:

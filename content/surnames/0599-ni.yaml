@@ -14,8 +14,8 @@ trivia:
   zh: 明初的尼养德、尼养性兄弟都是学官，名声相当，人们把他们比作宋代的二程兄弟。
   en: The brothers Ni Yangde and Ni Yangxing, both teachers in early Ming state schools, were likened to the two Cheng brothers, the great philosophers of the Song.
 origins:
-  - zh: 尼姓的来历，旧姓氏书没有说明，《万姓统谱》只注了一句“见《姓苑》”。《古今图书集成·氏族典》所收的尼姓人物都在明代，多是地方上的学官和佐吏。
-    en: The old surname books do not explain where the Ni came from. The Wanxing Tongpu notes only that the name appears in the Xingyuan, an early register of surnames. The bearers gathered in the Qing imperial encyclopaedia all lived under the Ming, most of them as local teachers or junior officials.
+  - zh: 尼姓起源不明，《万姓统谱》只注了一句“见《姓苑》”。《古今图书集成·氏族典》所收的尼姓人物都在明代，多是地方上的学官和佐吏。
+    en: The beginnings of the Ni are obscure. The Wanxing Tongpu notes only that the name appears in the Xingyuan, an early register of surnames. The bearers gathered in the Qing imperial encyclopaedia all lived under the Ming, most of them as local teachers or junior officials.
 commanderies: []
 halls: []
 migration:

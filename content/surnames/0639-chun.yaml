@@ -15,7 +15,7 @@ trivia:
   en: The reputed ancestor of the Chun was actually a Huang. He was Huang Xie, Lord Chunshen, one of the Four Lords of the Warring States.
 origins:
   - zh: 东汉的《风俗通》说，战国时楚相黄歇号春申君，子孙取封号的头一个字为氏。《通志》沿用此说，把它归入以邑为氏。春申君起初封在淮北，后来改封江东，在吴国故都，即今苏州，建起自己的都邑。
-    en: The Han-dynasty Fengsu Tongyi says that descendants of Huang Xie, chancellor of Chu in the Warring States period, took the first character of his title, Lord Chunshen. The Tongzhi agrees, though it classes the name among those taken from fiefs. His lands lay first north of the Huai and later south of the lower Yangtze, where he made his seat at the old capital of Wu, now Suzhou.
+    en: The Han-dynasty Fengsu Tongyi says that descendants of Huang Xie, chancellor of Chu in the Warring States period, took the first character of his title, Lord Chunshen. The Tongzhi agrees, though it takes Chun to be the name of a fief. His lands lay first north of the Huai and later south of the lower Yangtze, where he made his seat at the old capital of Wu, now Suzhou.
   - zh: 《吕氏春秋》里另有一位齐国的春居，年代比春申君还早，所以这个姓未必只有一个来源。
     en: The Annals of Lü Buwei mentions a Chun Ju of Qi who lived before Lord Chunshen, so the name may have more than one source.
 commanderies: []

@@ -14,8 +14,8 @@ trivia:
   zh: 明代的才宽做西安知府时喜欢通宵饮酒，公事却从不耽误，后来官至尚书。
   en: As prefect of Xi’an under the Ming, Cai Kuan liked to drink the night away, yet never neglected his work. He rose to the rank of minister.
 origins:
-  - zh: 才姓的来历，古代姓书没有说明。《万姓统谱》所收的才姓人物都在明代：才俊是昌黎人，宣德年间任高邮州判官；才宽是迁安人，官至尚书。昌黎、迁安都在今河北东部，可见当时那一带已有才姓居住。
-    en: The old surname books give no origin for Cai. The bearers listed in the Wanxing Tongpu both lived under the Ming. Cai Jun of Changli was an assistant magistrate at Gaoyou in the Xuande reign, and Cai Kuan of Qian’an became a minister. Both places are in eastern Hebei, where the family was evidently settled by then.
+  - zh: 才姓在明代以前的情形不详。《万姓统谱》所收的才姓人物都在明代：才俊是昌黎人，宣德年间任高邮州判官；才宽是迁安人，官至尚书。昌黎、迁安都在今河北东部，可见当时那一带已有才姓居住。
+    en: Little is known of the Cai before the Ming. The bearers listed in the Wanxing Tongpu both lived under the Ming. Cai Jun of Changli was an assistant magistrate at Gaoyou in the Xuande reign, and Cai Kuan of Qian’an became a minister. Both places are in eastern Hebei, where the family was evidently settled by then.
 commanderies: []
 halls: []
 migration: []

@@ -15,7 +15,7 @@ trivia:
   en: The Dan claim descent from Danzhu, the son for whose education the sage-king Yao is said to have invented the game of Go.
 origins:
   - zh: 《元和姓纂》说，丹姓是尧的儿子丹朱的后代，《通志》把它列为以名为氏。相传他本名朱，因被封在丹渊做诸侯，才称丹朱。《史记》记载，尧认为他不足以治理天下，把帝位传给了舜。此外，回族中也有丹姓。
-    en: The Tang surname book Yuanhe Xingzuan traces the Dan to Danzhu, son of the legendary King Yao, and the Tongzhi classes the surname among those taken from an ancestor’s name. Tradition holds that he was called Zhu and gained the first syllable from his fief of Danyuan. The Shiji tells how Yao judged him unfit to rule and passed the throne to Shun. Dan is also a surname among Hui Muslims.
+    en: The Tang surname book Yuanhe Xingzuan traces the Dan to Danzhu, son of the legendary King Yao, and the Tongzhi derives the surname from his name. Tradition holds that he was called Zhu and gained the first syllable from his fief of Danyuan. The Shiji tells how Yao judged him unfit to rule and passed the throne to Shun. Dan is also a surname among Hui Muslims.
 commanderies: []
 halls: []
 migration:

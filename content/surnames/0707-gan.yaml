@@ -14,8 +14,8 @@ trivia:
   zh: 三点水加一个“金”，不读 jīn，而读 gàn；它既是姓，也是江西一条河的名字。
   en: Write “water” beside “gold” and you have Gàn, a rare surname that is also the name of a river in Jiangxi.
 origins:
-  - zh: 淦姓的起源，古代姓书没有记载，《万姓统谱》只记下宋代有曲江人淦安。“淦”字多用于地名，江西有淦水，汉代已设新淦县；这个姓是否因水、因地而得，还没有确证。
-    en: The old surname books record no origin for Gan. The Wanxing Tongpu notes only a Song official, Gan An of Qujiang. The character is mostly used in place names, such as a small river in Jiangxi and the county of Xingan, which existed by the Han. There is no proof that the family was named after either.
+  - zh: 淦姓的始祖不详，《万姓统谱》只记下宋代有曲江人淦安。“淦”字多用于地名，江西有淦水，汉代已设新淦县；这个姓是否因水、因地而得，还没有确证。
+    en: No founder of the Gan is known. The Wanxing Tongpu notes only a Song official, Gan An of Qujiang. The character is mostly used in place names, such as a small river in Jiangxi and the county of Xingan, which existed by the Han. There is no proof that the family was named after either.
 commanderies: []
 halls: []
 migration:

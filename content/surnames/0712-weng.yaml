@@ -14,8 +14,8 @@ trivia:
   zh: 成语“请君入瓮”里的那口大坛子也是一个姓，读 wèng，与读 wēng 的翁姓只差声调。
   en: The word for a big earthen jar is also a surname. Only its falling tone separates Wèng from the much commoner name Wēng.
 origins:
-  - zh: 古代姓书没有说明瓮姓从何而来。《奇姓通》和《万姓统谱》各记有一位瓮姓人物，即瓮蕙和瓮大梧，两人同是明代嘉靖年间的安肃人。这个姓繁体作“甕”。
-    en: The old surname books do not say where Weng comes from. The Qixing Tong and the Wanxing Tongpu supply a bearer each, Weng Hui and Weng Dawu, both sixteenth-century natives of Ansu. In traditional script the surname is written 甕.
+  - zh: 瓮姓见于明代，更早的来历不明。《奇姓通》和《万姓统谱》各记有一位瓮姓人物，即瓮蕙和瓮大梧，两人同是明代嘉靖年间的安肃人。这个姓繁体作“甕”。
+    en: Weng surfaces in the Ming, its earlier history unknown. The Qixing Tong and the Wanxing Tongpu supply a bearer each, Weng Hui and Weng Dawu, both sixteenth-century natives of Ansu. In traditional script the surname is written 甕.
 commanderies: []
 halls: []
 migration:

@@ -14,8 +14,8 @@ trivia:
   zh: 春秋时的奴隶斐豹向晋国执政开出条件：烧掉我的奴籍，我就去杀那个人人害怕的大力士。
   en: The slave Fei Bao offered the chief minister of Jin a bargain. Burn the record of my bondage, he said, and I will kill the champion everyone fears.
 origins:
-  - zh: 古代姓氏书没有记下斐姓的来历。最早的斐姓人物是《左传》里晋国的斐豹，汉代又有斐禹。《通志》给这个姓注“音非”，读 fēi，今天一般随常用音读 fěi。
-    en: The old surname books record no origin. The earliest bearer is Fei Bao of Jin, in today’s Shanxi, whose story is in the Zuo Zhuan, and a Fei Yu lived under the Han. The Tongzhi reads the name fēi; today it usually follows the everyday reading, fěi.
+  - zh: 斐姓出现得很早，因何得名却不清楚。最早的斐姓人物是《左传》里晋国的斐豹，汉代又有斐禹。《通志》给这个姓注“音非”，读 fēi，今天一般随常用音读 fěi。
+    en: Fei is an ancient name of unknown derivation. The earliest bearer is Fei Bao of Jin, in today’s Shanxi, whose story is in the Zuo Zhuan, and a Fei Yu lived under the Han. The Tongzhi reads the name fēi; today it usually follows the everyday reading, fěi.
 commanderies: []
 halls: []
 migration: []

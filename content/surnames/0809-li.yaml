@@ -14,7 +14,7 @@ trivia:
   zh: 离姓相传的祖先离娄是古代的“千里眼”，据说能在百步之外看清一根细毛的尖。
   en: Li Lou, the family’s legendary ancestor, had the sharpest eyes in ancient China. He was said to see the tip of a fine hair at a hundred paces.
 origins:
-  - zh: 相传离姓是离娄的后代，以祖先的名字为氏。离娄又叫离朱，《古今姓氏书辩证》说他是黄帝时目力过人的人；《通志》引《风俗通》，却把他说成孟子的门人。汉代有离常，十六国时有离班。这个姓繁体作“離”。
+  - zh: 相传离姓是离娄的后代，子孙取其名中的“离”字为氏。离娄又叫离朱，《古今姓氏书辩证》说他是黄帝时目力过人的人；《通志》引《风俗通》，却把他说成孟子的门人。汉代有离常，十六国时有离班。这个姓繁体作“離”。
     en: Tradition derives this Li from the name of Li Lou, also called Li Zhu. The Gujin Xingshi Shu Bianzheng describes him as a man of marvellous eyesight in the days of the Yellow Emperor, although the Tongzhi quotes a Han work that makes him a pupil of Mencius. Bearers are recorded in the Han and the Sixteen Kingdoms. In traditional script the surname is written 離.
 commanderies: []
 halls:

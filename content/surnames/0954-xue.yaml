@@ -14,7 +14,7 @@ trivia:
   zh: 雪姓传说中的祖先叫仲雪。据《史记》，他的哥哥名叫伯霜，兄弟俩一霜一雪。
   en: The traditional ancestor of the Xue was Zhongxue, “Second-born Snow”. According to the Shiji his elder brother was Boshuang, “First-born Frost”.
 origins:
-  - zh: 雪姓相传出自楚国的芈姓，是西周时楚君熊严次子仲雪的后代，以祖先的名字为氏。仲雪其人见于《史记》，但书中没有说到他的子孙；《万姓统谱》收录雪姓，只注“见《姓苑》”。
+  - zh: 雪姓相传出自楚国的芈姓，是西周时楚君熊严次子仲雪的后代，“雪”原是他的名。仲雪其人见于《史记》，但书中没有说到他的子孙；《万姓统谱》收录雪姓，只注“见《姓苑》”。
     en: Tradition traces the Xue to the Mi, the ruling house of Chu, and says that they took the name of Zhongxue, second son of the Western Zhou-era ruler Xiong Yan. The Shiji mentions him but says nothing of descendants, and the Wanxing Tongpu lists the surname with no more explanation than a reference to the older Xingyuan.
   - zh: 广西兴业蒲塘镇的雪姓，据说由薛姓改来。有人说是祖先为逃难而改，也有人说是当地方言里薛、雪同音，写错以后沿用了下来。
     en: The Xue of Putang in Xingye, Guangxi, are said to have changed their name from the commoner 薛. Some say that an ancestor did so while fleeing trouble, others that the two sound identical in the local dialect and a slip of the pen stuck.
