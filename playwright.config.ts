@@ -19,6 +19,7 @@ function findChromium(): string {
 
 /** Set PREVIEW_URL to test a running `npm run dev` server instead of the exported preview. */
 const previewUrl = process.env.PREVIEW_URL;
+const launchOptions = { executablePath: findChromium() };
 
 export default defineConfig({
   fullyParallel: true,
@@ -30,7 +31,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
@@ -39,6 +40,12 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.scenes.ts',
       use: { deviceScaleFactor: 2 },
+    },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks/screens',
+      testMatch: '*.bench.ts',
+      use: { launchOptions: { ...launchOptions, args: ['--js-flags=--jitless'] } },
     },
   ],
   webServer: previewUrl
