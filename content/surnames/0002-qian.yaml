@@ -72,6 +72,11 @@ figures:
     note:
       zh: 嘉定人，史学家、考据学家。
       en: Historian and textual scholar from Jiading.
+  - name: { zh: 钱孟钿, en: Qian Mengdian }
+    era: qing
+    note:
+      zh: 女诗人，曾在丈夫外出时调度守备，保全城池；诗词集以“浣青”为名。
+      en: Poet who organised a city’s defence while her husband was away; her collected verse is titled Huanqing.
   - name: { zh: 钱钟书, en: Qian Zhongshu }
     era: modern
     note:

@@ -79,6 +79,11 @@ figures:
     note:
       zh: 字又可，明末医家，著《瘟疫论》。
       en: Physician who wrote a pioneering treatise on epidemics.
+  - name: { zh: 吴宗爱, en: Wu Zong’ai }
+    era: qing
+    note:
+      zh: 字绛雪，永康女诗人，兼通音律、绘画。
+      en: Poet of Yongkang, styled Jiangxue; she was also a musician and painter.
   - name: { zh: 吴敬梓, en: Wu Jingzi }
     era: qing
     note:

@@ -72,6 +72,11 @@ figures:
     note:
       zh: 建文帝的近臣、学者，世称正学先生。
       en: Scholar and adviser to the Jianwen Emperor, known as Master Zhengxue.
+  - name: { zh: 方维仪, en: Fang Weiyi }
+    era: ming
+    note:
+      zh: 女诗人，著有《清芬阁集》。
+      en: Poet whose works were gathered in her Qingfen Pavilion Collection.
   - name: { zh: 方以智, en: Fang Yizhi }
     era: ming
     note:

@@ -62,6 +62,11 @@ figures:
     note:
       zh: 以直言闻名，士大夫称他“真御史”。
       en: Fearless critic at court, hailed as “a true censor”.
+  - name: { zh: 唐赛儿, en: Tang Sai’er }
+    era: ming
+    note:
+      zh: 1420年在山东率数千人起事的女首领。
+      en: Woman who led several thousand followers in a rising in Shandong in 1420.
   - name: { zh: 唐寅, en: Tang Yin }
     era: ming
     note:

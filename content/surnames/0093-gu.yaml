@@ -67,6 +67,11 @@ figures:
     note:
       zh: 与弟弟顾允成倡修无锡东林书院，聚众讲学。
       en: With his brother Yuncheng he revived the Donglin Academy at Wuxi and taught there.
+  - name: { zh: 顾若璞, en: Gu Ruopu }
+    era: qing
+    note:
+      zh: 明末清初的女作家，好谈经世之学，著有《卧月轩稿》。
+      en: Writer of the late Ming and early Qing with a keen interest in statecraft; her works are the Woyue Studio Drafts.
   - name: { zh: 顾炎武, en: Gu Yanwu }
     era: qing
     note:

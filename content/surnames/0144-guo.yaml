@@ -51,6 +51,11 @@ figures:
     note:
       zh: 劝燕昭王招贤“先从隗始”，引来乐毅等人才。
       en: Adviser who told the King of Yan that to attract talent he should “start with me”.
+  - name: { zh: 郭圣通, en: Guo Shengtong }
+    era: easternHan
+    note:
+      zh: 光武帝的皇后，出身真定大族，后被废为中山王太后。
+      en: Empress of Emperor Guangwu, from a leading family of Zhending; she was later deposed and made Queen Dowager of Zhongshan.
   - name: { zh: 郭泰, en: Guo Tai }
     era: easternHan
     note:

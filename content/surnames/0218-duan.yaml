@@ -49,6 +49,11 @@ figures:
     note:
       zh: 武威人，长年与羌人作战，官至太尉。
       en: General from Wuwei who fought long wars against the Qiang and rose to Grand Commandant.
+  - name: { zh: 段元妃, en: Duan Yuanfei }
+    era: sixteenKingdoms
+    note:
+      zh: 字元妃，后燕慕容垂的皇后，曾直言太子优柔寡断，难当大任。
+      en: Empress of Murong Chui of Later Yan, known by her courtesy name. She warned him that his heir was too indecisive to rule.
   - name: { zh: 段志玄, en: Duan Zhixuan }
     era: tang
     note:

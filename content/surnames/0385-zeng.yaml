@@ -87,6 +87,11 @@ figures:
     note:
       zh: 曾国藩之子，外交家，曾出使英国、法国。
       en: Zeng Guofan’s son, China’s minister to Britain and France.
+  - name: { zh: 曾懿, en: Zeng Yi }
+    era: qing
+    note:
+      zh: 华阳才女，著有《古欢室诗集》《医学篇》《女学篇》《中馈录》。
+      en: Woman of letters from Huayang who wrote poetry and books on medicine, women’s education and cookery.
   - name: { zh: 曾朴, en: Zeng Pu }
     era: modern
     note:
