@@ -4,6 +4,7 @@ import { buildDetails } from './buildDetails';
 import { buildDistractorIndex } from './buildDistractorIndex';
 import { buildFonts } from './buildFonts';
 import { buildGlyphs, splitGlyphShards } from './buildGlyphs';
+import { buildLicenceTexts } from './buildLicenceTexts';
 import { buildProvinceMap } from './buildProvinceMap';
 import { buildSearchIndex } from './buildSearchIndex';
 import { buildSources } from './buildSources';
@@ -33,6 +34,7 @@ export async function generateAssets(content: Content): Promise<void> {
   const assetData = {
     searchIndex: buildSearchIndex(surnames, details),
     distractorIndex: buildDistractorIndex(content),
+    licenceTexts: buildLicenceTexts(),
     provinceMap: buildProvinceMap(),
     nameList: buildNameList(loadNameContent(content.directory), surnames),
   };

@@ -132,6 +132,11 @@ export interface Source {
   licence: SourceLicence;
 }
 
+export interface LicenceText {
+  name: string;
+  paragraphs: string[];
+}
+
 export interface ClassicLine extends ChineseText {
   /** Counts from 1. */
   lineNumber: number;

@@ -30,3 +30,11 @@ test('the expanded groups list each source', async () => {
   );
   expect(missingSources).toEqual([]);
 });
+
+test('a licence row opens the full text', async () => {
+  const { user } = await renderApp({ path: 'credits' });
+
+  await user.press(await screen.findByLabelText('SIL Open Font License (OFL)'));
+
+  expect(screen.getByText(/PERMISSION & CONDITIONS/)).toBeVisible();
+});

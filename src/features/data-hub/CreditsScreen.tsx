@@ -12,6 +12,7 @@ import { Seal } from '@/design-system/components/Seal';
 import { useServices } from '@/platform/ServicesContext';
 
 import { CreditedWorkGroup } from './components/CreditedWorkGroup';
+import { LicenceTextGroup } from './components/LicenceTextGroup';
 import { SourceGroup } from './components/SourceGroup';
 
 const SEAL_SIZE = 64;
@@ -37,6 +38,7 @@ export function CreditsScreen(): ReactElement {
           </AppText>
         </Callout>
         <CreditedWorkGroup />
+        <LicenceTextGroup />
         {SOURCE_LICENCES.map((licence) => (
           <SourceGroup key={licence} licence={licence} />
         ))}

@@ -13,7 +13,8 @@ export const CREDITED_WORKS = [
     id: 'strokes',
     name: 'Make Me a Hanzi, hanzi-writer-data',
     licence: 'Arphic Public License',
-    notice: '© 1999 Arphic Technology Co., Ltd.',
+    notice:
+      '© 1999 Arphic Technology Co., Ltd.\nModified in January 2027: a subset, with some stroke orders corrected.',
   },
   {
     id: 'fonts',
