@@ -16,6 +16,13 @@ export interface AppTextProps extends TextProps {
 
 const OVERLINE_STYLE: TextStyle = { letterSpacing: 1.4, textTransform: 'uppercase' };
 
+/**
+ * Yoga can round a frame to a float just below the measured height. iOS then drops the last line, or
+ * shrinks `adjustsFontSizeToFit` text to 4 pt (React Native issues 53450 and 52642). Lines that are
+ * shorter by this many points measure the same number of pixels, and always fit.
+ */
+const LINE_HEIGHT_EPSILON = 0.01;
+
 export function AppText({
   variant = 'body',
   color = 'foreground',
@@ -30,7 +37,7 @@ export function AppText({
   const baseStyle: TextStyle = {
     color: colors[color],
     fontSize,
-    lineHeight,
+    lineHeight: lineHeight - LINE_HEIGHT_EPSILON,
     includeFontPadding: false,
     ...(variant === 'overline' && OVERLINE_STYLE),
   };
