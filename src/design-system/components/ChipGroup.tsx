@@ -36,6 +36,8 @@ export function ChipGroup<Value>({
           ref={scrollViewRef}
           horizontal
           showsHorizontalScrollIndicator={false}
+          // With its default flexGrow, Yoga gives it all the height when a parent is centred.
+          className="grow-0"
           contentContainerClassName="grow justify-center gap-2 px-4"
         >
           {chips}

@@ -1,6 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+/** At exactly 100, Yoga's floating-point sum can exceed the row and wrap the last column. */
+const ROW_WIDTH_PERCENT = 99.99;
+
 interface ColumnsProps {
   columnCount: number;
   children: ReactNode;
@@ -12,8 +15,7 @@ export function Columns({ columnCount, children }: ColumnsProps): ReactElement {
     <View className="-m-1 flex-row flex-wrap">
       {Children.map(children, (child) =>
         child === null ? null : (
-          // The percentage is rounded down, so that pixel rounding never wraps the last column.
-          <View className="p-1" style={{ width: `${Math.floor(10_000 / columnCount) / 100}%` }}>
+          <View className="p-1" style={{ width: `${ROW_WIDTH_PERCENT / columnCount}%` }}>
             {child}
           </View>
         ),

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -29,9 +30,11 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
     >
       <SpokenHighlight text={text} />
       <View className="h-4 w-[3px] rounded-full bg-accent" />
-      <AppText variant="heading">{mode === 'en' ? titles.en : titles.zh}</AppText>
+      <AppText variant="heading" className={clsx(mode === 'en' && 'shrink')}>
+        {mode === 'en' ? titles.en : titles.zh}
+      </AppText>
       {mode === 'bilingual' && (
-        <AppText variant="overline" color="foregroundSubtle">
+        <AppText variant="overline" color="foregroundSubtle" className="shrink">
           {titles.en}
         </AppText>
       )}
