@@ -38,7 +38,7 @@ export function NamingScreen({ route, navigation }: ScreenProps<'Naming'>): Reac
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} hasKeyboardInsets>
       {surnameId === null ? (
         <ScrollContent>
           <StateMessage

@@ -43,7 +43,7 @@ export function NameFinder({ list, surname, onChangeSurname }: NameFinderProps):
       <View className="w-full flex-1 flex-row self-center" style={{ maxWidth: WIDE_COLUMN_WIDTH }}>
         {isWide && (
           <View className="w-[42%] max-w-[400px] border-r border-outline">
-            <ScrollContent>{form}</ScrollContent>
+            <ScrollContent automaticallyAdjustKeyboardInsets>{form}</ScrollContent>
           </View>
         )}
         <CandidateList
