@@ -1,14 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** The error beside a text field. Screen readers announce it. */
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View className="flex-row gap-1.5">

@@ -9,7 +9,11 @@ export function LoadingIndicator(): ReactElement {
   const { colors } = useTheme();
   return (
     <View className="grow items-center justify-center p-10">
-      <ActivityIndicator aria-label={t('loading')} color={colors.foregroundSubtle} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('loading')}
+        color={colors.foregroundSubtle}
+      />
     </View>
   );
 }

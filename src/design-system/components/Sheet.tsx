@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
+import { SheetContainer } from './SheetContainer';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { READING_COLUMN_WIDTH, SCREEN_PADDING } from '../tokens/layout';
 
@@ -55,6 +56,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
       topInset={insets.top + SCREEN_PADDING}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={null}
@@ -65,6 +67,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           className="gap-3 px-4 pt-4"
           style={{ paddingBottom: insets.bottom + SCREEN_PADDING }}

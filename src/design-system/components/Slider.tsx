@@ -75,7 +75,8 @@ export function Slider({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // role="slider" does not set the adjustable trait on iOS, and would override this prop.
+        accessibilityRole="adjustable"
         aria-label={label}
         // Native accessibility values are integers, so the range is expressed in steps.
         aria-valuemin={0}

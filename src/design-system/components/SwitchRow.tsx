@@ -17,7 +17,8 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
   return (
     <RowContent {...content}>
       <Switch
-        aria-label={content.label}
+        // Switch does not convert aria-label to the native prop.
+        accessibilityLabel={content.label}
         aria-disabled={disabled}
         value={value}
         disabled={disabled}

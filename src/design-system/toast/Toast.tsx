@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const TRANSITION_DURATION_MS = 180;
 
@@ -13,9 +14,7 @@ export interface ToastProps {
 }
 
 export function Toast({ message, action }: ToastProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View

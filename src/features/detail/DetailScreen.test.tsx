@@ -99,7 +99,7 @@ test('the text size slider enlarges the body text', async () => {
   const { user } = await renderDetail('陈');
   await user.press(screen.getByRole('button', { name: 'Text options' }));
 
-  fireEvent(screen.getByRole('slider', { name: 'Text size' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Text size' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime(0);

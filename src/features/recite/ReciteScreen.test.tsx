@@ -75,7 +75,7 @@ test('a link to a line moves the open screen there without playing', async () =>
 test('the slider changes the current line', async () => {
   await renderRecite();
 
-  fireEvent(screen.getByRole('slider', { name: 'Position' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Position' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime(0);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getCanvasStrokes } from '@dev/getCanvasStrokes';
 import { getSurnameId } from '@dev/getSurnameId';
@@ -113,4 +114,15 @@ test.each([
   await user.press(await screen.findByRole('button', { name: `Trace ${simplified}` }));
 
   expect(await screen.findByRole('img', { name: `Stroke order of ${simplified}` })).toBeVisible();
+});
+
+test('a miss is announced to screen readers', async () => {
+  await startTracing('王');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await drawStrokes([WANG_STROKES[3]]);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/Try again/),
+  );
 });

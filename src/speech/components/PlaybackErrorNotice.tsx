@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { IconButton } from '@/design-system/components/IconButton';
 import { Touchable } from '@/design-system/components/Touchable';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 
 import { usePlayback, useSpeechEngine } from '../SpeechContext';
 
@@ -23,9 +24,7 @@ export function PlaybackErrorNotice({
   const error = usePlayback((state) => (state.error?.ownerId === ownerId ? state.error : null));
   const title = error && t(`error.${error.kind}`);
 
-  useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   if (!error) return null;
   return (

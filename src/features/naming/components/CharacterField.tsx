@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
+import { FieldError } from '@/design-system/components/FieldError';
 import { useTextInputProps } from '@/design-system/hooks/useTextInputProps';
 
 import type { CriteriaError } from '../domain/criteria';
@@ -49,9 +50,7 @@ export function CharacterField({
         {...inputProps}
       />
       {visibleError ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="negative">
-          {t(`error.${visibleError}`)}
-        </AppText>
+        <FieldError message={t(`error.${visibleError}`)} />
       ) : (
         <AppText variant="caption" color="foregroundSubtle">
           {hint}

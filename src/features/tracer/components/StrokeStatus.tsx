@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
 import { ProgressBar } from '@/design-system/components/ProgressBar';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import type { ColorName } from '@/design-system/tokens/colors';
 
 interface StrokeStatusProps {
@@ -24,6 +25,8 @@ export function StrokeStatus({
 }: StrokeStatusProps): ReactElement {
   const { t } = useTranslation('tracer');
   const position = t('strokePosition', { number: strokeIndex + 1, count: strokeCount });
+  useAnnouncement(message);
+
   return (
     <View className="w-full max-w-md grow justify-center gap-4 self-center">
       <View className="gap-2">
@@ -31,7 +34,7 @@ export function StrokeStatus({
           {position}
         </AppText>
         <ProgressBar label={position} value={strokeIndex + 1} max={strokeCount} />
-        <AppText aria-live="polite" color={messageColor} className="min-h-12 pt-1 text-center">
+        <AppText color={messageColor} className="min-h-12 pt-1 text-center">
           {message}
         </AppText>
       </View>
