@@ -21,7 +21,7 @@ trivia:
   en: A scholar named Sun Shan is said to have come last on a pass list. Ever since, to fail an exam has been “to fall behind Sun Shan”.
 origins:
   - zh: 孙姓最早的一支出自姬姓，以祖先的名字为氏。卫武公有个儿子叫惠孙，惠孙之子耳任卫国上卿，食采于戚，在今河南濮阳；耳的儿子武仲取祖父名字中的“孙”为氏。此后孙良夫、孙林父相继在卫国执政。
-    en: The oldest Sun line is named for an ancestor, Huisun, a son of Duke Wu of Wei and a member of the Zhou royal clan. Huisun’s son was chief minister of Wei, with a fief near Puyang in Henan, and his grandson Wuzhong took the second half of his name as a surname. Sun Liangfu and Sun Linfu later governed the state.
+    en: The oldest Sun line is named for an ancestor, Huisun, a son of Duke Wu of Wei and a member of the Zhou royal clan. Huisun’s son Er was a senior minister of Wei, with a fief near Puyang in Henan, and Er’s son Wuzhong took the second half of Huisun’s name as a surname. Sun Liangfu and Sun Linfu later governed the state.
   - zh: 第二支出自齐国田氏，本是妫姓。大夫田书攻打莒国有功，据说齐景公赐他姓孙，食采于乐安；《通志》则认为这一支也是以字为氏，并非赐姓。田书的孙子孙武避乱到了吴国，后代定居富春，孙膑和三国的孙权都被视为他的后人。
     en: A second line came from the Tian family of Qi. Tian Shu is said to have been granted the name Sun and the fief of Le’an for his part in a war against Ju, though the Tongzhi thinks that this name too was simply an ancestor’s. His grandson Sun Wu, the strategist, fled unrest for the state of Wu, and the family settled at Fuchun in Zhejiang. Sun Bin and the emperor Sun Quan are both counted among his descendants.
   - zh: 第三支出自楚国的芈姓，是令尹孙叔敖的后代。

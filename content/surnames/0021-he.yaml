@@ -49,7 +49,7 @@ figures:
     era: westernHan
     note:
       zh: 官至大司空，在任时不求显名，离任后常被百姓思念。
-      en: Minister who made no stir in office but was always missed when he left.
+      en: Rose to be one of the three highest ministers; he made no stir in office but was often missed when he left.
   - name: { zh: 何休, en: He Xiu }
     era: easternHan
     note:

@@ -56,7 +56,7 @@ figures:
     era: westernHan
     note:
       zh: 刘邦的谋臣，封留侯，“运筹帷幄”说的就是他。
-      en: Strategist to the Han founder, who said he could win a distant battle from inside his tent.
+      en: Strategist and Marquis of Liu, praised by the Han founder for winning distant battles with plans laid in a tent.
   - name: { zh: 张骞, en: Zhang Qian }
     era: westernHan
     note:

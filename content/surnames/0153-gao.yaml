@@ -65,7 +65,7 @@ figures:
     era: song
     note:
       zh: 宋英宗的皇后，后垂帘听政，时人称“女中尧舜”。
-      en: Regent whom admirers called “a sage-king among women”.
+      en: Empress of Emperor Yingzong and later regent, whom admirers called “a sage-king among women”.
   - name: { zh: 高启, en: Gao Qi }
     era: ming
     note:
