@@ -20,7 +20,7 @@ spellings:
   - { text: Yeo, languages: [korean], regions: [korea] }
 trivia:
   zh: 吕不韦把《吕氏春秋》公布在咸阳，悬赏千金，请人增删一个字。这就是“一字千金”的由来。
-  en: Lü Buwei displayed his new book in the Qin capital and offered a thousand pieces of gold to anyone who could improve it by adding or removing one word.
+  en: Lü Buwei displayed his book in the Qin capital and offered a fortune to anyone who could add or cut one word. Hence the idiom “one word, a thousand in gold”.
 origins:
   - zh: 吕姓出自姜姓，以国为氏。相传炎帝的后裔伯夷辅佐大禹治水有功，被赐氏有吕，封为吕侯。《国语》解释说，这是因为他像禹的“股肱心膂”，“膂”就是脊梁。吕国故地，一说在今河南南阳西，一说在新蔡；周代失国后，子孙以吕为姓。人们熟悉的姜太公也出自这一族，姜是他的姓，吕是他的氏，所以《史记》称他吕尚。
     en: The Lü are named after a state of the Jiang clan. Legend says that Boyi, a descendant of the Flame Emperor, helped Yu the Great tame the flood and was given the name and marquisate of Lü, because, the Guoyu explains, he had been Yu’s “backbone”, a word of the same sound. The state is placed either west of Nanyang or at Xincai, both in Henan, and its heirs kept the name when it fell under the Zhou. The famous strategist Jiang Taigong was one of the family. Jiang was his clan and Lü his lineage, so the Shiji calls him Lü Shang.

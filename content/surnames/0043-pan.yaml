@@ -21,7 +21,7 @@ trivia:
   en: “As handsome as Pan An” recalls the poet Pan Yue. When he drove out as a young man, women ringed his carriage and tossed in fruit until it was full.
 origins:
   - zh: 潘姓的来历主要有两说。《元和姓纂》说出自姬姓：周文王之子毕公高有个儿子食采于潘，子孙以邑为氏。这位始祖多称季孙，潘邑据说在今陕西境内。
-    en: There are two main accounts of the Pan. The Tang register Yuanhe Xingzuan derives them from the Zhou royal clan. Jisun, a son of the Duke of Bi and grandson of King Wen, held the fief of Pan, said to have been in Shaanxi, and his descendants took its name.
+    en: There are two main accounts of the Pan. The Tang register Yuanhe Xingzuan derives them from the Zhou royal clan. A son of the Duke of Bi and grandson of King Wen held the fief of Pan, and his descendants took its name. This founder is usually called Jisun, and the fief is said to have been in Shaanxi.
   - zh: 《通志》不同意此说，认为潘氏是楚国芈姓的公族，以先人的字为氏，并举潘岳的《家风诗》为证。春秋时楚国的潘氏确实显赫：潘崇做过楚穆王的太师，后人潘党以善射闻名。
     en: The Song encyclopaedia Tongzhi rejects this. Citing a poem by Pan Yue on his own ancestry, it makes them a branch of the Mi, the royal house of Chu, named from a forebear’s courtesy name. The Pan were certainly powerful in Chu in the Spring and Autumn period, when Pan Chong was grand tutor to King Mu and his descendant Pan Dang a famous archer.
   - zh: 另有几支来自其他民族。北魏时，鲜卑的破多罗氏改为潘氏。清代台湾的平埔族群改用汉姓，也有许多人姓潘，如岸里社首领阿穆就被赐姓潘。

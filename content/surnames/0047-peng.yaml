@@ -45,7 +45,7 @@ figures:
     era: springAutumn
     note:
       zh: 楚文王的令尹，把楚国疆界扩展到汝水。
-      en: Chief minister to King Wen of Chu, who pushed its border to the Ru River.
+      en: As chief minister to King Wen, he pushed Chu’s border to the Ru River.
   - name: { zh: 彭越, en: Peng Yue }
     era: westernHan
     note:

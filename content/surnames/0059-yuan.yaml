@@ -65,7 +65,7 @@ figures:
     era: northernSouthern
     note:
       zh: 陈郡阳夏人，南朝宋文帝的皇后。
-      en: Empress of Emperor Wen of the Liu Song dynasty, from Yangxia in Chen Commandery.
+      en: Empress of Emperor Wen of the Liu Song dynasty, from Yangjia in Chen Commandery.
   - name: { zh: 袁枢, en: Yuan Shu }
     era: song
     note:

@@ -58,7 +58,7 @@ figures:
     era: easternHan
     note:
       zh: 洛阳令，执法不避权贵，号称“强项令”。
-      en: Magistrate of Luoyang who enforced the law against the powerful.
+      en: Magistrate of Luoyang who enforced the law against the powerful, known as the “Stiff-Necked Magistrate”.
   - name: { zh: 董卓, en: Dong Zhuo }
     era: easternHan
     note:

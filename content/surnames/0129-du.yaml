@@ -56,7 +56,7 @@ figures:
     era: jin
     note:
       zh: 字元凯，灭吴的统帅之一，又为《左传》作注，因无所不通被称为“杜武库”。
-      en: Styled Yuankai; general and commentator on the Zuo, nicknamed “the Arsenal” because his mind held everything.
+      en: Styled Yuankai; a commander in the conquest of Wu and commentator on the Zuo Zhuan, nicknamed “the Arsenal” because his mind held everything.
   - name: { zh: 杜如晦, en: Du Ruhui }
     era: tang
     note:
