@@ -20,8 +20,8 @@ trivia:
   zh: 两千多年前，邹衍就推想：人们所说的中国，只不过是天下的八十一分之一。
   en: More than two thousand years ago the philosopher Zou Yan reasoned that China must be only one eighty-first part of the world.
 origins:
-  - zh: 邹姓得名于今山东邹城一带的邹地。《元和姓纂》和《通志》都说它出自子姓，以邑为氏：宋国公族正考父一系食邑于邹，旁支子孙便以邹为姓。正考父也是孔子的祖先，照这个说法，邹、孔两家本是同宗。
-    en: The Zou take their name from the district around Zoucheng in Shandong. The Yuanhe Xingzuan and the Tongzhi say that it was the fief of the line of Zheng Kaofu, a noble of Song, whose junior descendants were named after it. He was also an ancestor of Confucius, which would make the Zou and the Kong one family.
+  - zh: 邹姓得名于今山东邹城一带的邹地。《元和姓纂》和《通志》都说它出自子姓，以邑为氏：宋国公族正考父一系食邑于邹，后人便以邹为姓。正考父也是孔子的祖先，照这个说法，邹、孔两家本是同宗。
+    en: The Zou take their name from the district around Zoucheng in Shandong. The Yuanhe Xingzuan and the Tongzhi say that it was the fief of the line of Zheng Kaofu, a noble of Song, whose descendants were named after it. He was also an ancestor of Confucius, which would make the Zou and the Kong one family.
   - zh: 另一说是以国为氏，出自曹姓。周初曹挟受封建立邾国，战国时改称邹国，后来被楚国所灭，子孙以国名为姓。战国的齐国已有邹忌、邹衍等名人。
     en: Another account derives them from a state. Early in the Zhou, Cao Xie was granted Zhu, which was renamed Zou in the Warring States period and later destroyed by Chu. Its ruling family kept the name. By that time Zou Ji and Zou Yan were already famous in neighbouring Qi.
   - zh: 邹字古时与“驺”通用。《史记》说，闽越王和东海王都是越王勾践的后代，姓驺，所以也有姓书把越人的这一支算作邹姓的来源。

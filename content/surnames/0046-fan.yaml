@@ -63,7 +63,7 @@ figures:
     era: easternHan
     note:
       zh: 名士，奉命巡察时“登车揽辔”，有澄清天下之志。
-      en: Inspector so upright that corrupt officials resigned at news of his approach.
+      en: Famous scholar-official who, sent on a tour of inspection, “mounted his carriage and took the reins” resolved to clean up the realm.
   - name: { zh: 范晔, en: Fan Ye }
     era: northernSouthern
     note:

@@ -16,7 +16,7 @@ spellings:
   - { text: Giả, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 相传贾岛为“僧推月下门”该用“推”还是“敲”想得出神，撞上韩愈的车队，从此有了“推敲”。
-  en: To weigh one’s words is “push-knock” in Chinese, from the tale of the poet Jia Dao, so torn between the two verbs that he rode into the governor’s procession.
+  en: To weigh one’s words is “push-knock” in Chinese, from the tale of the poet Jia Dao, so torn between the two verbs that he rode into Governor Han Yu’s procession.
 origins:
   - zh: 贾姓出自姬姓，以国为氏。周康王把晋国始祖唐叔虞的小儿子公明封在贾，称为贾伯。贾国一般认为在今山西临汾一带，《通志》又记一说在陕西的同州。春秋初年，曲沃武公夺取晋国，也吞并了贾国，贾伯的子孙便以国名为姓，有的留在晋国做大夫，有的到别国出仕。
     en: The Jia, a branch of the royal Ji clan, are named after a state. King Kang of Zhou granted Jia to Gongming, youngest son of the founder of Jin. It is usually placed near Linfen in Shanxi, though the Tongzhi also records a site in eastern Shaanxi. Duke Wu of Quwo annexed it as he took over Jin, and its ruling family kept the name, some serving Jin and some other states.

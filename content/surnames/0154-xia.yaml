@@ -21,7 +21,7 @@ trivia:
   en: As the assassin Jing Ke chased the future First Emperor round a pillar, the court doctor Xia Wuju hurled the only weapon he had, his medicine bag.
 origins:
   - zh: 夏姓相传以夏朝的国号为氏，是大禹的后代。禹治水有功，接受舜的禅让，他的家族称夏后氏，姒姓；《通志》说禹的都城在今山西夏县。夏朝传到桀，被商汤所灭。周武王把禹的后裔封在杞国，没有得到封地的族人就以夏为姓。
-    en: Tradition names the Xia after China’s first dynasty and makes them descendants of Yu the Great. Having tamed the flood, Yu received the throne from Shun and founded the royal house of Xia, whose capital the Tongzhi places at Xia County in Shanxi. The Shang overthrew it. When King Wu of Zhou later gave Yu’s heirs a small state in Henan, those kinsmen who received no land took Xia as their surname.
+    en: Tradition names the Xia after China’s first dynasty and makes them descendants of Yu the Great. Having tamed the flood, Yu received the throne from Shun and founded the royal house of Xia, whose capital the Tongzhi places at Xia County in Shanxi. The Shang overthrew it. When King Wu of Zhou later gave Yu’s heirs the small state of Qi in Henan, those kinsmen who received no land took Xia as their surname.
   - zh: 有明确记载的一支出自陈国。陈宣公的儿子少西字子夏，他的孙子征舒以祖父的字为氏，称夏征舒，后人在陈、齐两国做大夫。《古今姓氏书辩证》甚至认为，这才是夏姓真正的来源，出自夏王之说并不可信。
     en: The line that is clearly recorded comes from the state of Chen. Shaoxi, a son of Duke Xuan, was styled Zixia, and his grandson Zhengshu took a surname from that style. Descendants held office in Chen and Qi. One Song surname book insists that this is the true source, and that descent from the Xia kings is a mistake.
   - zh: 此外，相传同为大禹之后的复姓夏侯，也有人省称夏氏。

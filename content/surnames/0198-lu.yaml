@@ -38,7 +38,7 @@ halls:
   - name: 怀橘堂
     note:
       zh: 陆绩六岁时拜见袁术，告辞时怀里掉出三个橘子，他说是想带回去给母亲。
-      en: The Hall of Hidden Oranges. As six-year-old Lu Ji bowed to the warlord Yuan Shu, three oranges fell from his robe. They were for his mother, he explained.
+      en: The Hall of Hidden Oranges. As six-year-old Lu Ji (not the later poet) bowed to the warlord Yuan Shu, three oranges fell from his robe. They were for his mother, he explained.
   - name: 仰贤堂
   - name: 三听堂
 migration:
