@@ -19,7 +19,7 @@ spellings:
   - { text: Khổng, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 孔融四岁时和哥哥们吃梨，总挑小的，说自己年纪小，理当拿小的。
-  en: At four, Kong Rong always took the smallest pear and left the big ones for his brothers. Chinese children still learn sharing from the story.
+  en: Eating pears with his elder brothers, four-year-old Kong Rong always took a small one. As he was small himself, he said, that was only right.
 origins:
   - zh: 孔姓出自子姓，以祖先的字为氏。周初，商王帝乙的长子微子受封于宋。宋闵公的儿子弗父何把君位让给弟弟，他的后人正考父生子名嘉，字孔父，任宋国大司马。孔父嘉在内乱中被华督杀害，后代逃到鲁国，取“孔”字为氏。几代之后，叔梁纥生下孔丘，就是孔子。
     en: The Kong are named from the courtesy name of an ancestor in the ducal house of Song, which descended from the Shang kings of the Zi clan. Fufu He, a son of Duke Min, gave up the throne to his brother. His descendant Jia, styled Kongfu, was minister of war until he was murdered by a rival, Hua Du. The family fled to Lu and called itself Kong. Some generations later Shuliang He had a son, Kong Qiu, known to the world as Confucius.
@@ -51,7 +51,7 @@ figures:
     era: springAutumn
     note:
       zh: 名丘，字仲尼，思想家、教育家，儒家的创始人。
-      en: Kong Qiu, thinker and teacher. “Confucius” is a Latin form of Kong Fuzi, “Master Kong”.
+      en: Kong Qiu, styled Zhongni; thinker, teacher and founder of the Confucian school. “Confucius” is a Latin form of Kong Fuzi, “Master Kong”.
   - name: { zh: 孔伋, en: Kong Ji }
     era: warringStates
     note:

@@ -67,12 +67,12 @@ figures:
     era: tang
     note:
       zh: 太子侍读，以清廉著称，弃官后徒步回到福建家乡。
-      en: Famously frugal tutor to the crown prince, who resigned and walked home to Fujian.
+      en: Famously incorruptible tutor to the crown prince, who resigned and walked home to Fujian.
   - name: { zh: 薛涛, en: Xue Tao }
     era: tang
     note:
       zh: 字洪度，成都女诗人，人称“女校书”。
-      en: Poet and courtesan of Chengdu, honoured as the “Lady Collator”.
+      en: Poet of Chengdu, styled Hongdu and honoured as the “Lady Collator”.
   - name: { zh: 薛居正, en: Xue Juzheng }
     era: song
     note:

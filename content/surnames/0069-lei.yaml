@@ -37,7 +37,7 @@ halls:
       en: Lei Yi, Lei Huan and Lei Cizong all came from Yuzhang, roughly today’s Jiangxi.
 migration:
   - zh: 秦汉时，雷姓由河南东迁安徽、江西，在豫章形成大族，晋代以后又在关中兴起。南北朝到五代，族人散布到内蒙古、湖南、广东；明清时，畲族雷氏由广东、福建迁入浙江南部山区，清代也有雷姓移居海外。如今以四川、陕西、湖北、湖南为多。
-    en: In Qin and Han times the Lei moved from Henan to Anhui and Jiangxi, becoming a great family of Yuzhang, and after the Jin they also rose in central Shaanxi. By the tenth century they had reached Inner Mongolia, Hunan and Guangdong. She families of the name moved from Guangdong and Fujian into the hills of southern Zhejiang in the Ming and Qing, and emigration overseas began in the Qing. The name is now commonest in Sichuan, Shaanxi, Hubei and Hunan.
+    en: In Qin and Han times the Lei moved from Henan to Anhui and Jiangxi, becoming a great family of Yuzhang, and after the Jin they also rose in central Shaanxi. By the tenth century they had reached Inner Mongolia, Hunan and Guangdong. Lei families of the She people moved from Guangdong and Fujian into the hills of southern Zhejiang in the Ming and Qing, and emigration overseas began in the Qing. The name is now commonest in Sichuan, Shaanxi, Hubei and Hunan.
 figures:
   - name: { zh: 雷义, en: Lei Yi }
     era: easternHan

@@ -19,7 +19,7 @@ trivia:
   en: The He were once the Qing, “celebrate”. When that became taboo as the name of a Han emperor’s father, they switched to a word meaning “congratulate”.
 origins:
   - zh: 贺姓由庆姓避讳改来。庆氏出自姜姓，是齐桓公的后代，以祖先的名字为氏；春秋时，庆克之子庆封在齐国获罪，逃到吴国，后裔辗转定居会稽山阴，即今浙江绍兴。东汉安帝的父亲名叫刘庆，侍中庆纯便改用同义的“贺”字为姓。《通志》把改姓的人记作庆质。
-    en: He replaced the surname Qing because of an imperial taboo. The Qing descended from Duke Huan of Qi, of the Jiang clan, and were named after a forebear. Qing Feng, son of Qing Ke, fled in disgrace to the state of Wu, and his descendants eventually settled at Shanyin in Kuaiji, today’s Shaoxing. The father of Emperor An of the Eastern Han was called Liu Qing, so the courtier Qing Chun took the near-synonym He. The Tongzhi gives his name as Qing Zhi.
+    en: The surname He replaced Qing because of an imperial taboo. The Qing descended from Duke Huan of Qi, of the Jiang clan, and were named after a forebear. Qing Feng, son of Qing Ke, fled in disgrace to the state of Wu, and his descendants eventually settled at Shanyin in Kuaiji, today’s Shaoxing. The father of Emperor An of the Eastern Han was called Liu Qing, so the courtier Qing Chun took the near-synonym He. The Tongzhi gives his name as Qing Zhi.
   - zh: 宋代词人贺铸另有说法，自称远祖是王子庆忌，家乡的镜湖本叫“庆湖”，因此自号庆湖遗老。《宋史》记下此说，也说不知他有什么根据。
     en: The Song poet He Zhu had his own version. He claimed descent from a prince named Qingji and said that Mirror Lake at Shaoxing had once been Lake Qing. The History of Song records this, adding that nobody knew his evidence.
   - zh: 北方的贺姓有不少出自鲜卑。北魏时，贺兰氏、贺赖氏都改为单姓贺，以河南为郡望。
@@ -37,7 +37,7 @@ halls:
       en: The name recalls He Zhizhang, who called himself the Wild Man of Siming, after a mountain range in eastern Zhejiang.
 migration:
   - zh: 与许多由北向南的姓不同，贺姓先在江南成名，从三国到唐代，会稽贺氏人物不绝。北魏以后，北方贺氏也多了起来，宋代在山西、河南、山东都有仕宦之家。宋明间贺姓已遍及各地，以山西、陕西、湖南最密集，今天仍以湖南、山西为多。
-    en: Unlike the many names that spread from north to south, He first won fame south of the Yangtze, where the Kuaiji family produced notable men from the Three Kingdoms to the Tang. Northern bearers multiplied after the Northern Wei, and by the Song there were official families in Shanxi, Henan and Shandong. In the Song and Ming the name was densest in Shanxi, Shaanxi and Hunan, and Hunan and Shanxi still lead.
+    en: Unlike the many names that spread from north to south, this one first won fame south of the Yangtze, where the Kuaiji family produced notable men from the Three Kingdoms to the Tang. Northern bearers multiplied after the Northern Wei, and by the Song there were official families in Shanxi, Henan and Shandong. In the Song and Ming the name was densest in Shanxi, Shaanxi and Hunan, and Hunan and Shanxi still lead.
 figures:
   - name: { zh: 贺齐, en: He Qi }
     era: threeKingdoms

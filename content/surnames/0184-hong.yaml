@@ -41,7 +41,7 @@ halls:
       en: The Hall of Six Cassias, shared with the Jiang, Weng, Fang, Gong and Wang in memory of the six Weng brothers.
 migration:
   - zh: 三国时洪姓已在安徽立足，唐代进入福建。宋代以江西最多，明代重心转到浙江、安徽、福建。北宋的长泰知县洪仁璲被尊为漳州洪氏始祖，后裔在清代迁居台湾南投草屯；金门洪氏则在明末移居澎湖。今天洪姓多在台湾、广东、福建、浙江，在新加坡和马来西亚常拼作Ang。
-    en: The Hong were established in Anhui by the Three Kingdoms and entered Fujian in the Tang. Jiangxi had most of them in the Song, and Zhejiang, Anhui and Fujian in the Ming. Those of Zhangzhou descend from Hong Rensui, a Song magistrate, and some settled at Caotun in central Taiwan in the Qing; others had left Kinmen for Penghu at the end of the Ming. The name is now common in Taiwan, Guangdong, Fujian and Zhejiang, and, spelt Ang, in Singapore and Malaysia.
+    en: The Hong were established in Anhui by the Three Kingdoms and entered Fujian in the Tang. Jiangxi had most of them in the Song, and Zhejiang, Anhui and Fujian in the Ming. Those of Zhangzhou honour Hong Rensui, a Northern Song magistrate of Changtai, as their founder, and some settled at Caotun in central Taiwan in the Qing; others had left Kinmen for Penghu at the end of the Ming. The name is now common in Taiwan, Guangdong, Fujian and Zhejiang, and, spelt Ang, in Singapore and Malaysia.
 figures:
   - name: { zh: 洪矩, en: Hong Ju }
     era: threeKingdoms
@@ -51,8 +51,8 @@ figures:
   - name: { zh: 洪皓, en: Hong Hao }
     era: song
     note:
-      zh: 出使金国被扣十五年而不屈，宋高宗说苏武也不过如此。
-      en: Envoy held by the Jurchen Jin for fifteen years without yielding; his emperor ranked him with the Han hero Su Wu.
+      zh: 出使金国被扣十五年而不屈，宋高宗说即使苏武也不能胜过他。
+      en: Envoy held by the Jurchen Jin for fifteen years without yielding; his emperor said that even the Han hero Su Wu could not surpass him.
   - name: { zh: 洪兴祖, en: Hong Xingzu }
     era: song
     note:

@@ -59,7 +59,7 @@ figures:
     era: song
     note:
       zh: 邠州长官，仁厚清廉。相传群鹤飞临官署，百姓画《来鹤图》颂扬他。
-      en: Kindly prefect of Binzhou. When cranes circled his office all day, the people had the scene painted in his honour.
+      en: Kindly and honest prefect of Binzhou. Cranes are said to have flocked to his office, and the people had the scene painted in his honour.
   - name: { zh: 龙太初, en: Long Taichu }
     era: song
     note:

@@ -21,7 +21,7 @@ trivia:
   en: Caught in the rain while visiting Li Ziyun in Hainan, the poet Su Dongpo walked home in a farmer’s hat and clogs, trailed by laughing children.
 origins:
   - zh: 黎姓以国为氏。黎是商代的诸侯国，在今山西长治一带，《尚书》中的“西伯戡黎”，说的就是周文王攻打它。周代仍有黎侯，今黎城县有其故城；受封者一说是帝尧之后，一说是商汤之后。春秋时黎地并入晋国，子孙以国名为姓，古时也写作“犁”。
-    en: The Li are named after a state of Shang times near today’s Changzhi in Shanxi, whose conquest by King Wen of Zhou gives its title to a chapter of the Book of Documents. There were still lords of Li under the Zhou, seated in what is now Licheng County and said to descend either from Emperor Yao or from the founder of the Shang. When Jin absorbed the state in the Spring and Autumn period, its people kept the name.
+    en: The Li are named after a state of Shang times near today’s Changzhi in Shanxi, whose conquest by King Wen of Zhou gives its title to a chapter of the Book of Documents. There were still lords of Li under the Zhou, seated in what is now Licheng County and said to descend either from Emperor Yao or from the founder of the Shang. When Jin absorbed the state in the Spring and Autumn period, its ruling family kept the name, which was once also written 犁.
   - zh: 再往上追溯，便是传说了。《风俗通》说黎氏是上古部族九黎的后裔；许多黎氏族谱则奉颛顼之孙北正黎为始祖，说后人以他的名字为氏。
     en: Earlier than that there is only legend. The Han work Fengsu Tongyi derives the family from the ancient Nine Li tribes, while many genealogies begin with an official named Li, a grandson of Emperor Zhuanxu, whose name his descendants took.
   - zh: 此外，春秋时齐国大夫黎弥一族以齐国的黎邑为氏，与黎国无关；北魏时，鲜卑素黎氏也改姓黎。
