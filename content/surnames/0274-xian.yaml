@@ -22,7 +22,7 @@ commanderies:
 halls: []
 migration:
   - zh: 咸姓以汝南为郡望，唐代有一家世居东海临朐。明代山东莱阳的咸氏出了多位学官和一名进士。
-    en: The recognised seat was Runan in Henan, while one Tang family had lived for generations at Linqu in the east. In the Ming the Xian of Laiyang, in Shandong, produced several teachers in state schools and a metropolitan graduate.
+    en: The recognised seat was Runan in Henan, while one Tang family had lived for generations at Linqu in Donghai. In the Ming the Xian of Laiyang, in Shandong, produced several teachers in state schools and a metropolitan graduate.
 figures:
   - name: { zh: 咸宣, en: Xian Xuan }
     era: westernHan

@@ -23,7 +23,7 @@ halls:
   - name: 永思堂
     note:
       zh: 浙江诸暨郦氏旧日的总祠，明万历年间由族人合力建成。
-      en: The Hall of Lasting Remembrance was the chief shrine of the Li of Zhuji in Zhejiang, built by the whole lineage in the late sixteenth century.
+      en: The Hall of Lasting Remembrance was the chief shrine of the Li of Zhuji in Zhejiang, built by the whole lineage in the Wanli reign of the Ming.
 migration:
   - zh: 汉初郦氏居于今河南的陈留，后有一支迁到范阳，即今河北涿州一带，东汉至北魏名人辈出。宋代见于湖北江陵。据族谱记载，另有族人在南宋初年定居浙江绍兴、诸暨，诸暨至今有不少郦姓村落。
     en: From Chenliu in Henan a branch moved to Fanyang, around Zhuozhou in Hebei, and flourished there from the Eastern Han to the Northern Wei. The name appears at Jiangling in Hubei in the Song. Genealogies say that others settled at Shaoxing and Zhuji in Zhejiang in the twelfth century, and Zhuji still has many Li villages.

@@ -12,7 +12,7 @@ englishMeaning: name of an ancient river
 spellings: []
 trivia:
   zh: 浙江桐乡的濮院镇因濮家得名，镇上两棵八百多岁的银杏，相传是南宋濮凤亲手所种。
-  en: The silk town of Puyuan in Zhejiang is named after this family. Its two ancient ginkgos are said to have been planted by Pu Feng, who settled there in 1129.
+  en: The town of Puyuan in Zhejiang is named after this family. Its two ginkgos, over 800 years old, are said to have been planted by Pu Feng of the Southern Song.
 origins:
   - zh: 濮姓来自卫国的濮邑。《通志》说，卫国有大夫以濮为食邑，后人因以为氏，其地在今河南濮阳一带。《百家姓考略》则说，上古陆终的一支后裔住在濮地，因而姓濮。
     en: The name comes from Pu, a town of the ancient state of Wei near present-day Puyang in Henan. The Tongzhi says that a noble of Wei held it as his fief and that his heirs took its name. The Baijiaxing Kaolüe says instead that descendants of the legendary Luzhong were named for living there.

@@ -11,8 +11,8 @@ otherOriginTags: [residence]
 englishMeaning: name of a county in Henan
 spellings: []
 trivia:
-  zh: 北宋郏亶因治水被罢官，回乡照自己的方案修圩种田，大获丰收，凭这份成绩复了职。
-  en: Dismissed over his water-control scheme, Jia Dan of the Song tried it on the fields beside his home. The harvest was so good that he got his post back.
+  zh: 北宋郏亶因治水被罢官，回乡照自己的方案修圩种田，大获丰收，凭这份成绩重获起用。
+  en: Dismissed over his water-control scheme, Jia Dan of the Song tried it on the fields beside his home. The harvest was so good that he was recalled to office.
 origins:
   - zh: 郏姓出自春秋时的郑国。郑国大夫郏张见于《左传》，姓书说他的先人受封于郏，便以封地为氏，《古今姓氏书辩证》认为其地就是今天的河南郏县。另一说与周朝的都城有关：周成王把九鼎安放在郏鄏，即今洛阳一带，住在那里的人以地为氏。
     en: The Jia come from the state of Zheng. Jia Zhang, one of its nobles, appears in the Zuo Zhuan, and the surname books say that his forebears were named after their fief, which the Gujin Xingshi Shu Bianzheng identifies with today’s Jia County in Henan. Another account looks to Jiaru, at Luoyang, where King Cheng of Zhou installed the nine royal cauldrons, and says that its residents took the name.
