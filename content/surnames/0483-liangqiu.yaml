@@ -12,7 +12,7 @@ englishMeaning: null
 spellings: []
 trivia:
   zh: 汉宣帝命人在麒麟阁画了十一位功臣，讲《易经》的梁丘贺与苏武同在其中。
-  en: When Emperor Xuan of Han had eleven great ministers painted in the Unicorn Pavilion, one was Liangqiu He, a teacher of the Book of Changes.
+  en: Emperor Xuan of Han had eleven great ministers painted in the Unicorn Pavilion, among them the envoy Su Wu and Liangqiu He, a teacher of the Book of Changes.
 origins:
   - zh: 梁丘是以邑为氏的复姓，古书里也写作“梁邱”。春秋时，齐国有位大夫以梁丘为封邑，子孙便以邑名为氏，齐景公身边的梁丘据就出自这一家。到了西汉，琅琊诸县（今属山东）的梁丘贺以《易》学成名，《汉书·艺文志》把梁丘与施、孟并列为传《易经》的三家。
     en: Liangqiu was the estate of an officer of Qi in the Spring and Autumn period, and his descendants took its name; old books also write it with a variant second character. Liangqiu Ju, companion of Duke Jing, was of this house. In the Western Han, Liangqiu He of Zhu County in Langya, Shandong, won fame for his reading of the Book of Changes, and the Book of Han lists the Liangqiu with the Shi and the Meng as its three schools.
