@@ -15,7 +15,7 @@ trivia:
   en: Defending Jinan, Tie Xuan feigned surrender and hung an iron slab over the gate for the future Yongle Emperor. It was dropped a moment too soon.
 origins:
   - zh: 铁姓来源不一，古代姓书没有讲明它的始祖，《姓氏急就篇》只记下隋代有铁士雄。铁也是回族的姓氏，据说有的由“铁木儿”一类名字简化而来，有的因祖上以冶铁为业。元代龙泉的铁柱云，父亲名叫沙板，是当地的达鲁花赤，任满后就在那里安了家。
-    en: Tie has more than one source, and the old surname books name no founder, noting only a Tie Shixiong under the Sui. It is also a Hui Muslim surname, said in some families to be shortened from a name such as Temür, and in others to recall the trade of iron-working. One Yuan bearer, Tie Zhuyun, was the son of Shaban, an overseer for the Mongol government who settled at Longquan when his term ended.
+    en: Tie has more than one source, and the old surname books name no founder. The Xingshi Jijiu Pian notes only a Tie Shixiong under the Sui. It is also a Hui Muslim surname, said in some families to be shortened from a name such as Temür, and in others to recall the trade of iron-working. One Yuan bearer, Tie Zhuyun, was the son of Shaban, an overseer for the Mongol government who settled at Longquan when his term ended.
 commanderies: []
 halls: []
 migration:
