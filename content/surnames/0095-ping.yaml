@@ -14,7 +14,7 @@ spellings:
   - { text: Pyeong, languages: [korean], regions: [korea] }
 trivia:
   zh: 《汉书》说，汉朝开国以来，父子都做到宰相的只有韦、平两家。平家父子就是平当和平晏。
-  en: 'The Book of Han says that only two families saw both father and son become chancellor: the Wei, and the Ping, with Ping Dang and Ping Yan.'
+  en: 'The Book of Han says that only two Western Han families saw both father and son become chancellor: the Wei, and the Ping, with Ping Dang and Ping Yan.'
 origins:
   - zh: 平姓出自战国时的韩国公族，属姬姓。韩哀侯的小儿子婼以平邑为食邑；秦灭韩后，族人迁到下邑，以旧日封邑为氏。《万姓统谱》还记有一说，认为平姓是齐国名相晏婴的后代，因为他又称晏平仲。
     en: The Ping come from the ruling house of Han, one of the Warring States and a branch of the Ji clan. Chuo, youngest son of Marquis Ai, held the town of Ping. When Qin conquered Han, the family moved to Xiayi and went by the name of its old fief. The Wanxing Tongpu also records a descent from Yan Ying, the famous minister of Qi, who was known as Yan Pingzhong.
@@ -25,8 +25,8 @@ commanderies:
 halls:
   - name: 河内堂
 migration:
-  - zh: 西汉时，平当的祖父因家产百万，从下邑迁到长安附近的平陵。后世子孙又迁往燕郡蓟县，即今北京，北朝的平恒、平鉴都是那里人。如今河南最多。
-    en: Under the Western Han, Ping Dang’s grandfather was moved, as a man of great wealth, from Xiayi to Pingling near the capital. Later descendants went on to Ji in Yan Commandery, today’s Beijing, the home of Ping Heng and Ping Jian in the Northern Dynasties. Henan now has the most.
+  - zh: 西汉时，平当的祖父因家产百万，从下邑迁到长安附近的平陵。据《古今姓氏书辩证》，后世子孙又迁往燕郡蓟县，即今北京，北朝的平恒、平鉴都是那里人。如今河南最多。
+    en: Under the Western Han, Ping Dang’s grandfather was moved, as a man of great wealth, from Xiayi to Pingling near the capital. The Gujin Xingshi Shu Bianzheng says that later descendants went on to Ji in Yan Commandery, today’s Beijing, the home of Ping Heng and Ping Jian in the Northern Dynasties. Henan now has the most.
 figures:
   - name: { zh: 平当, en: Ping Dang }
     era: westernHan

@@ -28,8 +28,8 @@ commanderies:
 halls:
   - name: 天水堂
 migration:
-  - zh: 汉代狄山的子孙世居天水。后秦大臣狄伯支（姓书写作伯文）的后人迁到太原，狄仁杰就出自这一支。宋代湖南长沙、明代江苏溧阳都有狄姓进士，如今以江苏最多。
-    en: The descendants of Di Shan of the Han lived for generations at Tianshui in Gansu. Those of Di Bozhi (Bowen in the surname books), a minister of the Later Qin, moved to Taiyuan, and Di Renjie came from this branch. There were graduates at Changsha in the Song and at Liyang in Jiangsu in the Ming. Jiangsu has the most today.
+  - zh: 据《元和姓纂》，汉代狄山的子孙世居天水；后秦大臣狄伯支（姓书写作伯文）的后人迁到太原，狄仁杰就出自这一支。宋代湖南长沙、明代江苏溧阳都有狄姓进士，如今以江苏最多。
+    en: According to the Yuanhe Xingzuan, the descendants of Di Shan of the Han lived for generations at Tianshui in Gansu; those of Di Bozhi (Bowen in the surname books), a minister of the Later Qin, moved to Taiyuan, and Di Renjie came from this branch. There were graduates at Changsha in the Song and at Liyang in Jiangsu in the Ming. Jiangsu has the most today.
 figures:
   - name: { zh: 狄黑, en: Di Hei }
     era: springAutumn

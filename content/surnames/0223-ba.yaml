@@ -36,7 +36,7 @@ figures:
   - name: { zh: 巴宁, en: Ba Ning }
     era: warringStates
     note:
-      zh: 魏国将领，战前勘察地形，主帅把功劳归于他，事见《战国策》。
+      zh: 魏国将领，战前勘察地形，主帅把一部分功劳归于他，事见《战国策》。
       en: An officer of Wei whose commander credited a victory in part to his scouting of the ground.
   - name: { zh: 巴肃, en: Ba Su }
     era: easternHan

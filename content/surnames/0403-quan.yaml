@@ -26,8 +26,8 @@ commanderies:
 halls:
   - name: 天水堂
 migration:
-  - zh: 楚国先把权人迁到那处，在今湖北荆门一带。秦灭楚后迁徙大姓到陇西，权氏从此定居天水。到唐代，天水权氏已有分支住在长安和润州丹徒，即今江苏镇江。今天以陕西最多。
-    en: Chu first removed the people of Quan to Nachu, near Jingmen in Hubei. When Qin conquered Chu it deported the great families to the north-west, and the Quan settled at Tianshui in Gansu. By the Tang there were branches in the capital, Chang’an, and at Dantu, now Zhenjiang in Jiangsu. Shaanxi has the most today.
+  - zh: 楚国先把权人迁到那处，在今湖北荆门一带。据宋代姓书，秦灭楚后迁徙大姓到陇西，权氏从此定居天水。到唐代，天水权氏已有分支住在长安和润州丹徒，即今江苏镇江。今天以陕西最多。
+    en: Chu first removed the people of Quan to Nachu, near Jingmen in Hubei. Song surname books say that when Qin conquered Chu it deported the great families to the north-west, and the Quan settled at Tianshui in Gansu. By the Tang there were branches in the capital, Chang’an, and at Dantu, now Zhenjiang in Jiangsu. Shaanxi has the most today.
 figures:
   - name: { zh: 权翼, en: Quan Yi }
     era: sixteenKingdoms
