@@ -12,7 +12,7 @@ englishMeaning: to continue
 spellings: []
 trivia:
   zh: 晋代学者续咸是名臣杜预的学生，精通经学和法律，在乱世中活到了九十七岁。
-  en: Xu Xian, a master of both the classics and the law, lived through the collapse of the Western Jin and reached the age of ninety-seven.
+  en: Xu Xian, a pupil of the Jin statesman Du Yu and a master of both the classics and the law, lived through an age of turmoil to reach ninety-seven.
 origins:
   - zh: 续姓出自姬姓，以邑为氏。春秋时晋国大夫狐鞫居的封邑在续，人称续简伯，后代便姓续。《元和姓纂》和《通志》还记下另一种传说：舜有七位朋友，其中一位叫续牙，续姓是他的后人。
     en: The Xu are a branch of the Ji clan, named after a fief. In the Spring and Autumn period Hu Juju, a nobleman of Jin in today’s Shanxi, held the estate of Xu and was known as Xu Jianbo. The Yuanhe Xingzuan and the Tongzhi also record a legend that the family descends from Xu Ya, one of the seven friends of the sage-king Shun.
