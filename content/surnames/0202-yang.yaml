@@ -14,7 +14,7 @@ spellings:
   - { text: Yeung, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 东汉太守羊续把下属送的鱼挂在庭中，那人再来送，他就拿出先前那条。“悬鱼”从此成了清廉的典故。
-  en: Given a fish by a subordinate, the Han governor Yang Xu hung it in his courtyard. When the man brought another, Yang showed him the first, and the gifts stopped.
+  en: Given a fish by a subordinate, the Han governor Yang Xu hung it in his yard and showed it to him when he brought another. “Hanging the fish” came to mean integrity.
 origins:
   - zh: 羊姓出自春秋时晋国的羊舌氏。羊舌本是封邑的名字，受封的大夫以邑为氏，名臣叔向就出自这一家；春秋末年，后人去掉“舌”字，单称羊氏。《古今姓氏书辩证》另有一说，认为羊氏是周代官职“羊人”的后代，以官为氏。
     en: This Yang family descends from the Yangshe, nobles of the state of Jin in Shanxi who were named after their estate and who produced the statesman Shuxiang. At the end of the Spring and Autumn period their descendants dropped the second syllable. The Song study Gujin Xingshi Shu Bianzheng instead derives the name from the yangren, a Zhou officer in charge of sheep.

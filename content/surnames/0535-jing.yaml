@@ -27,7 +27,7 @@ commanderies:
 halls: []
 migration:
   - zh: 《元和姓纂》说，敬教在平阳做官，子孙就此安家。隋唐时的敬氏名人多出自山西南部的平阳、河东。后来河东一支迁到河北易水，金、元两代都有人身居高位。如今敬姓以四川最多。
-    en: The Tang register Yuanhe Xingzuan says that the family settled in Pingyang when Jing Jiao held office there. Most eminent Jing of the Sui and Tang came from Pingyang and Hedong in southern Shanxi. A Hedong branch moved to the Yi River in Hebei and held high office under the Jurchen Jin and the Yuan. Sichuan now has the most bearers.
+    en: The Tang register Yuanhe Xingzuan says that the family settled in Pingyang when Jing Jiao held office there. Most eminent Jing of the Sui and Tang came from Pingyang and Hedong in southern Shanxi. A Hedong branch moved to Yishui in Hebei and held high office under the Jurchen Jin and the Yuan. Sichuan now has the most bearers.
 figures:
   - name: { zh: 敬播, en: Jing Bo }
     era: tang

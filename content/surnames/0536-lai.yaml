@@ -24,8 +24,8 @@ commanderies:
 halls:
   - name: 平阳堂
 migration:
-  - zh: 秦末，来氏迁到今河南新野；来歙的后人有一支移居江都，即今江苏扬州，在隋唐显赫一时。南宋时，来廷绍赴任绍兴知府，途中病逝于萧山，家人就地落籍，发展为长河的大族。如今来姓以浙江最多。
-    en: The family moved to Xinye in Henan at the end of the Qin. Descendants of Lai Xi later settled at Jiangdu, now Yangzhou, and rose high in the Sui and Tang. In the Southern Song, Lai Tingshao died at Xiaoshan on his way to govern Shaoxing; his family stayed and grew into the great lineage of Changhe, across the river from Hangzhou. Zhejiang has the most bearers today.
+  - zh: 据宋代姓书，来氏在秦末迁到今河南新野；来歙的后人有一支移居江都，即今江苏扬州，在隋唐显赫一时。南宋时，来廷绍赴任绍兴知府，途中病逝于萧山，家人就地落籍，发展为长河的大族。如今来姓以浙江最多。
+    en: Song surname books say that the family moved to Xinye in Henan at the end of the Qin, and that descendants of Lai Xi later settled at Jiangdu, now Yangzhou, and rose high in the Sui and Tang. In the Southern Song, Lai Tingshao died at Xiaoshan on his way to govern Shaoxing; his family stayed and grew into the great lineage of Changhe, across the river from Hangzhou. Zhejiang has the most bearers today.
 figures:
   - name: { zh: 来歙, en: Lai Xi }
     era: easternHan
