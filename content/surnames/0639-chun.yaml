@@ -16,8 +16,8 @@ trivia:
 origins:
   - zh: 东汉的《风俗通》说，战国时楚相黄歇号春申君，子孙取封号的头一个字为氏。《通志》沿用此说，把它归入以邑为氏。春申君起初封在淮北，后来改封江东，在吴国故都，即今苏州，建起自己的都邑。
     en: The Han-dynasty Fengsu Tongyi says that descendants of Huang Xie, chancellor of Chu in the Warring States period, took the first character of his title, Lord Chunshen. The Tongzhi agrees, though it takes Chun to be the name of a fief. His lands lay first north of the Huai and later south of the lower Yangtze, where he made his seat at the old capital of Wu, now Suzhou.
-  - zh: 《吕氏春秋》里另有一位齐国的春居，年代比春申君还早，所以这个姓未必只有一个来源。
-    en: The Annals of Lü Buwei mentions a Chun Ju of Qi who lived before Lord Chunshen, so the name may have more than one source.
+  - zh: 《吕氏春秋》里另有一位齐国的春居，年代比春申君还早，所以这个姓未必只有一个来源。不过《新序》记同一件事，把他写作香居。
+    en: The Annals of Lü Buwei mentions a Chun Ju of Qi who lived before Lord Chunshen, so the name may have more than one source. The Han collection Xinxu, however, tells the same story of a Xiang Ju.
 commanderies: []
 halls: []
 migration:
