@@ -26,7 +26,7 @@ halls:
   - name: 东海堂
 migration:
   - zh: 东汉茅容的后人居住在河南陈留和江苏晋陵，另有一支住在广陵。宋代的茅姓见于泰州、全椒和福建仙游，明代以浙江归安一支最有名。如今江苏的茅姓最多。
-    en: Descendants of Mao Rong of the Eastern Han lived at Chenliu in Henan and Jinling in Jiangsu, with another branch at Guangling. Song families are recorded at Taizhou, Quanjiao and Xianyou in Fujian, and the best-known Ming line at Gui’an in Zhejiang. Jiangsu has the most today.
+    en: Descendants of Mao Rong of the Eastern Han lived at Chenliu in Henan and Jinling, now Changzhou in Jiangsu, with another branch at Guangling. Song families are recorded at Taizhou, Quanjiao and Xianyou in Fujian, and the best-known Ming line at Gui’an in Zhejiang. Jiangsu has the most today.
 figures:
   - name: { zh: 茅焦, en: Mao Jiao }
     era: qin

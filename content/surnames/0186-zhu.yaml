@@ -25,8 +25,8 @@ commanderies:
   - { name: 琅琊, province: CN-SD }
 halls: []
 migration:
-  - zh: 诸姓的郡望在山东琅琊，人物却多出江南。《通志》说宋代吴郡有此姓；明代以浙江余姚一支最盛，其中有人迁到杭州的仁和，苏州、昆山也有族人。如今仍以浙江最多。
-    en: Although its traditional seat is Langya in Shandong, the family’s notables come mostly from the lower Yangtze. The Tongzhi found the name around Suzhou in the Song. Under the Ming the Yuyao branch in Zhejiang was prominent and sent an offshoot to Hangzhou, with others at Suzhou and Kunshan. Zhejiang still has the most.
+  - zh: 诸姓的郡望在山东琅琊，人物却多出江南。《通志》说宋代吴郡有此姓，不过注音为“遮”；明代以浙江余姚一支最盛，其中有人迁到杭州的仁和，苏州、昆山也有族人。如今仍以浙江最多。
+    en: Although its traditional seat is Langya in Shandong, the family’s notables come mostly from the lower Yangtze. The Tongzhi found the name around Suzhou in the Song, though with the reading Zhe. Under the Ming the Yuyao branch in Zhejiang was prominent and sent an offshoot to Hangzhou, with others at Suzhou and Kunshan. Zhejiang still has the most.
 figures:
   - name: { zh: 诸观, en: Zhu Guan }
     era: ming

@@ -35,7 +35,7 @@ figures:
     era: ming
     note:
       zh: 靖安人，小吏出身，任苏州知府十三年，惩治奸吏，奏减重赋，百姓称为“青天”。
-      en: Former clerk from Jing’an who governed Suzhou for thirteen years, punishing corrupt staff and winning cuts in its heavy taxes.
+      en: Former clerk from Jing’an who governed Suzhou for thirteen years, punishing corrupt staff and winning cuts in its heavy taxes. The people called him “Clear Sky”, their name for a just official.
   - name: { zh: 况叔祺, en: Kuang Shuqi }
     era: ming
     note:

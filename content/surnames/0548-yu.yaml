@@ -13,7 +13,7 @@ englishMeaning: jade
 spellings:
   - { text: Ok, languages: [korean], regions: [korea] }
 trivia:
-  zh: 玉姓今天读 yù，古代姓氏书却注音为 sù，还特意说明“与宝玉字不同”。
+  zh: 玉姓今天读 yù，古代姓氏书却注音为 sù，《万姓统谱》还特意说明“与宝玉字不同”。
   en: Today this surname is read yù, “jade”. The old surname books read it sù, and one insists that it is not the word for jade at all.
 origins:
   - zh: 《元和姓纂》说，玉姓由复姓公玉简化而来，是公玉带的后人。据《史记》，公玉带是济南人，曾向汉武帝献上一幅据称出自黄帝时代的明堂图。这一支古时读 sù，东汉的玉况即属此姓。另有一说，认为玉姓出自楚国掌管玉玺的官“玉尹”。
