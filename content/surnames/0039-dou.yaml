@@ -31,8 +31,8 @@ halls:
       zh: 五代窦禹钧是燕山脚下的渔阳人，世称窦燕山，以教子有方闻名。
       en: Recalls Dou Yujun of the Five Dynasties, a model father known as Dou Yanshan after the mountains by his native Yuyang.
 migration:
-  - zh: 窦氏先居晋国的平阳，秦时避难到清河观津，西汉宣帝时又迁往扶风平陵，两汉间出了好几位皇后。宋代近半数窦姓住在河北，明代重心移到山东、江苏、山西。如今江苏仍多，2013年的统计则以山东居首。
-    en: The Dou lived at Pingyang in the state of Jin, fled the Qin to Guanjin in Hebei, and under Emperor Xuan of the Han moved to Pingling in Fufeng, Shaanxi. They gave the Han several empresses. In the Song nearly half lived in Hebei; by the Ming the centre had shifted to Shandong, Jiangsu and Shanxi. Jiangsu still has many, and a count of 2013 put Shandong first.
+  - zh: 据唐宋姓书，窦氏先居晋国的平阳，秦时避难到清河观津，西汉宣帝时又迁往扶风平陵。两汉间窦家出了好几位皇后。宋代近半数窦姓住在河北，明代重心移到山东、江苏、山西。如今江苏仍多，2013年的统计则以山东居首。
+    en: According to Tang and Song surname books, the Dou lived at Pingyang in the state of Jin, fled the Qin to Guanjin in Hebei, and under Emperor Xuan of the Han moved to Pingling in Fufeng, Shaanxi. They gave the Han several empresses. In the Song nearly half lived in Hebei; by the Ming the centre had shifted to Shandong, Jiangsu and Shanxi. Jiangsu still has many, and a count of 2013 put Shandong first.
 figures:
   - name: { zh: 窦太后, en: Empress Dowager Dou }
     era: westernHan

@@ -31,8 +31,8 @@ halls:
       zh: 堂名让人想起岑文本：他十四岁为父申冤，官员命他当场作《莲花赋》，写成后满座赞叹。
       en: The Hall of the Lotus Rhapsody recalls Cen Wenben. Pleading his father’s case at fourteen, he was told to compose on the lotus, and astonished the whole tribunal.
 migration:
-  - zh: 东汉末年岑晊因党锢之祸出逃，家族从南阳迁到吴郡、盐官，南朝时又移居江陵。明代浙江的岑姓最多。在广西，岑氏世代担任田州、泗城、思恩等地的土官，方志称其始祖岑仲淑是随狄青南征的余姚人。如今广西人数居首。
-    en: When Cen Zhi fled a purge late in the Han, the family left Nanyang for the Suzhou region and Yanguan in Zhejiang, later moving to Jiangling in Hubei. Zhejiang had the most Cen in the Ming. In Guangxi, Cen families ruled Tianzhou, Sicheng and Si’en as hereditary native chiefs; a local gazetteer says that their founder, Cen Zhongshu, came from Zhejiang with the Song general Di Qing. Guangxi now has the most.
+  - zh: 东汉末年岑晊因党锢之祸出逃，死在江夏山中；《元和姓纂》说他的子孙迁到浙江盐官，南朝时又移居江陵。明代浙江的岑姓最多。在广西，岑氏世代担任田州、泗城、思恩等地的土官，方志称其始祖岑仲淑是随狄青南征的余姚人。如今广西人数居首。
+    en: Cen Zhi fled a purge late in the Han and died in the hills of Jiangxia. The Yuanhe Xingzuan says that his descendants moved to Yanguan in Zhejiang and, under the southern dynasties, to Jiangling in Hubei. Zhejiang had the most Cen in the Ming. In Guangxi, Cen families ruled Tianzhou, Sicheng and Si’en as hereditary native chiefs; a local gazetteer says that their founder, Cen Zhongshu, came from Zhejiang with the Song general Di Qing. Guangxi now has the most.
 figures:
   - name: { zh: 岑彭, en: Cen Peng }
     era: easternHan

@@ -33,7 +33,7 @@ figures:
     era: warringStates
     note:
       zh: 赵国宦者令，向赵王推荐了蔺相如。
-      en: Head of the palace attendants in Zhao, who recommended Lin Xiangru to the king.
+      en: Head of the palace eunuchs in Zhao, who recommended Lin Xiangru to the king.
   - name: { zh: 缪肜, en: Miao Rong }
     era: easternHan
     note:

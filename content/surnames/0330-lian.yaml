@@ -37,7 +37,7 @@ halls:
   - name: 武功堂
 migration:
   - zh: 连氏以山西上党为祖地，襄垣至今有连氏祠堂。福建的族谱说，唐末中和年间一支从光州固始避乱入闽。后来渡台的多来自漳州、泉州，清康熙年间连兴位即由漳州迁居台南。现在福建的连姓最多。
-    en: The Lian regard Shangdang in Shanxi as their homeland, and an ancestral hall still stands there at Xiangyuan. Fujian genealogies say that one branch fled there from Gushi in Henan in the 880s. Most who later crossed to Taiwan came from Zhangzhou and Quanzhou, among them Lian Xingwei, who settled in Tainan in the Kangxi reign. Fujian has the most Lian today.
+    en: The Lian regard Shangdang in Shanxi as their homeland, and an ancestral hall still stands there at Xiangyuan. Fujian genealogies say that one branch fled from Gushi in Henan to Fujian in the 880s. Most who later crossed to Taiwan came from Zhangzhou and Quanzhou, among them Lian Xingwei, who settled in Tainan in the Kangxi reign. Fujian has the most Lian today.
 figures:
   - name: { zh: 连称, en: Lian Cheng }
     era: springAutumn
