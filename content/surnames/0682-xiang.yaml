@@ -17,8 +17,8 @@ trivia:
 origins:
   - zh: 广东香姓相传由查姓改来。族中传说，南宋末年查开祥护卫幼主南下，宋亡后隐居东莞茶山，改姓为香。
     en: The Xiang of Guangdong hold that their name was changed from Zha. Family tradition says that Zha Kaixiang escorted the last boy emperors of the Song on their flight south, and after the dynasty fell hid at Chashan in Dongguan under the new surname.
-  - zh: 在此之前已有香姓。宋代《古今姓氏书辩证》记载，到南方做官的人说两广有香氏，但不知道得姓的缘由；作者又从《新序》里找到战国时齐国的香居，据此认为这个姓先秦就有。
-    en: The surname itself is older. The Gujin Xingshi Shu Bianzheng, written earlier in the Song, reports that officials back from the south spoke of Xiang families in Guangdong and Guangxi, of unknown origin. Its author found a Xiang Ju of Qi in the Han collection Xinxu, and concluded that the name already existed in the Warring States period.
+  - zh: 在此之前已有香姓。宋代《古今姓氏书辩证》记载，到南方做官的人说两广有香氏，但不知道得姓的缘由；作者又从《新序》里找到战国时齐国的香居，据此认为这个姓先秦就有。不过更早的《吕氏春秋》记同一件事，把他写作春居。
+    en: The surname itself is older. The Gujin Xingshi Shu Bianzheng, written earlier in the Song, reports that officials back from the south spoke of Xiang families in Guangdong and Guangxi, of unknown origin. Its author found a Xiang Ju of Qi in the Han collection Xinxu, and concluded that the name already existed in the Warring States period. The earlier Annals of Lü Buwei, however, tells the same story of a Chun Ju.
 commanderies: []
 halls: []
 migration:
