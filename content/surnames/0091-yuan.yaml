@@ -51,7 +51,7 @@ figures:
     era: tang
     note:
       zh: 诗人，与好友白居易并称“元白”，诗风号为“元和体”。
-      en: Poet whose name is paired with that of his friend Bai Juyi; their verse was recited by gentry and commoners alike.
+      en: Poet whose name is paired with that of his friend Bai Juyi; their manner was known as the Yuanhe style.
   - name: { zh: 元好问, en: Yuan Haowen }
     era: jurchenJin
     note:

@@ -26,8 +26,8 @@ commanderies:
   - { name: 始兴, province: CN-GD }
 halls: []
 migration:
-  - zh: 秦汉之际，阴氏定居南阳新野，东汉时出了两位皇后。后来一支西迁武威姑臧，东晋末年又有人随刘裕南下，落户南平。今天阴姓以山西最多。
-    en: The family settled at Xinye in Nanyang around the start of the Han and gave the Eastern Han two empresses. A branch later moved west to Wuwei in Gansu, and at the end of the Jin one of its members followed the general Liu Yu south to Nanping. Shanxi has the most today.
+  - zh: 秦汉之际，阴氏定居南阳新野，东汉时出了两位皇后。后来一支西迁武威姑臧，东晋末年又有人随刘裕南下，落户荆州的南平郡。今天阴姓以山西最多。
+    en: The family settled at Xinye in Nanyang around the start of the Han and gave the Eastern Han two empresses. A branch later moved west to Wuwei in Gansu, and at the end of the Jin one of its members followed the general Liu Yu south to Nanping Commandery on the middle Yangtze. Shanxi has the most today.
 figures:
   - name: { zh: 阴丽华, en: Yin Lihua }
     era: easternHan

@@ -32,12 +32,12 @@ figures:
     era: springAutumn
     note:
       zh: 即柳下惠，鲁国贤大夫，孟子称他为“圣之和者”；柳姓也奉他为祖。
-      en: Better known as Liuxia Hui, an officer of Lu whom Mencius called the most accommodating of sages; the Liu (“willow”) family also descend from him.
+      en: Better known as Liuxia Hui, an officer of Lu whom Mencius called the most accommodating of sages; the Liu (“willow”) family also honour him as their ancestor.
   - name: { zh: 展喜, en: Zhan Xi }
     era: springAutumn
     note:
       zh: 鲁国使者，以两国先王之盟应对来犯的齐侯，成语“有恃无恐”由此而来。
-      en: Envoy of Lu who told an invading duke of Qi that Lu had nothing to fear, since their ancestors had sworn never to harm each other.
+      en: Envoy of Lu who told an invading duke of Qi that Lu had nothing to fear, since their ancestors had sworn never to harm each other. The exchange gave rise to the idiom “fearless for having backing”.
   - name: { zh: 展子虔, en: Zhan Ziqian }
     era: sui
     note:
