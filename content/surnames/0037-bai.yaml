@@ -29,8 +29,8 @@ halls:
   - name: 魏郡堂
   - name: 忠恕堂
 migration:
-  - zh: 东汉柏怀任魏郡太守，定居斥丘，是魏郡柏氏的由来；唐代另有济阴、蜀郡两支。明代柏姓集中在江苏、山西、安徽，清代中叶又有人迁往东北和西北。
-    en: Bai Huai, an Eastern Han governor of Wei Commandery, settled at Chiqiu in southern Hebei and founded the branch named for that commandery. By the Tang there were others at Jiyin in Shandong and in Sichuan. Ming-era Bai lived mainly in Jiangsu, Shanxi and Anhui, and in the mid-Qing some moved to the north-east and north-west.
+  - zh: 据《元和姓纂》，东汉柏怀任魏郡太守，定居斥丘，是魏郡柏氏的由来；唐代另有济阴、蜀郡两支。明代柏姓集中在江苏、山西、安徽，清代中叶又有人迁往东北和西北。
+    en: The Yuanhe Xingzuan says that Bai Huai, an Eastern Han governor of Wei Commandery, settled at Chiqiu in southern Hebei and founded the branch named for that commandery. By the Tang there were others at Jiyin in Shandong and in Sichuan. Ming-era Bai lived mainly in Jiangsu, Shanxi and Anhui, and in the mid-Qing some moved to the north-east and north-west.
 figures:
   - name: { zh: 柏良器, en: Bai Liangqi }
     era: tang

@@ -43,8 +43,8 @@ figures:
   - name: { zh: 闵珪, en: Min Gui }
     era: ming
     note:
-      zh: 乌程人，历任御史、广东按察使、刑部侍郎等职，以有风骨闻名。
-      en: A censor and senior judicial official from Wucheng, known for his firmness.
+      zh: 乌程人，任御史时以有风骨闻名，官至刑部尚书。
+      en: Native of Wucheng, known for his firmness as a censor, who rose to be minister of justice.
   - name: { zh: 闵鹗元, en: Min Eyuan }
     era: qing
     note:

@@ -42,8 +42,8 @@ figures:
   - name: { zh: 全琮, en: Quan Cong }
     era: threeKingdoms
     note:
-      zh: 东吴大司马，曾与陆逊在石亭击败曹休。
-      en: Grand marshal of Wu, who with Lu Xun defeated Cao Xiu at Shiting.
+      zh: 东吴右大司马，曾与陆逊在石亭击败曹休。
+      en: Grand marshal of the right in Wu, who with Lu Xun defeated Cao Xiu at Shiting.
   - name: { zh: 全元起, en: Quan Yuanqi }
     era: northernSouthern
     note:
