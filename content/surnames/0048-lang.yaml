@@ -30,7 +30,7 @@ halls:
   - name: 北海堂
 migration:
   - zh: 东汉时北海安丘（今属山东）有郎氏，后来郎芳一支迁居中山新市，在今河北。宋、明两代郎姓以浙江最多，明代约占一半。如今多见于重庆、河北、云南、山东和山西。
-    en: Lang families lived at Anqiu in Shandong under the Eastern Han, and Lang Fang later took a branch to Zhongshan in Hebei. Zhejiang had the most in the Song and the Ming, when it held about half. The name is now commonest in Chongqing, Hebei, Yunnan, Shandong and Shanxi.
+    en: Lang families lived at Anqiu in Shandong under the Eastern Han, and Lang Fang later took a branch to Zhongshan in Hebei. Zhejiang had the most in both the Song and the Ming, and held about half in the Ming. The name is now commonest in Chongqing, Hebei, Yunnan, Shandong and Shanxi.
 figures:
   - name: { zh: 郎宗, en: Lang Zong }
     era: easternHan

@@ -32,8 +32,8 @@ halls:
       zh: 堂名让人想起曾任平卢节度使的唐代封敖。
       en: The name recalls Pinglu, where Feng Ao was military governor in the Tang.
 migration:
-  - zh: 东汉封岌定居渤海郡，在今河北景县一带，子孙从两晋到隋唐历任高官。宋代封姓多在四川、浙江，明代以山东最多。如今主要分布于陕西、江苏、山东、重庆、广西等地。
-    en: Feng Ji of the Eastern Han settled in Bohai Commandery, around Jingxian in Hebei, and his descendants held high office from the Jin to the Tang. Song-era Feng lived mainly in Sichuan and Zhejiang, and Shandong led in the Ming. Today they are found chiefly in Shaanxi, Jiangsu, Shandong, Chongqing and Guangxi.
+  - zh: 据《元和姓纂》，东汉封岌定居渤海郡，在今河北景县一带，子孙从两晋到隋唐历任高官。宋代封姓多在四川、浙江，明代以山东最多。如今主要分布于陕西、江苏、山东、重庆、广西等地。
+    en: The Yuanhe Xingzuan says that Feng Ji of the Eastern Han settled in Bohai Commandery, around Jingxian in Hebei, and his descendants held high office from the Jin to the Tang. Song-era Feng lived mainly in Sichuan and Zhejiang, and Shandong led in the Ming. Today they are found chiefly in Shaanxi, Jiangsu, Shandong, Chongqing and Guangxi.
 figures:
   - name: { zh: 封隆之, en: Feng Longzhi }
     era: northernSouthern

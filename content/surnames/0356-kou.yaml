@@ -25,14 +25,14 @@ commanderies:
 halls:
   - name: 上谷堂
 migration:
-  - zh: 汉代寇氏已是上谷昌平的大姓。曹魏时寇孟任冯翊太守，举家迁入关中，寇姓从此在陕西扎根。如今主要分布在河南、陕西、山西、河北、山东、四川和黑龙江。
-    en: The Kou were already a leading family of Changping in Shanggu under the Han. In the Three Kingdoms period Kou Meng became governor of Pingyi and settled his household there, planting the name in Shaanxi. It is now found chiefly in Henan, Shaanxi, Shanxi, Hebei, Shandong, Sichuan and Heilongjiang.
+  - zh: 汉代寇氏已是上谷昌平的大姓。据《元和姓纂》，曹魏时寇孟任冯翊太守，举家迁入关中，寇姓从此在陕西扎根。如今主要分布在河南、陕西、山西、河北、山东、四川和黑龙江。
+    en: The Kou were already a leading family of Changping in Shanggu under the Han. The Yuanhe Xingzuan says that in the Three Kingdoms period Kou Meng became governor of Pingyi and settled his household there, planting the name in Shaanxi. It is now found chiefly in Henan, Shaanxi, Shanxi, Hebei, Shandong, Sichuan and Heilongjiang.
 figures:
   - name: { zh: 寇恂, en: Kou Xun }
     era: easternHan
     note:
-      zh: 光武帝的开国功臣，镇守河内；百姓曾拦住御驾，请求“复借寇君一年”。
-      en: Founding general of the Eastern Han, so well liked as a governor that people blocked the emperor’s road, begging to borrow him for one more year.
+      zh: 光武帝的开国功臣，历任河内、颍川太守；颍川百姓曾拦住御驾，请求“复借寇君一年”。
+      en: Founding general of the Eastern Han, who governed Henei and Yingchuan. The people of Yingchuan once blocked the emperor’s road, begging to borrow him for one more year.
   - name: { zh: 寇谦之, en: Kou Qianzhi }
     era: northernSouthern
     note:
