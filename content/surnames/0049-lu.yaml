@@ -55,7 +55,7 @@ figures:
     era: song
     note:
       zh: 参知政事，因“鲁”字以鱼为头，为人又骨鲠，人称“鱼头参政”。
-      en: Vice-chancellor nicknamed “Fish-Head”, for the fish atop the character 鲁 and for being as hard to swallow as a fish bone.
+      en: Vice-chancellor nicknamed “Fish-Head”, for the fish atop the character 鲁 and for being as unbending as a fish bone.
   - name: { zh: 鲁一同, en: Lu Yitong }
     era: qing
     note:

@@ -32,8 +32,8 @@ commanderies:
 halls:
   - name: 太原堂
 migration:
-  - zh: 西汉功臣温疥的孙子温何迁居太原祁县，此后温峤、温大雅等都出自这一支。晋代有族人南渡，温子升的祖父又从江南北归，落户今山东。后世温姓不断南迁，如今以广东最多，江西也很集中。
-    en: Wen He, grandson of the early Han marquis Wen Jie, settled at Qi County near Taiyuan, and his line produced Wen Qiao and Wen Daya. Some crossed the Yangtze under the Jin; Wen Zisheng’s grandfather later came back north to Shandong. After further moves south, the name is now commonest in Guangdong, with many in Jiangxi.
+  - zh: 据《元和姓纂》，西汉功臣温疥的孙子温何迁居太原祁县，此后温峤、温大雅等都出自这一支。晋代有族人南渡，温子升的祖父又从江南北归，落户今山东。后世温姓不断南迁，如今以广东最多，江西也很集中。
+    en: According to the Yuanhe Xingzuan, Wen He, grandson of the early Han marquis Wen Jie, settled at Qi County near Taiyuan, and his line produced Wen Qiao and Wen Daya. Some crossed the Yangtze under the Jin; Wen Zisheng’s grandfather later came back north to Shandong. After further moves south, the name is now commonest in Guangdong, with many in Jiangxi.
 figures:
   - name: { zh: 温峤, en: Wen Qiao }
     era: jin
