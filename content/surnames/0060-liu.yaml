@@ -29,8 +29,8 @@ commanderies:
 halls:
   - name: 河东堂
 migration:
-  - zh: 秦末柳安定居解县，在今山西运城，河东柳氏由此发端。晋代北方战乱，族人有的南迁汝水、颍水之间，有的迁到襄阳。唐宋时扩展到江浙、江西、湖南和两广，清代有人迁往台湾和新加坡。今天湖北最多，山东、河南、湖南次之。
-    en: The Hedong house began when Liu An settled at Xie County, now Yuncheng in Shanxi, at the end of the Qin. During the northern wars of the Jin period some members moved south to the Ru and Ying rivers and others to Xiangyang. The name spread through Jiangsu, Zhejiang, Jiangxi, Hunan and the far south in the Tang and Song, and to Taiwan and Singapore in the Qing. Hubei now leads, followed by Shandong, Henan and Hunan.
+  - zh: 据《元和姓纂》，秦末柳安定居解县，在今山西运城，河东柳氏由此发端。晋代北方战乱，族人有的南迁汝水、颍水之间，有的迁到襄阳。唐宋时扩展到江浙、江西、湖南和两广，清代有人迁往台湾和新加坡。今天湖北最多，山东、河南、湖南次之。
+    en: According to the Yuanhe Xingzuan, the Hedong house began when Liu An settled at Xie County, now Yuncheng in Shanxi, at the end of the Qin. During the northern wars of the Jin period some members moved south to the Ru and Ying rivers and others to Xiangyang. The name spread through Jiangsu, Zhejiang, Jiangxi, Hunan and the far south in the Tang and Song, and to Taiwan and Singapore in the Qing. Hubei now leads, followed by Shandong, Henan and Hunan.
 figures:
   - name: { zh: 柳宗元, en: Liu Zongyuan }
     era: tang

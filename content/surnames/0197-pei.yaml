@@ -29,8 +29,8 @@ halls:
       zh: 唐代宰相裴度在洛阳午桥建绿野堂，与白居易、刘禹锡在此饮酒赋诗。
       en: The Hall of Green Fields was the Luoyang retreat where the chancellor Pei Du drank and wrote verse with Bai Juyi and Liu Yuxi.
 migration:
-  - zh: 东汉初，裴遵从云中迁到河东安邑，后人再迁闻喜，闻喜从此成为裴姓公认的祖地。魏晋以后，族人有的西去凉州，有的到了河北、辽宁，南北朝时有一支住在湖北，唐宋间又扩展到江西、浙江。今天以河南最多。
-    en: Early in the Eastern Han, Pei Zun moved from Yunzhong on the northern frontier to Anyi in Hedong, and his descendants to Wenxi, the family’s acknowledged home ever since. Later branches went west to Liangzhou in Gansu and north-east to Hebei and Liaoning. One lived in Hubei during the Northern and Southern Dynasties, and the name reached Jiangxi and Zhejiang in the Tang and Song. Henan has the most today.
+  - zh: 据《古今姓氏书辩证》，东汉初裴遵从云中迁到河东安邑，后人再迁闻喜，闻喜从此成为裴姓公认的祖地。魏晋以后，族人有的西去凉州，有的到了河北、辽宁，南北朝时有一支住在湖北，唐宋间又扩展到江西、浙江。今天以河南最多。
+    en: Early in the Eastern Han, says the Gujin Xingshi Shu Bianzheng, Pei Zun moved from Yunzhong on the northern frontier to Anyi in Hedong, and his descendants to Wenxi, the family’s acknowledged home ever since. Later branches went west to Liangzhou in Gansu and north-east to Hebei and Liaoning. One lived in Hubei during the Northern and Southern Dynasties, and the name reached Jiangxi and Zhejiang in the Tang and Song. Henan has the most today.
 figures:
   - name: { zh: 裴秀, en: Pei Xiu }
     era: jin

@@ -45,8 +45,8 @@ figures:
   - name: { zh: 尚文, en: Shang Wen }
     era: yuan
     note:
-      zh: 字周卿，保定人，历任大司农丞、吏部侍郎等职。
-      en: Official from Baoding who held senior posts in the offices of agriculture and personnel.
+      zh: 字周卿，保定人，历任吏部侍郎、刑部尚书、中书左丞等职。
+      en: Official from Baoding who served as vice-minister of personnel, minister of justice and a deputy head of the Central Secretariat.
   - name: { zh: 尚可喜, en: Shang Kexi }
     era: qing
     note:
