@@ -27,8 +27,8 @@ commanderies:
   - { name: 南昌, province: CN-JX }
 halls: []
 migration:
-  - zh: 两晋时喻氏已是南昌的大族，南朝以后进入安徽、江浙，宋代义乌出了多位喻姓文人。宋末元初，族人迁往福建、两广、贵州；“湖广填四川”时又大批入川。今天多见于湖北、四川、江西、贵州，2013年的统计则以湖南最多。
-    en: The Yu were a leading family of Nanchang by the Jin dynasty and then spread to Anhui, Jiangsu and Zhejiang, where Yiwu produced several writers of the name in the Song. As that dynasty fell, some moved to Fujian, Guangdong, Guangxi and Guizhou, and many later joined the great resettlement of Sichuan. Many now live in Hubei, Sichuan, Jiangxi and Guizhou, though a count of 2013 found the most in Hunan.
+  - zh: 早期的姓氏书《姓苑》已记南昌有喻氏，南朝以后族人进入安徽、江浙，宋代义乌出了多位喻姓文人。宋末元初，族人迁往福建、两广、贵州；“湖广填四川”时又大批入川。今天多见于湖北、四川、江西、贵州，2013年的统计则以湖南最多。
+    en: An early surname book, the Xingyuan, already records Yu at Nanchang. From the Southern Dynasties onwards they spread to Anhui, Jiangsu and Zhejiang, where Yiwu produced several writers of the name in the Song. As that dynasty fell, some moved to Fujian, Guangdong, Guangxi and Guizhou, and many later joined the great resettlement of Sichuan. Many now live in Hubei, Sichuan, Jiangxi and Guizhou, though a count of 2013 found the most in Hunan.
 figures:
   - name: { zh: 喻猛, en: Yu Meng }
     era: easternHan

@@ -30,8 +30,8 @@ halls:
   - name: 清河堂
   - name: 中书堂
 migration:
-  - zh: 汉代常山太守房雅迁居清河，是清河房氏的开端。十六国时，房谌随慕容德南迁，定居济南，房玄龄就是他的后人。唐末五代有族人进入四川、江西、湖北，宋元到达闽粤，清代渡台。山东至今是房姓最多的省份。
-    en: The Qinghe house began when Fang Ya, a Han governor of Changshan, moved there. In the Sixteen Kingdoms period Fang Chen followed the ruler Murong De south to Jinan, founding Fang Xuanling’s line. Families reached Sichuan, Jiangxi and Hubei at the end of the Tang, Fujian and Guangdong in the Song and Yuan, and Taiwan in the Qing. Shandong still has the most.
+  - zh: 据旧谱，汉代常山太守房雅迁居清河，是清河房氏的开端。十六国时，房谌随慕容德南迁，定居济南，房玄龄就是他的后人。唐末五代有族人进入四川、江西、湖北，宋元到达闽粤，清代渡台。山东至今是房姓最多的省份。
+    en: Old genealogies say that the Qinghe house began when Fang Ya, a Han governor of Changshan, moved there. In the Sixteen Kingdoms period Fang Chen followed the ruler Murong De south to Jinan, founding Fang Xuanling’s line. Families reached Sichuan, Jiangxi and Hubei at the end of the Tang, Fujian and Guangdong in the Song and Yuan, and Taiwan in the Qing. Shandong still has the most.
 figures:
   - name: { zh: 房植, en: Fang Zhi }
     era: easternHan

@@ -33,8 +33,8 @@ halls:
   - name: 陇西堂
   - name: 双贞堂
 migration:
-  - zh: 秦将辛腾家住中山苦陉，在今河北。汉初，他的曾孙辛蒲作为豪族被迁到陇西狄道，即今甘肃临洮，此后陇西辛氏名将辈出。南宋有族人进入福建，清代又有许多人从华北迁往关外，今天辛姓多在山东和东北三省。
-    en: The Qin general Xin Teng lived at Kuxing in Hebei. Early in the Han his great-grandson Xin Pu was moved, as head of a powerful family, to Didao in Longxi, now Lintao in Gansu, where the house bred generals for centuries. Some Xin reached Fujian in the Southern Song, and many left north China for the north-east under the Qing. That region and Shandong are the name’s strongholds today.
+  - zh: 据《元和姓纂》，秦将辛腾家住中山苦陉，在今河北。汉初，他的曾孙辛蒲作为豪族被迁到陇西狄道，即今甘肃临洮，此后陇西辛氏名将辈出。南宋有族人进入福建，清代又有许多人从华北迁往关外，今天辛姓多在山东和东北三省。
+    en: According to the Yuanhe Xingzuan, the Qin general Xin Teng lived at Kuxing in Hebei. Early in the Han his great-grandson Xin Pu was moved, as head of a powerful family, to Didao in Longxi, now Lintao in Gansu, where the house bred generals for centuries. Some Xin reached Fujian in the Southern Song, and many left north China for the north-east under the Qing. That region and Shandong are the name’s strongholds today.
 figures:
   - name: { zh: 辛甲, en: Xin Jia }
     era: westernZhou

@@ -40,8 +40,8 @@ figures:
   - name: { zh: 曲珍, en: Qu Zhen }
     era: song
     note:
-      zh: 北宋边将，曾率族人抵御西夏，曲氏由此以勇武闻名边关。
-      en: Frontier general who rallied his kinsmen against the Western Xia and made the family’s name for courage.
+      zh: 北宋边将。他的叔伯曾率族人抵御西夏，曲氏由此以勇武闻名边关。
+      en: Frontier general whose uncles had rallied the clan against the Western Xia and made the family’s name for courage.
   - name: { zh: 曲端, en: Qu Duan }
     era: song
     note:
