@@ -12,7 +12,7 @@ englishMeaning: great; to enlarge
 spellings: []
 trivia:
   zh: 有些洪姓人家本来姓弘：《宋史》记载，丹阳人洪拟的先人为避帝王名讳，换成了同音的“洪”。
-  en: Some families who write their name 洪 once wrote it 弘. Both are read Hong, and the change spared them from using a character in a ruler’s personal name.
+  en: Some families named 洪 once wrote it 弘, also read Hong. The History of Song says that the forebears of Hong Ni of Danyang switched to avoid a ruler’s name.
 origins:
   - zh: 弘姓相传是春秋时卫国大夫弘演的后代。《元和姓纂》引《风俗通》记下了这一说法，《百家姓考略》又说弘演出身卫国公族。至于他为什么以“弘”为氏，这些书没有说明。卫国在今河南北部。
     en: The Hong are said to descend from Hong Yan, an officer of Wei, a state in northern Henan, in the Spring and Autumn period. The account goes back to a Han work, and a Qing commentary adds that he belonged to the ruling house. Neither explains how he came by the name.
@@ -21,7 +21,7 @@ commanderies:
 halls: []
 migration:
   - zh: 西汉有沛人弘恭，三国时曲阿（今江苏丹阳）的弘家与孙权结为姻亲。唐代避太子李弘的名讳，常州有弘家改姓洪，扬州有弘家改姓李；南唐、北宋时又有人因避讳改姓洪。明代的四川遂宁、江西临川仍有弘姓。
-    en: In the third century the Hong of Qu’e, now Danyang in Jiangsu, married into the ruling family of Wu. When the name of the Tang crown prince Li Hong became taboo, a family in Changzhou switched to another character and one in Yangzhou became Li. More changed in the tenth century, but the name survived into the Ming at Suining in Sichuan and Linchuan in Jiangxi.
+    en: Hong Gong of the Western Han came from Pei, and in the third century the Hong of Qu’e, now Danyang in Jiangsu, married into the ruling family of Wu. When the name of the Tang crown prince Li Hong became taboo, a family in Changzhou switched to another character and one in Yangzhou became Li. More changed in the tenth century, but the name survived into the Ming at Suining in Sichuan and Linchuan in Jiangxi.
 figures:
   - name: { zh: 弘演, en: Hong Yan }
     era: springAutumn
