@@ -24,8 +24,8 @@ commanderies:
 halls:
   - name: 天水堂
 migration:
-  - zh: 秦灭楚后，上官氏被迁到陇西上邽，即今甘肃天水，此后分出京兆、东郡等支。东郡一支在隋代因做官移居扬州，上官仪便出自这一家。宋代福建邵武的上官氏接连考中进士。今天福建是上官姓最多的省份，约占全国的两成。
-    en: After Qin conquered Chu the family was moved to Shanggui, now Tianshui in Gansu, and branches later formed around Chang’an and in Dong Commandery. An official posting took one household of the latter to Yangzhou under the Sui; Shangguan Yi was its son. In the Song the Shangguan of Shaowu in Fujian produced a run of successful examination candidates. Fujian leads today, with about a fifth of all bearers.
+  - zh: 据《元和姓纂》，秦灭楚后，上官氏被迁到陇西上邽，即今甘肃天水，此后分出京兆、东郡等支。东郡一支在隋代因做官移居扬州，上官仪便出自这一家。宋代福建邵武的上官氏接连考中进士。今天福建是上官姓最多的省份，约占全国的两成。
+    en: The Yuanhe Xingzuan says that after Qin conquered Chu the family was moved to Shanggui, now Tianshui in Gansu, and branches later formed around Chang’an and in Dong Commandery. An official posting took one household of the latter to Yangzhou under the Sui; Shangguan Yi was its son. In the Song the Shangguan of Shaowu in Fujian produced a run of successful examination candidates. Fujian leads today, with about a fifth of all bearers.
 figures:
   - name: { zh: 上官桀, en: Shangguan Jie }
     era: westernHan

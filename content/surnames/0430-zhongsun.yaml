@@ -22,7 +22,7 @@ halls:
   - name: 高阳堂
 migration: []
 figures:
-  - name: { zh: 仲孙湫, en: Zhongsun Jiao }
+  - name: { zh: 仲孙湫, en: Zhongsun Jiao (or Qiu) }
     era: springAutumn
     note:
       zh: 齐国大夫，说过“不去庆父，鲁难未已”，并劝齐桓公不要趁乱夺取鲁国。

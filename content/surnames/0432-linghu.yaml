@@ -24,7 +24,7 @@ halls:
   - name: 太原堂
 migration:
   - zh: 令狐氏早先世居太原。西汉末，令狐迈起兵反对王莽，兵败身死，三个儿子逃到敦煌，留在那里的一支成了当地大族。北周以后，敦煌令狐氏有人内迁关中，唐代出了多位名臣。今天约四分之三的令狐姓住在贵州。
-    en: The family long lived at Taiyuan. At the end of the Western Han, Linghu Mai died in a rising against Wang Mang and his three sons fled to Dunhuang, where the line that stayed became a leading house. From the Northern Zhou onwards some moved back to the Chang’an region and produced eminent Tang ministers. Today about three quarters of all Linghu live in Guizhou.
+    en: The family long lived at Taiyuan. At the end of the Western Han, Linghu Mai died in a rising against Wang Mang and his three sons fled to Dunhuang, where the line that stayed became a leading house. From the Northern Zhou onwards some moved east to the Chang’an region and produced eminent Tang ministers. Today about three quarters of all Linghu live in Guizhou.
 figures:
   - name: { zh: 令狐整, en: Linghu Zheng }
     era: northernSouthern
