@@ -38,8 +38,8 @@ figures:
   - name: { zh: 端木以善, en: Duanmu Yishan }
     era: ming
     note:
-      zh: 名复初，洪武年间官至尚书，《明史》作端复初。
-      en: Minister under the first Ming emperor, called Duan Fuchu in the History of Ming.
+      zh: 名复初，洪武年间官至刑部尚书，《明史》作端复初。
+      en: Minister of justice under the first Ming emperor, called Duan Fuchu in the History of Ming.
   - name: { zh: 端木孝文, en: Duanmu Xiaowen }
     era: ming
     note:
