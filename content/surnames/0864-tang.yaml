@@ -14,8 +14,8 @@ trivia:
   zh: 伍子胥的哥哥伍尚人称“棠君”，《通志》说，他的后代就以棠为姓。
   en: Wu Shang, elder brother of the famous avenger Wu Zixu, was known as the Lord of Tang. The Tongzhi says that his descendants made Tang their surname.
 origins:
-  - zh: 棠姓出自姜姓，以封邑为氏。春秋时，齐桓公的后人有一支受封于棠邑，称为棠公。棠公死后，儿子无咎随改嫁的母亲到了大夫崔杼家，以棠为氏，就是《左传》里的棠无咎。
-    en: The Tang descend from the Jiang, the ruling house of Qi in Shandong, and are named after a fief. In the Spring and Autumn period a descendant of Duke Huan held the town of Tang. After his death his widow married the minister Cui Zhu, bringing with her a son who appears in the Zuo Zhuan as Tang Wujiu.
+  - zh: 棠姓出自姜姓，以封邑为氏。相传春秋时，齐桓公的后人有一支受封于棠邑，称为棠公。棠公死后，儿子无咎随改嫁的母亲到了大夫崔杼家，以棠为氏，就是《左传》里的棠无咎。
+    en: The Tang descend from the Jiang, the ruling house of Qi in Shandong, and are named after a fief. In the Spring and Autumn period the town of Tang was held by a lord said to descend from Duke Huan. After his death his widow married the minister Cui Zhu, bringing with her a son who appears in the Zuo Zhuan as Tang Wujiu.
   - zh: 楚国也有一个棠邑，是大夫伍尚的封地。据《通志》，他的后代同样称棠氏。
     en: The state of Chu had a Tang of its own, the fief of Wu Shang. According to the Tongzhi, his descendants took the name as well.
 commanderies: []
