@@ -30,7 +30,7 @@ distribution:
   - period: origin
     source: yuanhe-xingzuan
     provinceGroups:
-      - { tier: top, provinces: [CN-SD], share: null }
+      - { tier: main, provinces: [CN-SD], share: null }
 couplets:
   - firstLine: 一子护茔存本姓
     secondLine: 三支易字守原音
