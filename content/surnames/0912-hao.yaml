@@ -15,7 +15,7 @@ trivia:
   en: Hao Zhou staked the lives of his household of a hundred on Sun Quan’s promise to send a son to the Wei court. Sun Quan wept with gratitude, and never sent him.
 origins:
   - zh: 浩姓相传由郜姓改来。《元和姓纂》记载，唐代隰州刺史浩聿自述家世，说祖上本姓郜，因避难改为浩。郜原是国名，所以《通志》把浩列在“以国为氏”一类。《古今姓氏书辩证》另有一说，认为浩姓是战国人浩生不害的后代，此人曾向孟子请教什么是善、什么是信。
-    en: The name is said to be an altered form of Gao. The Yuanhe Xingzuan quotes Hao Yu, a Tang prefect of Xizhou, as saying that his forebears changed it to escape danger. Since Gao was once a state, the Tongzhi lists Hao among the names taken from states. The Gujin Xingshi Shu Bianzheng instead traces the family to Haosheng Buhai, who asked Mencius what it meant to be good and true.
+    en: The name is said to be an altered form of the Gao written 郜. The Yuanhe Xingzuan quotes Hao Yu, a Tang prefect of Xizhou, as saying that his forebears changed it to escape danger. Since Gao was once a state, the Tongzhi lists Hao among the names taken from states. The Gujin Xingshi Shu Bianzheng instead traces the family to Haosheng Buhai, who asked Mencius what it meant to be good and true.
 commanderies: []
 halls: []
 migration:
