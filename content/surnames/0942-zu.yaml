@@ -17,7 +17,7 @@ origins:
   - zh: 俎姓的起源没有可靠的早期记载。《古今图书集成·氏族典》收录的俎有用、俎琚都是明代人，籍贯都在今河北。
     en: There is no reliable early record of how the Zu surname began. The two bearers listed in the Qing encyclopaedia Gujin Tushu Jicheng, Zu Youyong and Zu Ju, both lived under the Ming and came from what is now Hebei.
   - zh: 民间相传，俎姓本姓祝：宋代磁州的祝家与岳飞是亲戚，岳飞遇害后，祝家八个儿子怕受株连，四散逃走，改姓为俎。这只是传说。
-    en: Legend has it that the family was once called Zhu. The Zhu of Cizhou, it is said, were related by marriage to the Song general Yue Fei; when he was put to death their eight sons scattered and changed their name to Zu to escape punishment.
+    en: Legend has it that the family was once called Zhu, written 祝. The Zhu of Cizhou, it is said, were related by marriage to the Song general Yue Fei; when he was put to death their eight sons scattered and changed their name to Zu to escape punishment.
 commanderies: []
 halls: []
 migration:
