@@ -11,8 +11,8 @@ otherOriginTags: [ancientClan, ancestorName, nonHan]
 englishMeaning: sincere; kind-hearted
 spellings: []
 trivia:
-  zh: 汉代孩子认字时就会念到敦姓：识字课本《急就章》列举的姓名里有一个“敦倚”。
-  en: Children of the Han dynasty met this surname while learning to read. Dun Yi is one of the sample names in their primer, the Jijiu Zhang.
+  zh: 汉代孩子认字时就会念到敦姓：识字课本《急就章》列举的姓名里有一个“敦倚苏”。
+  en: Children of the Han dynasty met this surname while learning to read. Dun Yisu is one of the sample names in their primer, the Jijiu Zhang.
 origins:
   - zh: 敦姓的来历有两说。《通志》引《陈留风俗传》，说它是古老的姞姓的分支，但没有讲如何得名。另一说认为是秦国史敦的后代，以名为氏；《史记》记载，秦文公梦见黄蛇从天上垂到地面，为他解梦的就是史敦。此外，《路史》所列的北魏拓跋氏分支中也有敦氏，与丘敦氏并举。
     en: There are two accounts. An old description of Chenliu in Henan, quoted in the Tongzhi, calls the Dun a branch of the ancient Ji clan (written 姞), without explaining the name. The other derives it from Scribe Dun of Qin, who in the Shiji interprets Duke Wen’s dream of a yellow snake reaching from the sky to the ground. The Lushi also lists a Dun family, beside the Qiudun, among the branches of the Tuoba who ruled the Northern Wei.

@@ -15,7 +15,7 @@ trivia:
   en: Three Ming officials with this rare surname, a vice-minister, a registrar and a magistrate, all came from one county, Jiaohe in Hebei.
 origins:
   - zh: 古代姓书没有记下及姓的来历。今人有一种说法，认为它由汲姓去掉三点水而成；汲姓相传是春秋时卫宣公太子伋的后代，因住在汲地（今河南卫辉一带）而得姓。何时、为何改字，则不得而知。
-    en: The only explanation of Ji is a modern one, which says that it was made by dropping the water sign from 汲, another surname read Ji. That family is traced to a son of Duke Xuan of Wei whose descendants lived at Ji, near Weihui in Henan. When or why the change was made is not known.
+    en: The old surname books record no origin for Ji. One modern account says that it was made by dropping the water sign from 汲, another surname read Ji. That family is traced to a son of Duke Xuan of Wei whose descendants lived at Ji, near Weihui in Henan. When or why the change was made is not known.
 commanderies: []
 halls: []
 migration:
