@@ -14,8 +14,8 @@ trivia:
   zh: 苫夷得了儿子，想等一件大事来取名。后来他在阳州之战有所斩获，孩子就叫“阳州”。
   en: Shan Yi put off naming his son until something memorable happened. When he took spoils at the battle of Yangzhou, he called the boy Yangzhou.
 origins:
-  - zh: 苫姓出自春秋时鲁国的苫夷。他又称苫越，是执政的季氏的家臣，事迹见于《左传》。《古今姓氏书辩证》和《通志》都以他为苫姓的祖先，《通志》把这个姓归入“以名为氏”。
-    en: The Shan descend from Shan Yi, also called Shan Yue, who appears in the Zuo Zhuan chronicle as a retainer of the powerful Ji family of Lu, in modern Shandong. Two Song surname books name him as the ancestor, and one of them, the Tongzhi, classes the surname among those taken from personal names.
+  - zh: 苫姓相传出自春秋时鲁国的苫夷。他又称苫越，是执政的季氏的家臣，事迹见于《左传》。《古今姓氏书辩证》和《通志》都以他为苫姓的祖先，《通志》把这个姓归入“以名为氏”。
+    en: The Shan are said to descend from Shan Yi, also called Shan Yue, who appears in the Zuo Zhuan chronicle as a retainer of the powerful Ji family of Lu, in modern Shandong. Two Song surname books name him as the ancestor, and one of them, the Tongzhi, classes the surname among those taken from personal names.
 commanderies: []
 halls: []
 migration: []
