@@ -29,7 +29,7 @@ figures:
     era: ming
     note:
       zh: 弘治十五年进士，任湖广兵备副使，因不肯向宦官行贿而被罢官。
-      en: A graduate of 1502 and military commissioner in Huguang, dismissed after refusing a eunuch a bribe.
+      en: A graduate of 1502 and vice-commissioner for military defence in Huguang, dismissed after refusing a eunuch a bribe.
   - name: { zh: 恽寿平, en: Yun Shouping }
     era: qing
     note:

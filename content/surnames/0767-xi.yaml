@@ -21,7 +21,7 @@ commanderies:
 halls: []
 migration:
   - zh: 息姓发源于河南南部，早期的姓书说襄阳有此姓。明代见于记载的息姓人多出自河北东光，也有山东博兴人。
-    en: From southern Henan the name passed to Xiangyang in Hubei, where early surname books place it. Most bearers recorded in the Ming came from Dongguang in Hebei, and one from Boxing in Shandong.
+    en: The name arose in southern Henan, and early surname books record it at Xiangyang in Hubei. Most bearers recorded in the Ming came from Dongguang in Hebei, and one from Boxing in Shandong.
 figures:
   - name: { zh: 息清, en: Xi Qing }
     era: ming
