@@ -15,7 +15,7 @@ trivia:
   en: Legend says that the emperor Zhuanxu put one officer in charge of earth and another in charge of heaven. Heaven went to Chong, this family’s ancestor.
 origins:
   - zh: 重姓相传出自上古人物重。《国语》说，颛顼命南正重掌管天上的事，命黎掌管地上的事，两人合称“重黎”，《风俗通》以重姓为其后代。《通志》把它归为以祖先的名字为氏，《元和姓纂》则说是以官为氏。
-    en: Tradition derives the name from Chong, a figure of remote antiquity. The Guoyu says that Zhuanxu made him Regulator of the South, responsible for the affairs of heaven, while his colleague Li saw to those of earth. The Tongzhi treats the surname as this ancestor’s personal name; the Yuanhe Xingzuan says that it came from his office.
+    en: Tradition derives the name from Chong, a figure of remote antiquity. The Guoyu says that Zhuanxu made him Regulator of the South, responsible for the affairs of heaven, while his colleague Li saw to those of earth. The pair are known together as Chong Li, and the Fengsu Tongyi makes the family their descendants. The Tongzhi treats the surname as this ancestor’s personal name; the Yuanhe Xingzuan says that it came from his office.
   - zh: 《左传》里，少昊氏也有一位重，担任主管木的“句芒”，古代姓氏书常把两人看作一人。
     en: The Zuo Zhuan also tells of a Chong, of the house of Shaohao, who served as Goumang, officer of the element wood. The surname books tend to treat the two as one man.
 commanderies: []

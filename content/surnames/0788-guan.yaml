@@ -27,7 +27,7 @@ figures:
   - name: { zh: 贯高, en: Guan Gao }
     era: westernHan
     note:
-      zh: 赵国丞相，谋刺刘邦事发后受尽拷打，始终坚称赵王不知情；赵王获释后自尽。
+      zh: 赵国丞相，谋刺刘邦事发后受尽拷打，始终坚称赵王不知情；得知赵王获释，他才自尽。
       en: Chancellor of Zhao who plotted against the first Han emperor, insisted under torture that his king knew nothing, and took his own life once the king was freed.
   - name: { zh: 贯长卿, en: Guan Changqing }
     era: westernHan

@@ -31,7 +31,7 @@ figures:
     era: easternHan
     note:
       zh: 公孙述的将领，抵御汉军时派刺客杀死了汉将来歙。
-      en: General of the Sichuan warlord Gongsun Shu, who had the Han commander Lai Xi assassinated.
+      en: General of the Sichuan warlord Gongsun Shu. While resisting the Han army, Huan An had its commander Lai Xi assassinated.
   - name: { zh: 环济, en: Huan Ji }
     era: jin
     note:
