@@ -12,7 +12,7 @@ englishMeaning: middle; centre; within
 spellings: []
 trivia:
   zh: “中”不但是单姓，还藏在不少复姓里：《广韵》列有中行、中英、中梁、中垒、中野等。
-  en: The first character of China’s own name, Zhongguo, is a surname by itself and also begins old double surnames such as Zhonghang and Zhongliang.
+  en: Zhong is a surname by itself and also part of many double ones. The Guangyun dictionary lists Zhonghang, Zhongying, Zhongliang, Zhonglei and Zhongye.
 origins:
   - zh: 一说中姓来自封邑中山。战国时魏国取得中山国之地，封给公子牟，他的后人有中尚，事见《姓氏急就篇》；中山在今河北中部。《元和姓纂》和《通志》只举出汉代姓中的官员，没有说明来历，战国时秦国的中期是否同出一源，也无从知道。
     en: One account derives Zhong from the fief of Zhongshan, a former state in central Hebei. The Xingshi Jijiu Pian says that Wei took it in the Warring States period and granted it to Prince Mou, from whom a certain Zhong Shang descended. The Yuanhe Xingzuan and the Tongzhi merely cite a Han official of the name without giving an origin, and it is not known whether Zhong Qi of Qin came of the same stock.

@@ -14,8 +14,8 @@ trivia:
   zh: 肜读 róng，与读 tóng 的“彤”长得极像；据姓书说，肜姓正是彤姓人为避仇改成的。
   en: Róng (肜) is easily mistaken for Tóng (彤), and with reason. The old books say that a Tong family altered its name to hide from enemies.
 origins:
-  - zh: 肜姓由彤姓改来。彤是与周王室同姓的封国，国君彤伯在周成王时任宗伯，掌管礼仪，子孙以国为氏。《通志》和《古今姓氏书辩证》都说，他的后人为躲避仇家或祸难，把“彤”改成了字形相近的“肜”，至于改在何时，没有记载。
-    en: Rong is an altered form of the surname Tong. Tong was a state held by kinsmen of the Zhou kings, whose lord served King Cheng as minister of rites and whose descendants took its name. The Tongzhi and the Gujin Xingshi Shu Bianzheng both say that some of them, fleeing a feud or other danger, changed to a character that looks almost the same. Neither says when.
+  - zh: 肜姓相传由彤姓改来。据《元和姓纂》，彤是与周王室同姓的封国，国君彤伯在周成王时任宗伯，掌管礼仪，子孙以国为氏。《通志》和《古今姓氏书辩证》都说，他的后人为躲避仇家或祸难，把“彤”改成了字形相近的“肜”，至于改在何时，没有记载。
+    en: Rong is said to be an altered form of the surname Tong. According to the Yuanhe Xingzuan, Tong was a state held by kinsmen of the Zhou kings, whose lord served King Cheng as minister of rites and whose descendants took its name. The Tongzhi and the Gujin Xingshi Shu Bianzheng both say that some of them, fleeing a feud or other danger, changed to a character that looks almost the same. Neither says when.
 commanderies: []
 halls: []
 migration:

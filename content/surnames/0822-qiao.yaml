@@ -12,7 +12,7 @@ englishMeaning: bridge
 spellings: []
 trivia:
   zh: 嫁给孙策、周瑜的“大乔”“小乔”其实姓桥，《三国志》里写的是“大桥”“小桥”。
-  en: The two Qiao sisters, famous beauties of the Three Kingdoms, really bore this surname, “bridge”. Later storytellers wrote it with a simpler character.
+  en: The Qiao sisters, wives of Sun Ce and Zhou Yu, are usually given a simpler character, but the Records of the Three Kingdoms writes this one, “bridge”.
 origins:
   - zh: 桥姓因山得名。相传黄帝葬在今陕西的桥山，留下守陵的子孙便以桥为氏。汉代梁国睢阳（今河南商丘）的桥氏世代传习礼学，出了桥仁、桥玄等人。后来有族人去掉“木”旁，改写为“乔”，乔姓反而比桥姓常见得多。
     en: This Qiao is named after a mountain. Tradition holds that the Yellow Emperor was buried on Mount Qiao in Shaanxi, and that the descendants who stayed to guard his tomb took its name. In the Han the Qiao of Suiyang in the kingdom of Liang, now Shangqiu in Henan, were a family of ritual scholars and high officials. Some descendants later dropped the “wood” element from the character, and that shorter form is now by far the commoner.
