@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSurname } from '@/catalog/surnames';
@@ -23,6 +23,10 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
   const { surnameId, dimension } = route.params;
   const surname = getSurname(surnameId);
   const readAloud = useReadAloud({ route, navigation });
+  const neighbours = useMemo(
+    () => findNeighbours(surname, dimension, preferences.script),
+    [surname, dimension, preferences.script],
+  );
   useRecordRead(surnameId, dimension);
 
   function showSurname({ id }: Surname): void {
@@ -48,7 +52,7 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
       <EntryView
         key={surnameId}
         surname={surname}
-        neighbours={findNeighbours(surname, dimension, preferences.script)}
+        neighbours={neighbours}
         readAloud={readAloud}
         onShowSurname={showSurname}
       />

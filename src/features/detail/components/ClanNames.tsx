@@ -19,7 +19,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
   const { t } = useTranslation('detail');
   const { mode, primaryLanguage, script } = useReadingPreferences();
   const openDetail = useOpenDetail();
-  const { ownerId, openTextActions } = useParagraphContext();
+  const { ownerId, openTextActions, textActionsLabel } = useParagraphContext();
   // The selection outlives isOpen, so that the sheet keeps its content while it closes.
   const [selection, setSelection] = useState<ClanName | null>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -65,7 +65,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}
         >
-          <ParagraphContext value={{ ownerId, openTextActions }}>
+          <ParagraphContext value={{ ownerId, openTextActions, textActionsLabel }}>
             <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
           </ParagraphContext>
         </Sheet>

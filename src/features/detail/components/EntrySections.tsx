@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +22,10 @@ interface EntrySectionsProps {
   registerSection: SectionScroll['registerSection'];
 }
 
-export function EntrySections({ detail, registerSection }: EntrySectionsProps): ReactElement {
+export const EntrySections = memo(function EntrySections({
+  detail,
+  registerSection,
+}: EntrySectionsProps): ReactElement {
   const { t } = useTranslation(['detail', 'common']);
   const missingSections = listMissingSections(detail);
 
@@ -81,4 +84,4 @@ export function EntrySections({ detail, registerSection }: EntrySectionsProps): 
       ))}
     </>
   );
-}
+});

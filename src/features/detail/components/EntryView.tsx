@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useDetail } from '@/catalog/queries';
-import type { Surname } from '@/catalog/types';
+import type { Surname, SurnameDetail } from '@/catalog/types';
+import { LoadingIndicator } from '@/design-system/components/LoadingIndicator';
 import { QueryContent } from '@/design-system/components/QueryContent';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { useTheme } from '@/design-system/theme/ThemeContext';
@@ -40,7 +41,9 @@ export function EntryView({
 }: EntryViewProps): ReactElement {
   const { t } = useTranslation('detail');
   const detailQuery = useDetail(surname.id);
-  const sections = detailQuery.data ? listSections(detailQuery.data) : [];
+  // The first frame has only the summary. The sections follow in an interruptible render.
+  const detail = useDeferredValue<SurnameDetail | null>(detailQuery.data ?? null, null);
+  const sections = detail ? listSections(detail) : [];
   const {
     scrollViewRef,
     activeSection,
@@ -59,7 +62,7 @@ export function EntryView({
     <View className="gap-3">
       <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
       <KeyFacts surname={surname} />
-      {detailQuery.data && <SpellingList detail={detailQuery.data} />}
+      {detail && <SpellingList detail={detail} />}
       <NoteCard surnameId={surname.id} />
     </View>
   );
@@ -93,7 +96,13 @@ export function EntryView({
                 {!hasSidebar && overview}
               </View>
               <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
-                {(detail) => <EntrySections detail={detail} registerSection={registerSection} />}
+                {() =>
+                  detail ? (
+                    <EntrySections detail={detail} registerSection={registerSection} />
+                  ) : (
+                    <LoadingIndicator />
+                  )
+                }
               </QueryContent>
               <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
             </ScrollContent>

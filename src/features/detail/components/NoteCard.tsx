@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/design-system/components/RowGroup';
@@ -6,7 +6,11 @@ import { NotePreview } from '@/user-data/components/NotePreview';
 import { useUserData } from '@/user-data/hooks';
 import { listSurnameNotes } from '@/user-data/notes';
 
-export function NoteCard({ surnameId }: { surnameId: number }): ReactElement | null {
+export const NoteCard = memo(function NoteCard({
+  surnameId,
+}: {
+  surnameId: number;
+}): ReactElement | null {
   const { t } = useTranslation('notes');
   const allNotes = useUserData((data) => data.notes);
   const notes = listSurnameNotes(allNotes, surnameId);
@@ -19,4 +23,4 @@ export function NoteCard({ surnameId }: { surnameId: number }): ReactElement | n
       ))}
     </RowGroup>
   );
-}
+});

@@ -31,13 +31,14 @@ export function ParagraphProvider({
     () => ({
       ownerId,
       scrollIntoView,
+      textActionsLabel: t('textActions.open'),
       openTextActions: (paragraph) => {
         playHaptic('selection');
         setSelection(paragraph);
         setIsOpen(true);
       },
     }),
-    [ownerId, scrollIntoView, playHaptic],
+    [ownerId, scrollIntoView, playHaptic, t],
   );
 
   return (

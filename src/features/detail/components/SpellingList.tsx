@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,7 +10,11 @@ import type { UiLanguage } from '@/i18n/languages';
 
 import { MessageView } from './MessageView';
 
-export function SpellingList({ detail }: { detail: SurnameDetail }): ReactElement {
+export const SpellingList = memo(function SpellingList({
+  detail,
+}: {
+  detail: SurnameDetail;
+}): ReactElement {
   const { t, i18n } = useTranslation('detail');
   const { isWide } = useWindowLayout();
   const items = [
@@ -48,4 +52,4 @@ export function SpellingList({ detail }: { detail: SurnameDetail }): ReactElemen
       {chips}
     </ScrollView>
   );
-}
+});

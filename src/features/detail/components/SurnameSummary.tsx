@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,10 @@ interface SurnameSummaryProps {
   isInSidebar: boolean;
 }
 
-export function SurnameSummary({ surname, isInSidebar }: SurnameSummaryProps): ReactElement {
+export const SurnameSummary = memo(function SurnameSummary({
+  surname,
+  isInSidebar,
+}: SurnameSummaryProps): ReactElement {
   const { t } = useTranslation(['detail', 'catalog', 'common']);
   const preferences = useReadingPreferences();
   const { script, showGlosses, phoneticSystem } = preferences;
@@ -81,4 +84,4 @@ export function SurnameSummary({ surname, isInSidebar }: SurnameSummaryProps): R
       </View>
     </View>
   );
-}
+});

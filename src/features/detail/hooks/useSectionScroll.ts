@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -23,11 +23,15 @@ export function useSectionScroll(sections: readonly SectionName[]): SectionScrol
   const offsetsRef = useRef(new Map<SectionName, number>());
   const [activeSection, setActiveSection] = useState<SectionName>('origins');
   const isMotionReduced = useReducedMotion();
+  const registerSection = useCallback(
+    (name: SectionName, view: View | null) => void viewsRef.current.set(name, view),
+    [],
+  );
 
   return {
     scrollViewRef,
     activeSection,
-    registerSection: (name, view) => void viewsRef.current.set(name, view),
+    registerSection,
     measureSections: () =>
       viewsRef.current.forEach((view, name) =>
         view?.measure((_x, y) => offsetsRef.current.set(name, y)),

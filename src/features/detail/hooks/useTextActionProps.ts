@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { PressableProps } from 'react-native';
 
 import type { LocalizedText } from '@/catalog/types';
@@ -17,14 +16,13 @@ export function useTextActionProps(
   getText: () => LocalizedText,
   language?: ContentLanguage,
 ): TextActionProps {
-  const { t } = useTranslation('detail');
   const { uiLanguage } = useReadingPreferences();
-  const { openTextActions } = useParagraphContext();
+  const { openTextActions, textActionsLabel } = useParagraphContext();
   const openActions = (): void =>
     openTextActions({ text: getText(), language: language ?? getContentLanguage(uiLanguage) });
   return {
     onLongPress: openActions,
-    accessibilityActions: [{ name: 'longpress', label: t('textActions.open') }],
+    accessibilityActions: [{ name: 'longpress', label: textActionsLabel }],
     onAccessibilityAction: openActions,
   };
 }
