@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -55,7 +55,7 @@ export interface SearchResultListProps {
   emptyAction?: ReactNode;
 }
 
-export function SearchResultList({
+export const SearchResultList = memo(function SearchResultList({
   index,
   query,
   onPress,
@@ -136,4 +136,4 @@ export function SearchResultList({
   return (
     <VirtualList ref={listRef} data={rows} renderItem={renderRow} getItemType={(row) => row.type} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/design-system/theme/ThemeContext';
@@ -15,7 +15,11 @@ interface SurnameGlyphProps {
 }
 
 /** The surname in the current script, in a square of `size`. */
-export function SurnameGlyph({ surname, size, color }: SurnameGlyphProps): ReactElement {
+export const SurnameGlyph = memo(function SurnameGlyph({
+  surname,
+  size,
+  color,
+}: SurnameGlyphProps): ReactElement {
   const characters = [...getCharacters(surname, useTheme().script)];
   return (
     <View className="flex-row items-center" style={{ width: size, height: size }}>
@@ -24,4 +28,4 @@ export function SurnameGlyph({ surname, size, color }: SurnameGlyphProps): React
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/design-system/components/AppText';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
@@ -7,7 +7,11 @@ import { getCharacters, getNameReading } from '../surnameText';
 import type { Surname } from '../types';
 
 /** The title beside a glyph: the reading, then the traditional form where it adds information. */
-export function SurnameHeading({ surname }: { surname: Surname }): ReactElement {
+export const SurnameHeading = memo(function SurnameHeading({
+  surname,
+}: {
+  surname: Surname;
+}): ReactElement {
   const preferences = useReadingPreferences();
   const showTraditional =
     preferences.script === 'simplified' &&
@@ -22,4 +26,4 @@ export function SurnameHeading({ surname }: { surname: Surname }): ReactElement 
       )}
     </AppText>
   );
-}
+});

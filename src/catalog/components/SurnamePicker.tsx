@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,6 +26,7 @@ interface SurnamePickerProps {
 export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactElement {
   const { t } = useTranslation('search');
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   return (
     <View className="flex-1">
       <View className="items-center px-4 pt-4">
@@ -39,7 +40,7 @@ export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactE
           />
         </View>
       </View>
-      <SurnameSearch query={query} onPress={onSelect}>
+      <SurnameSearch query={deferredQuery} onPress={onSelect}>
         <View className="gap-2">
           <Overline title={t('commonHeading')} />
           <SurnameTiles surnames={COMMON_SURNAMES} onPress={onSelect} />
