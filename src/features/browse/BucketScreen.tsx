@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatBucketLabel, listBucketSurnames } from '@/catalog/buckets';
@@ -27,6 +27,8 @@ export function BucketScreen({
     [params, script],
   );
   const surnameCount = sections[0].surnames.length;
+  // The list mounts after the first frame, so that the screen transition does not wait for it.
+  const canRenderList = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -38,14 +40,15 @@ export function BucketScreen({
         />
       }
     >
-      {surnameCount > 0 ? (
+      {surnameCount > 0 && canRenderList && (
         <SurnameList
           sections={sections}
           layout={layoutControl.value}
           initialSurnameId={params.surnameId}
           onPress={openDetail}
         />
-      ) : (
+      )}
+      {surnameCount === 0 && (
         <ScrollContent>
           <StateMessage character="空" title={t('emptyTitle')} message={t('emptyMessage')}>
             <Button

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { CHART_NAMES, type ChartName } from './domain/charts';
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation('stats');
   const [chartName, setChartName] = useState<ChartName>('rank');
+  const deferredChartName = useDeferredValue(chartName);
   return (
     <Screen header={<ScreenHeader title={t('title')} subtitle={t('subtitle')} />}>
       <View className="py-2">
@@ -23,7 +24,7 @@ export function StatsScreen(): ReactElement {
           onChange={setChartName}
         />
       </View>
-      <ChartView key={chartName} name={chartName} />
+      <ChartView key={deferredChartName} name={deferredChartName} />
     </Screen>
   );
 }

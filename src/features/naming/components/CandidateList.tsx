@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,14 +31,25 @@ export function CandidateList({
   onShare,
 }: CandidateListProps): ReactElement {
   const { t } = useTranslation('naming');
-  const { candidates, matchCount, showNextPage } = useCandidates(list, surname, criteria);
+  const deferredCriteria = useDeferredValue(criteria);
+  const { candidates, matchCount, showNextPage } = useCandidates(list, surname, deferredCriteria);
   const listRef = useRef<FlashListRef<GivenName>>(null);
 
   // With a header, scrolling would move the control that the user is editing.
   const hasHeader = header !== undefined;
   useEffect(() => {
     if (!hasHeader) listRef.current?.scrollToTop();
-  }, [hasHeader, surname, criteria]);
+  }, [hasHeader, surname, deferredCriteria]);
+
+  // With a stable renderItem, FlashList skips the cards when only the header changes.
+  const renderCandidate = useCallback(
+    ({ item: givenName }: { item: GivenName }) => (
+      <View className="pb-3">
+        <SuggestionCard name={{ surname, givenName }} onShare={onShare} />
+      </View>
+    ),
+    [surname, onShare],
+  );
 
   return (
     <View className="flex-1">
@@ -48,11 +59,7 @@ export function CandidateList({
         automaticallyAdjustKeyboardInsets
         data={candidates}
         keyExtractor={({ hanzi }) => hanzi}
-        renderItem={({ item: givenName }) => (
-          <View className="pb-3">
-            <SuggestionCard name={{ surname, givenName }} onShare={onShare} />
-          </View>
-        )}
+        renderItem={renderCandidate}
         contentContainerStyle={{ padding: SCREEN_PADDING }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">

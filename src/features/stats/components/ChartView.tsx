@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ const SOURCE_KEYS = {
   province: 'ranking',
 } as const;
 
-export function ChartView({ name }: { name: ChartName }): ReactElement {
+export const ChartView = memo(function ChartView({ name }: { name: ChartName }): ReactElement {
   const { t } = useTranslation('stats');
   const { script } = useTheme();
   const { isWide } = useWindowLayout();
@@ -56,4 +56,4 @@ export function ChartView({ name }: { name: ChartName }): ReactElement {
       </View>
     </ScrollContent>
   );
-}
+});
