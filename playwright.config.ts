@@ -45,7 +45,7 @@ export default defineConfig({
       name: 'benchmarks',
       testDir: 'benchmarks/screens',
       testMatch: '*.bench.ts',
-      use: { launchOptions: { ...launchOptions, args: ['--js-flags=--jitless'] } },
+      use: { hasTouch: true, launchOptions: { ...launchOptions, args: ['--js-flags=--jitless'] } },
     },
   ],
   webServer: previewUrl
