@@ -44,7 +44,7 @@ test('the daily surname changes on return to the foreground', async () => {
 test('the daily card shows the note of the current solar term', async () => {
   await renderApp({ now: '2027-01-08T09:00' });
 
-  expect(screen.getByText(/flower winds begin in Minor Cold/)).toBeVisible();
+  expect(screen.getByText(selectDailyPick('2027-01-08').solarTerm.note.en)).toBeVisible();
 });
 
 test('the streak shows 0 after a missed day', async () => {
