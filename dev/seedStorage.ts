@@ -8,7 +8,7 @@ export interface Seed {
   addRecords?: UserDataUpdate;
 }
 
-/** Writes `seed` to `storage`. Onboarding counts as completed unless `settings` says otherwise. */
+/** Writes `seed` to `storage`. Onboarding counts as completed unless `settings` overrides it. */
 export async function seedStorage(
   storage: KeyValueStorage,
   { settings, addRecords }: Seed,

@@ -9,10 +9,10 @@ const VOICE_QUERY_TIMEOUT_MS = 500;
 export const speechServices: SpeechServices = {
   // A browser tab has no silent switch, lock screen or audio focus.
   audioSession: {
-    play: async () => {},
-    pause: () => {},
-    release: () => {},
-    subscribe: () => () => {},
+    activateSession: async () => {},
+    pauseSession: () => {},
+    releaseSession: () => {},
+    subscribeToCommands: () => () => {},
     startTimer: startForegroundTimer,
   },
   synthesizer: {

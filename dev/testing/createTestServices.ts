@@ -14,7 +14,7 @@ function createConnectivity() {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
   return {
-    subscribe(listener: (isOnline: boolean) => void) {
+    subscribeToOnlineState(listener: (isOnline: boolean) => void) {
       listeners.add(listener);
       listener(isOnline);
       return () => void listeners.delete(listener);

@@ -47,7 +47,7 @@ async function launchApp(services: TestServices, { path, now }: LaunchOptions) {
   await advanceTime(0);
 }
 
-/** Renders the whole app under fake timers, after onboarding unless `settings` says otherwise. */
+/** Renders the whole app under fake timers, after onboarding unless `settings` overrides it. */
 export async function renderApp({
   services = createTestServices(),
   now = '2027-01-08T09:00',

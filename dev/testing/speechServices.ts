@@ -10,17 +10,17 @@ export const VOICES = {
   english: { id: 'daniel', name: 'Daniel', languageTag: 'en-GB', quality: 'normal' },
 } satisfies Record<string, Voice>;
 
-/** Queues utterances as both platforms do. An utterance lasts until `finishUtterance` or `stop`. */
+/** Queues utterances as both platforms do. Each lasts until it is finished or cancelled. */
 function createSynthesizer() {
   const queue = [];
   return {
     queue,
     listVoices: jest.fn(async (): Promise<Voice[]> => Object.values(VOICES)),
-    speak: jest.fn((utterance, callbacks) => {
+    enqueueUtterance: jest.fn((utterance, callbacks) => {
       queue.push({ ...utterance, callbacks });
       callbacks.onStart();
     }),
-    stop: jest.fn(() => void queue.splice(0)),
+    cancelUtterances: jest.fn(() => void queue.splice(0)),
     /** Requires fake timers. */
     async finishUtterance() {
       await jest.advanceTimersByTimeAsync(UTTERANCE_DURATION_MS);
@@ -33,11 +33,11 @@ function createSynthesizer() {
 function createAudioSession() {
   const listeners = new Set<(command: RemoteCommand) => void>();
   return {
-    play: jest.fn(async () => {}),
-    pause: jest.fn(),
-    release: jest.fn(),
+    activateSession: jest.fn(async () => {}),
+    pauseSession: jest.fn(),
+    releaseSession: jest.fn(),
     startTimer: jest.fn(startForegroundTimer),
-    subscribe(listener: (command: RemoteCommand) => void) {
+    subscribeToCommands(listener: (command: RemoteCommand) => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },

@@ -14,18 +14,18 @@ export function createSystemServices() {
   return {
     appIcon: createAppIconSwitcher(),
     liveActivity: {
-      start: jest.fn(async () => {}),
-      update: jest.fn(async () => {}),
-      end: jest.fn(async () => {}),
+      startActivity: jest.fn(async () => {}),
+      updateActivity: jest.fn(async () => {}),
+      endActivity: jest.fn(async () => {}),
     },
     searchIndex: {
       replaceItems: jest.fn(async () => {}),
       removeAllItems: jest.fn(async () => {}),
     },
     shortcutSupport: { hasLauncherMenu: true, hasControls: true, hasVoiceAssistant: true },
-    systemLinks: { subscribe: jest.fn(() => () => {}) },
+    systemLinks: { subscribeToLinks: jest.fn(() => () => {}) },
     widgets: {
-      update: jest.fn(async () => {}),
+      updateWidgets: jest.fn(async () => {}),
       registerBackgroundSource: jest.fn(),
       requestPin: jest.fn(async () => true),
     },

@@ -58,7 +58,7 @@ const characterArbitrary = fc.oneof(
   fc.constantFrom(...'\n\r\t "\\{}李😀\0\u0085\u00A0\u2028\uFEFF\uFFFD\uD83D'),
 );
 
-/** Few ids and unordered times, so that edits collide, tie and run against the clock. */
+/** Few ids and unordered times, so that edits collide and timestamps repeat or decrease. */
 export const editArbitrary = fc.record({
   kind: fc.constantFrom(...Object.keys(EDIT_APPLIERS)),
   id: fc.constantFrom('a', 'b'),

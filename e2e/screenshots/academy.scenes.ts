@@ -32,7 +32,7 @@ function createRoundScene(mode, firstName, playRound) {
   return {
     path: 'academy',
     ...createScopeSeed([firstName, ...OTHER_ROUND_NAMES]),
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.evaluate(() => {
         Math.random = () => 0;
       });
@@ -62,13 +62,13 @@ defineScenes({
   'academy-scope': {
     path: 'academy',
     addRecords: addActivity,
-    prepare: (page, t) => clickButton(page, t('academy:scope.label')),
+    prepareScene: (page, t) => clickButton(page, t('academy:scope.label')),
   },
   'academy-too-small': { path: 'academy', ...createScopeSeed(['陈', '林']) },
   'round-too-small': { path: 'academy/chain', ...createScopeSeed(['陈', '林']) },
   'round-unavailable': {
     path: 'academy',
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.route(/distractorIndex/, (route) => route.abort());
       await clickButton(page, t('academy:mode.pinyin'));
     },

@@ -49,7 +49,7 @@ async function importText(page, t, text) {
 }
 
 function createImportScene(text) {
-  return { ...DATA_HUB, prepare: (page, t) => importText(page, t, text) };
+  return { ...DATA_HUB, prepareScene: (page, t) => importText(page, t, text) };
 }
 
 function scrollToCredits(page, t) {
@@ -58,12 +58,12 @@ function scrollToCredits(page, t) {
 
 defineScenes({
   'data-hub': DATA_HUB,
-  'data-hub-empty': { path: 'data', prepare: scrollToCredits },
-  'data-hub-synced': { ...DATA_HUB, settings: { cloudSync: true }, prepare: scrollToCredits },
+  'data-hub-empty': { path: 'data', prepareScene: scrollToCredits },
+  'data-hub-synced': { ...DATA_HUB, settings: { cloudSync: true }, prepareScene: scrollToCredits },
   'data-hub-offline': {
     ...DATA_HUB,
     settings: { cloudSync: true },
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.waitForLoadState('networkidle');
       await page.context().setOffline(true);
       await page.getByText(t('dataHub:sync.failureFootnote')).scrollIntoViewIfNeeded();
@@ -71,7 +71,7 @@ defineScenes({
   },
   'data-hub-clear': {
     ...DATA_HUB,
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page.getByRole('button', { name: t('dataHub:clear.progress.label') }).click(),
   },
   'import-summary': createImportScene(BACKUP),
@@ -85,7 +85,7 @@ defineScenes({
   'import-other-file': createImportScene('Shopping list'),
   'import-unsaved': {
     ...DATA_HUB,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.evaluate(() => {
         Storage.prototype.setItem = () => {
           throw new Error('Simulated full storage');
@@ -99,7 +99,7 @@ defineScenes({
   credits: { path: 'credits' },
   'credits-sources': {
     path: 'credits',
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page.getByText(t('dataHub:credits.factsOnlyFootnote')).scrollIntoViewIfNeeded(),
   },
 });

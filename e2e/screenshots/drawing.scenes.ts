@@ -7,7 +7,7 @@ import { drawStrokes } from '../support/drawStrokes';
 function createHandwritingScene(character) {
   return {
     path: 'handwriting',
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       drawStrokes(
         page.getByRole('img', { name: t('handwriting:canvas') }),
         getCanvasStrokes(character),
@@ -18,7 +18,7 @@ function createHandwritingScene(character) {
 function createTracingScene(selectStrokes) {
   return {
     path: `surname/${getSurnameId('李')}/trace`,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.getByRole('button', { name: t('tracer:start') }).click();
       const canvas = page.getByRole('img', { name: t('tracer:canvas', { character: '李' }) });
       await drawStrokes(canvas, selectStrokes(getCanvasStrokes('李')));
@@ -31,14 +31,14 @@ defineScenes({
   handwriting: createHandwritingScene('李'),
   'handwriting-compound': createHandwritingScene('司'),
   'handwriting-unavailable': {
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.route(/\.bin/, (route) => route.abort());
       await page.getByRole('button', { name: t('home:shortcut.handwriting') }).click();
     },
   },
   'tracer-watch': {
     path: `surname/${getSurnameId('欧阳')}/trace`,
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page.getByRole('button', { name: t('tracer:nextStroke') }).click({ clickCount: 2 }),
   },
   'tracer-hint': createTracingScene((strokes) => [

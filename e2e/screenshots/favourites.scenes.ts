@@ -42,22 +42,22 @@ defineScenes({
     settings: { favouriteLayout: 'grid', favouriteGrouping: 'element' },
   },
   'favourites-card': { ...favourites, settings: { favouriteLayout: 'card' } },
-  'favourites-arrange': { ...favourites, prepare: pressButtons('favourites:arrange') },
+  'favourites-arrange': { ...favourites, prepareScene: pressButtons('favourites:arrange') },
   'favourites-edit': {
     ...favourites,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.getByRole('radio', { name: 'Family' }).click();
       await pressButtons('favourites:edit')(page, t);
     },
   },
   'favourites-empty-list': {
     ...favourites,
-    prepare: (page) => page.getByRole('radio', { name: 'Classmates' }).click(),
+    prepareScene: (page) => page.getByRole('radio', { name: 'Classmates' }).click(),
   },
-  'favourites-new-list': { ...favourites, prepare: pressButtons('favourites:newList') },
+  'favourites-new-list': { ...favourites, prepareScene: pressButtons('favourites:newList') },
   'favourites-name-error': {
     ...favourites,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await pressButtons('favourites:newList')(page, t);
       await page.locator('input:focus').waitFor();
       await pressButtons('favourites:createList')(page, t);
@@ -68,14 +68,14 @@ defineScenes({
     addRecords: seedLists(
       Array.from({ length: 49 }, (_, index) => ({ name: `List ${index + 1}` })),
     ),
-    prepare: pressButtons('favourites:newList'),
+    prepareScene: pressButtons('favourites:newList'),
   },
-  'favourites-add-to-list': { ...detail, prepare: pressButtons('favourites:addToList') },
+  'favourites-add-to-list': { ...detail, prepareScene: pressButtons('favourites:addToList') },
   'favourites-add-to-new-list': {
     ...detail,
-    prepare: pressButtons('favourites:addToList', 'favourites:newList'),
+    prepareScene: pressButtons('favourites:addToList', 'favourites:newList'),
   },
-  'favourites-undo': { ...detail, prepare: pressButtons('favourites:removeFavourite') },
+  'favourites-undo': { ...detail, prepareScene: pressButtons('favourites:removeFavourite') },
   'notes-empty': { path: 'notes' },
   'notes-list': { path: 'notes', addRecords: addNotes },
   'notes-detail': { path: CHEN_PATH, addRecords: addNotes },
@@ -83,7 +83,7 @@ defineScenes({
   'notes-editor': { ...noteEditor, addRecords: addNotes },
   'notes-editor-over-limit': {
     ...noteEditor,
-    prepare: (page) =>
+    prepareScene: (page) =>
       page.getByRole('textbox').fill('The family left Taishan in 1949. '.repeat(62)),
   },
 });

@@ -8,7 +8,7 @@ const CHEN_PATH = `naming?surnameId=${getSurnameId('陈')}`;
 function createGenerationScene(text, { isCollapsed = false } = {}) {
   return {
     path: CHEN_PATH,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.getByRole('radio').first().waitFor();
       // A wide window shows the options without this button.
       const optionsButton = page.getByRole('button', {
@@ -37,7 +37,7 @@ function createShortlistScene(fullNames) {
 function createShareScene(fullName) {
   return {
     ...createShortlistScene([fullName]),
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page.getByRole('button', { name: t('naming:share.title', { name: '' }) }).click(),
   };
 }

@@ -23,14 +23,15 @@ function addActivity(data, now) {
 function createSectionScene(path, section) {
   return {
     path,
-    prepare: (page, t) => page.getByRole('tab', { name: t(`detail:section.${section}`) }).click(),
+    prepareScene: (page, t) =>
+      page.getByRole('tab', { name: t(`detail:section.${section}`) }).click(),
   };
 }
 
 function createOnboardingScene(pageIndex) {
   return {
     settings: { hasCompletedOnboarding: false },
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       for (let index = 0; index < pageIndex; index += 1)
         await page.getByRole('button', { name: t('common:next') }).click();
     },
@@ -39,7 +40,7 @@ function createOnboardingScene(pageIndex) {
 
 function createStorageScene(manifestText) {
   return {
-    prepare: async (page) => {
+    prepareScene: async (page) => {
       await page.evaluate((text) => localStorage.setItem('xingyuan/manifest', text), manifestText);
       await page.reload();
       await page.getByRole('button').first().waitFor();
@@ -50,7 +51,7 @@ function createStorageScene(manifestText) {
 function createDetailFailureScene(handleRoute) {
   return {
     path: CHEN_PATH,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.route(/detail.*\.dat/, handleRoute);
       await page.getByRole('button', { name: `${t('detail:next')},` }).click();
     },
@@ -90,11 +91,11 @@ defineScenes({
   'detail-couplets': createSectionScene(CHEN_PATH, 'couplets'),
   'detail-hall-sheet': {
     path: CHEN_PATH,
-    prepare: (page) => page.getByRole('button', { name: /川堂/ }).click(),
+    prepareScene: (page) => page.getByRole('button', { name: /川堂/ }).click(),
   },
   'detail-text-options': {
     path: CHEN_PATH,
-    prepare: (page, t) => page.getByRole('button', { name: t('detail:textOptions') }).click(),
+    prepareScene: (page, t) => page.getByRole('button', { name: t('detail:textOptions') }).click(),
   },
   'detail-unavailable': createDetailFailureScene((route) => route.abort()),
   'storage-unreadable': createStorageScene('{'),

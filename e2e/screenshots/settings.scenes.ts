@@ -10,11 +10,11 @@ defineScenes({
   'settings-top': { path: 'settings', settings: { mySurnameId: getSurnameId('欧阳') } },
   'settings-language': {
     path: 'settings',
-    prepare: (page, t) => page.getByRole('button', { name: t('onboarding:language') }).click(),
+    prepareScene: (page, t) => page.getByRole('button', { name: t('onboarding:language') }).click(),
   },
   'settings-reminder': {
     path: 'settings',
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.context().grantPermissions(['notifications']);
       await page.getByRole('switch', { name: t('settings:reminder.label') }).click();
       await scrollToHeading(page, t('settings:section.notifications'));
@@ -22,7 +22,7 @@ defineScenes({
   },
   'settings-reminder-denied': {
     path: 'settings',
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.context().grantPermissions([]);
       await page.getByRole('switch', { name: t('settings:reminder.label') }).click();
       await scrollToHeading(page, t('settings:section.notifications'));
@@ -30,7 +30,7 @@ defineScenes({
   },
   'settings-offline': {
     path: 'settings',
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page.waitForLoadState('networkidle');
       await page.context().setOffline(true);
       await scrollToHeading(page, t('settings:section.support'));
@@ -43,7 +43,7 @@ defineScenes({
   'settings-shortcuts-empty': { path: 'settings/shortcuts', settings: { shortcuts: [] } },
   'settings-usage-guide': {
     path: 'guide/usage',
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page.getByRole('button', { name: t('usageGuide:topic.home.title'), exact: true }).click(),
   },
   'settings-privacy': { path: 'privacy' },

@@ -3,8 +3,8 @@ import { getSurnameId } from '@dev/getSurnameId';
 
 import { defineScenes } from '../support/defineScenes';
 
-function createScene(characters, prepare) {
-  return { path: `surname/${getSurnameId(characters)}/share`, prepare };
+function createScene(characters, prepareScene) {
+  return { path: `surname/${getSurnameId(characters)}/share`, prepareScene };
 }
 
 function createCardScene(characters, cardStyle, ratio) {

@@ -51,7 +51,7 @@ function openTextActions(page) {
 }
 
 defineScenes({
-  recite: { ...RECITE, prepare: startRecitation },
+  recite: { ...RECITE, prepareScene: startRecitation },
   'recite-compounds': {
     ...RECITE,
     path: 'recite?line=103',
@@ -60,7 +60,7 @@ defineScenes({
   'recite-end': { path: 'recite?line=142' },
   'recite-scrolled': {
     ...RECITE,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await page
         .getByRole('checkbox', { name: t('recite:marks.toggle', { lineNumber: 4 }), exact: true })
         .hover();
@@ -68,56 +68,62 @@ defineScenes({
       await page.mouse.wheel(0, 9000);
     },
   },
-  'recite-memorise': { ...RECITE, prepare: enableMemorising },
+  'recite-memorise': { ...RECITE, prepareScene: enableMemorising },
   'recite-hidden': {
     ...RECITE,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await enableMemorising(page, t);
       await pressButton(page, t('common:close'));
       await installFakeVoices(page, 100);
       await pressButton(page, t('speech:play'));
     },
   },
-  'recite-marks': { ...RECITE, prepare: (page, t) => pressButton(page, t('recite:marks.title')) },
+  'recite-marks': {
+    ...RECITE,
+    prepareScene: (page, t) => pressButton(page, t('recite:marks.title')),
+  },
   'recite-marks-empty': {
     path: 'recite',
-    prepare: (page, t) => pressButton(page, t('recite:marks.title')),
+    prepareScene: (page, t) => pressButton(page, t('recite:marks.title')),
   },
   'recite-line': {
     ...RECITE,
-    prepare: (page, t) => pressButton(page, t('recite:row.options', { lineNumber: 4 })),
+    prepareScene: (page, t) => pressButton(page, t('recite:row.options', { lineNumber: 4 })),
   },
   'recite-voice': {
     ...RECITE,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await installFakeVoices(page);
       await pressButton(page, t('recite:voice'));
     },
   },
-  'recite-no-voice': { path: 'recite', prepare: (page, t) => pressButton(page, t('speech:play')) },
+  'recite-no-voice': {
+    path: 'recite',
+    prepareScene: (page, t) => pressButton(page, t('speech:play')),
+  },
   'recite-no-voice-help': {
     ...RECITE,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await pressButton(page, t('recite:voice'));
       await page.getByText(t('speech:error.noVoice')).waitFor();
     },
   },
-  listen: { ...DETAIL, prepare: (page, t) => startListening(page, t, 4) },
-  'listen-hall': { ...DETAIL, prepare: (page, t) => startListening(page, t, 14) },
+  listen: { ...DETAIL, prepareScene: (page, t) => startListening(page, t, 4) },
+  'listen-hall': { ...DETAIL, prepareScene: (page, t) => startListening(page, t, 14) },
   'listen-options': {
     ...DETAIL,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await startListening(page, t, 0);
       await page.getByRole('button', { name: t('speech:options') }).click();
     },
   },
   'listen-no-voice': {
     ...DETAIL,
-    prepare: (page, t) => pressButton(page, t('detail:action.listen')),
+    prepareScene: (page, t) => pressButton(page, t('detail:action.listen')),
   },
   'listen-failed': {
     ...DETAIL,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await installFakeVoices(page);
       await page.evaluate(() => {
         speechSynthesis.speak = (utterance) => utterance.onerror();
@@ -125,10 +131,10 @@ defineScenes({
       await pressButton(page, t('detail:action.listen'));
     },
   },
-  'text-actions': { ...DETAIL, prepare: openTextActions },
+  'text-actions': { ...DETAIL, prepareScene: openTextActions },
   'text-translation': {
     ...DETAIL,
-    prepare: async (page, t) => {
+    prepareScene: async (page, t) => {
       await openTextActions(page);
       await pressButton(page, t('detail:textActions.translate'));
     },

@@ -8,7 +8,8 @@ defineScenes(
       `stats-${name}`,
       {
         path: 'stats',
-        prepare: (page, t) => page.getByRole('radio', { name: t(`stats:name.${name}`) }).click(),
+        prepareScene: (page, t) =>
+          page.getByRole('radio', { name: t(`stats:name.${name}`) }).click(),
       },
     ]),
   ),

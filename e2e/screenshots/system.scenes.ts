@@ -5,7 +5,7 @@ import { defineScenes } from '../support/defineScenes';
 function createScrolledScene(path, headingKey) {
   return {
     path,
-    prepare: (page, t) =>
+    prepareScene: (page, t) =>
       page
         .getByRole('heading', { name: t(headingKey) })
         .evaluate((heading) => heading.scrollIntoView()),

@@ -35,7 +35,7 @@ const TRANSITION_DURATION_MS = 700;
 
 interface Scene extends OpenOptions {
   /** Brings the opened screen into the state to capture. `t` translates for the variant. */
-  prepare?: (page: Page, t: I18n['t']) => Promise<unknown>;
+  prepareScene?: (page: Page, t: I18n['t']) => Promise<unknown>;
 }
 
 async function listSeriousViolations(page: Page) {
@@ -47,14 +47,14 @@ async function listSeriousViolations(page: Page) {
 
 /** Writes `screenshots/<scene>.<variant>.png` for each variant, and audits `en` with axe. */
 export function defineScenes(scenes: Record<string, Scene>) {
-  for (const [sceneName, { prepare, ...options }] of Object.entries(scenes)) {
+  for (const [sceneName, { prepareScene, ...options }] of Object.entries(scenes)) {
     for (const [variantName, { viewport, settings }] of Object.entries(VARIANTS)) {
       test(`${sceneName}.${variantName}`, async ({ page }) => {
         const pageErrors: Error[] = [];
         page.on('pageerror', (error) => pageErrors.push(error));
         await page.setViewportSize(viewport);
         await openApp(page, { ...options, settings: { ...settings, ...options.settings } });
-        await prepare?.(page, createI18n(settings.uiLanguage).t);
+        await prepareScene?.(page, createI18n(settings.uiLanguage).t);
         await page.waitForLoadState('networkidle');
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await page.screenshot({ path: `screenshots/${sceneName}.${variantName}.png` });

@@ -8,7 +8,7 @@ export const OUTPUT_DIRECTORY = 'assets/generated';
 export function writeOutputFile(name: string, data: string | Buffer): void {
   const file = path.join(OUTPUT_DIRECTORY, name);
   fs.mkdirSync(path.dirname(file), { recursive: true });
-  // Skipping an unchanged file spares a running Metro server a rebuild.
+  // Skipping an unchanged file avoids a rebuild in a running Metro server.
   if (!fs.existsSync(file) || !fs.readFileSync(file).equals(Buffer.from(data)))
     fs.writeFileSync(file, data);
 }

@@ -18,7 +18,7 @@ const TEMPLATE_TOLERANCE = 0.036;
 const MAX_SERIF_SHARE = 0.35;
 
 /** The typeface's horizontals rise to the right; most writers keep them closer to level. */
-const LEVELING_SHEAR = 0.06;
+const DESKEW_SHEAR = 0.06;
 /** The typeface has a tight centre and long outer strokes; writers space strokes more evenly. */
 const EDGE_COMPRESSION = 1.5;
 
@@ -45,7 +45,7 @@ function mergeBevels(stroke: Polyline): Polyline {
 function adjustProportions({ x, y }: Vector): Vector {
   return {
     x: Math.atan(EDGE_COMPRESSION * x),
-    y: Math.atan(EDGE_COMPRESSION * (y + LEVELING_SHEAR * x)),
+    y: Math.atan(EDGE_COMPRESSION * (y + DESKEW_SHEAR * x)),
   };
 }
 

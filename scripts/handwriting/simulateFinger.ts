@@ -13,7 +13,7 @@ function measureRange(values: readonly number[]): number {
   return Math.max(...values) - Math.min(...values);
 }
 
-/** Redraws `strokes` with the dense, shaky points of a finger, for tests and benchmarks. */
+/** Redraws `strokes` with the dense, noisy points of a finger, for tests and benchmarks. */
 export function simulateFinger(strokes: readonly (readonly Point[])[], random: Random): Point[][] {
   const points = strokes.flat();
   const size =

@@ -4,7 +4,7 @@ import calendarData from '@generated/calendar.json';
 import type { Calendar, Occasion, SolarTerm } from './types';
 
 const CALENDAR: Calendar = calendarData;
-/** Solar terms shift by about a day between years, so this year stands in outside the table. */
+/** Solar terms shift by about a day between years, so this year is the fallback outside the table. */
 const REFERENCE_YEAR = '2040';
 
 export interface LunarDate {

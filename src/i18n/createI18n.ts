@@ -13,7 +13,7 @@ declare module 'i18next' {
   }
 }
 
-function getCatalogue(language: UiLanguage): ResourceLanguage {
+function getCatalog(language: UiLanguage): ResourceLanguage {
   return Object.fromEntries(
     Object.entries(NAMESPACES).map(([name, messages]) => [name, messages[language]]),
   );
@@ -24,7 +24,7 @@ export function createI18n(language: UiLanguage): I18n {
     lng: language,
     fallbackLng: false,
     defaultNS: 'common',
-    resources: Object.fromEntries(UI_LANGUAGES.map((name) => [name, getCatalogue(name)])),
+    resources: Object.fromEntries(UI_LANGUAGES.map((name) => [name, getCatalog(name)])),
     interpolation: { escapeValue: false },
     initAsync: false,
     showSupportNotice: false,

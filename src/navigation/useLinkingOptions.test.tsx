@@ -63,7 +63,7 @@ test('a link with other parameters keeps the open screen under the new one', asy
 
 test('a system link that was buffered during start-up opens its screen', async () => {
   const services = createTestServices();
-  services.systemLinks.subscribe.mockImplementationOnce((listener) => {
+  services.systemLinks.subscribeToLinks.mockImplementationOnce((listener) => {
     listener(createLink('surname/10'));
     return () => {};
   });

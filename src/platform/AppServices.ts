@@ -24,7 +24,7 @@ export interface AssetReader {
 
 export interface Connectivity {
   /** Calls `listener` with the current state and each later one. Returns the unsubscribe function. */
-  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+  subscribeToOnlineState: (listener: (isOnline: boolean) => void) => () => void;
 }
 
 export type HapticKind = 'selection' | 'success' | 'error';

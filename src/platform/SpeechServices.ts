@@ -22,9 +22,9 @@ export interface UtteranceCallbacks {
 export interface SpeechSynthesizer {
   /** Returns the voices that work offline. The promise may never settle. */
   listVoices: () => Promise<Voice[]>;
-  /** Queues `utterance`. A callback may arrive after `stop`, or never. */
-  speak: (utterance: Utterance, callbacks: UtteranceCallbacks) => void;
-  stop: () => void;
+  /** Queues `utterance`. A callback may arrive after `cancelUtterances`, or never. */
+  enqueueUtterance: (utterance: Utterance, callbacks: UtteranceCallbacks) => void;
+  cancelUtterances: () => void;
 }
 
 export interface LockScreenMetadata {
@@ -37,11 +37,11 @@ export type RemoteCommand = 'play' | 'pause';
 /** Keeps speech audible in silent mode and in the background, and shows the lock-screen controls. */
 export interface AudioSession {
   /** Activates the session, or updates the metadata of an active one. Rejects if it is refused. */
-  play: (metadata: LockScreenMetadata) => Promise<void>;
-  pause: () => void;
-  release: () => void;
+  activateSession: (metadata: LockScreenMetadata) => Promise<void>;
+  pauseSession: () => void;
+  releaseSession: () => void;
   /** Reports lock-screen commands and interruptions, such as a call. Returns the unsubscribe function. */
-  subscribe: (listener: (command: RemoteCommand) => void) => () => void;
+  subscribeToCommands: (listener: (command: RemoteCommand) => void) => () => void;
   /** Starts a timer that also fires in the background during playback. Returns the cancel function. */
   startTimer: (callback: () => void, durationMs: number) => () => void;
 }

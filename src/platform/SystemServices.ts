@@ -27,15 +27,15 @@ export interface SearchIndexer {
 
 export interface LiveActivityPresenter {
   /** Rejects when Live Activities are turned off in the system settings. */
-  start: (content: LiveActivityContent) => Promise<void>;
+  startActivity: (content: LiveActivityContent) => Promise<void>;
   /** Has no effect after the user has dismissed the activity. */
-  update: (content: LiveActivityContent) => Promise<void>;
+  updateActivity: (content: LiveActivityContent) => Promise<void>;
   /** Also ends an activity that an earlier process started. */
-  end: () => Promise<void>;
+  endActivity: () => Promise<void>;
 }
 
 export interface WidgetHost {
-  update: (source: WidgetSource) => Promise<void>;
+  updateWidgets: (source: WidgetSource) => Promise<void>;
   /** Present where the system runs the app's JavaScript in the background to redraw a widget. */
   registerBackgroundSource?: (loadSource: () => Promise<WidgetSource>) => void;
   /** Present where an app can offer to add a widget. Resolves to false if the launcher cannot. */
@@ -45,7 +45,7 @@ export interface WidgetHost {
 /** The links of Spotlight, Siri, controls and launcher shortcuts, which iOS does not open as URLs. */
 export interface SystemLinks {
   /** Calls `listener` with the buffered link and each later one. Returns the unsubscribe function. */
-  subscribe: (listener: (url: string) => void) => () => void;
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
 }
 
 /** Each service is `null` where the device does not have the capability. */

@@ -5,6 +5,6 @@ import { useServices } from './ServicesContext';
 export function useIsOnline(): boolean {
   const { connectivity } = useServices();
   const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => connectivity.subscribe(setIsOnline), [connectivity]);
+  useEffect(() => connectivity.subscribeToOnlineState(setIsOnline), [connectivity]);
   return isOnline;
 }

@@ -32,12 +32,12 @@ export function SpeechProvider({ children }: { children: ReactNode }): ReactElem
   useEffect(() => engine.applySettings(), [engine, rate, chineseVoiceId, englishVoiceId]);
 
   useEffect(() => {
-    const unsubscribe = services.audioSession.subscribe((command) =>
-      command === 'play' ? engine.resume() : engine.pause(),
+    const unsubscribe = services.audioSession.subscribeToCommands((command) =>
+      command === 'play' ? engine.resumePlayback() : engine.pausePlayback(),
     );
     return () => {
       unsubscribe();
-      engine.stop();
+      engine.stopPlayback();
     };
   }, [engine, services]);
 

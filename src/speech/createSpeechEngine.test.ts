@@ -19,7 +19,13 @@ beforeEach(() => {
 
 async function playSentences(texts, overrides = {}) {
   const steps = texts.map((text) => ({ kind: 'speech', language: 'zh', text }));
-  engine.play({ ownerId: 'test', language: 'zh', steps, loadNextItem: () => null, ...overrides });
+  engine.startPlayback({
+    ownerId: 'test',
+    language: 'zh',
+    steps,
+    loadNextItem: () => null,
+    ...overrides,
+  });
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -31,8 +37,8 @@ test('resuming repeats the sentence that was paused', async () => {
   await playSentences(['一', '二']);
   await synthesizer.finishUtterance();
 
-  engine.pause();
-  engine.resume();
+  engine.pausePlayback();
+  engine.resumePlayback();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listQueuedTexts()).toEqual(['二']);
@@ -65,10 +71,10 @@ test.each(['onStart', 'onDone', 'onStopped', 'onError'])(
 
 test('a pause during the voice query prevents the utterance', async () => {
   const playback = playSentences(['一']);
-  engine.pause();
+  engine.pausePlayback();
   await playback;
 
-  expect(synthesizer.speak).not.toHaveBeenCalled();
+  expect(synthesizer.enqueueUtterance).not.toHaveBeenCalled();
 });
 
 test('an utterance that the system stops pauses playback', async () => {
@@ -85,7 +91,7 @@ test('an utterance that the system stops pauses playback', async () => {
 });
 
 test('an utterance that never starts ends in an error', async () => {
-  synthesizer.speak.mockImplementation(() => {});
+  synthesizer.enqueueUtterance.mockImplementation(() => {});
   await playSentences(['一']);
 
   await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
@@ -102,7 +108,7 @@ test('an utterance that never finishes ends in an error', async () => {
 });
 
 test('utterances that finish without taking any time end in an error', async () => {
-  synthesizer.speak.mockImplementation((_utterance, { onDone }) => onDone());
+  synthesizer.enqueueUtterance.mockImplementation((_utterance, { onDone }) => onDone());
 
   await playSentences(['一', '二', '三', '四']);
 
@@ -110,7 +116,7 @@ test('utterances that finish without taking any time end in an error', async () 
 });
 
 test('a refused audio session ends in an error', async () => {
-  services.audioSession.play.mockRejectedValue(new Error('A call is in progress'));
+  services.audioSession.activateSession.mockRejectedValue(new Error('A call is in progress'));
 
   await playSentences(['一']);
 
@@ -146,7 +152,7 @@ test('a voice installed after an error is used by the next playback', async () =
 test('the screen stays awake only while speech plays', async () => {
   await playSentences(['一']);
 
-  engine.pause();
+  engine.pausePlayback();
 
   expect(services.setKeepAwake.mock.calls).toEqual([[true], [false]]);
 });
@@ -156,5 +162,5 @@ test('the end of playback releases the audio session', async () => {
 
   await synthesizer.finishUtterance();
 
-  expect(services.audioSession.release).toHaveBeenCalled();
+  expect(services.audioSession.releaseSession).toHaveBeenCalled();
 });

@@ -8,12 +8,12 @@ import type { PlaybackError, PlaybackItem, PlaybackState, SpeechSettings } from 
 export interface SpeechEngine {
   store: StoreApi<PlaybackState>;
   /** Replaces the current playback, whichever screen owns it. */
-  play: (item: PlaybackItem) => void;
+  startPlayback: (item: PlaybackItem) => void;
   /** Replaces the current item, and stays paused if playback is paused. */
-  seek: (item: PlaybackItem) => void;
-  pause: () => void;
-  resume: () => void;
-  stop: () => void;
+  seekToItem: (item: PlaybackItem) => void;
+  pausePlayback: () => void;
+  resumePlayback: () => void;
+  stopPlayback: () => void;
   /** Repeats the current utterance with the current speed and voice. */
   applySettings: () => void;
   dismissError: () => void;
@@ -36,7 +36,7 @@ export function createSpeechEngine(
   }
 
   function stopWithError(kind: PlaybackError['kind'], item: PlaybackItem): void {
-    stop();
+    stopPlayback();
     reportError(kind, item);
   }
 
@@ -49,24 +49,24 @@ export function createSpeechEngine(
       reportError('noVoice', fallbackItem),
     );
     const runStep = stepRunner;
-    await audioSession.play(item.metadata);
+    await audioSession.activateSession(item.metadata);
     if (signal.aborted) return;
 
     for (let stepIndex = firstIndex; stepIndex < item.steps.length; stepIndex += 1) {
       store.setState({ stepIndex });
       const result = await runStep(item, item.steps[stepIndex]!, signal);
       if (signal.aborted) return;
-      if (result === 'stopped') return pause();
+      if (result === 'stopped') return pausePlayback();
       if (result !== 'done') return stopWithError(result, item);
     }
 
     const nextItem = await item.loadNextItem();
     if (signal.aborted) return;
-    if (nextItem) play(nextItem);
-    else stop();
+    if (nextItem) startPlayback(nextItem);
+    else stopPlayback();
   }
 
-  function startAt(item: PlaybackItem, stepIndex: number): void {
+  function startAtStep(item: PlaybackItem, stepIndex: number): void {
     abortController?.abort();
     abortController = new AbortController();
     const { signal } = abortController;
@@ -87,42 +87,51 @@ export function createSpeechEngine(
     setKeepAwake(false);
   }
 
-  function play(item: PlaybackItem): void {
-    startAt(item, 0);
+  function startPlayback(item: PlaybackItem): void {
+    startAtStep(item, 0);
   }
 
-  function seek(item: PlaybackItem): void {
-    if (store.getState().isPlaying) play(item);
+  function seekToItem(item: PlaybackItem): void {
+    if (store.getState().isPlaying) startPlayback(item);
     else store.setState({ item, stepIndex: 0 });
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     if (!store.getState().isPlaying) return;
     abortPlayback();
-    audioSession.pause();
+    audioSession.pauseSession();
     store.setState({ isPlaying: false });
   }
 
-  function resume(): void {
+  function resumePlayback(): void {
     const { item, stepIndex, isPlaying } = store.getState();
-    if (item && !isPlaying) startAt(item, stepIndex);
+    if (item && !isPlaying) startAtStep(item, stepIndex);
   }
 
-  function stop(): void {
+  function stopPlayback(): void {
     if (!store.getState().item) return;
     abortPlayback();
-    audioSession.release();
+    audioSession.releaseSession();
     store.setState(IDLE_STATE);
   }
 
   function applySettings(): void {
     const { item, stepIndex, isPlaying } = store.getState();
-    if (isPlaying && item?.steps[stepIndex]?.kind === 'speech') startAt(item, stepIndex);
+    if (isPlaying && item?.steps[stepIndex]?.kind === 'speech') startAtStep(item, stepIndex);
   }
 
   function dismissError(): void {
     store.setState({ error: null });
   }
 
-  return { store, play, seek, pause, resume, stop, applySettings, dismissError };
+  return {
+    store,
+    startPlayback,
+    seekToItem,
+    pausePlayback,
+    resumePlayback,
+    stopPlayback,
+    applySettings,
+    dismissError,
+  };
 }

@@ -23,7 +23,7 @@ export function speakUtterance(
       isSettled = true;
       cancelTimeout();
       signal.removeEventListener('abort', handleStop);
-      if (result !== 'done') synthesizer.stop();
+      if (result !== 'done') synthesizer.cancelUtterances();
       resolve(result);
     }
 
@@ -44,7 +44,7 @@ export function speakUtterance(
     }
 
     signal.addEventListener('abort', handleStop);
-    synthesizer.speak(utterance, {
+    synthesizer.enqueueUtterance(utterance, {
       onStart: handleStart,
       onDone: () => settleWith('done'),
       onStopped: handleStop,

@@ -15,11 +15,11 @@ export function usePlaybackOwner(): string {
   useEffect(() => {
     const isOwner = (): boolean => engine.store.getState().item?.ownerId === ownerId;
     const unsubscribe = navigation.addListener('blur', () => {
-      if (isOwner()) engine.pause();
+      if (isOwner()) engine.pausePlayback();
     });
     return () => {
       unsubscribe();
-      if (isOwner()) engine.stop();
+      if (isOwner()) engine.stopPlayback();
     };
   }, [engine, navigation, ownerId]);
 

@@ -41,7 +41,7 @@ export function parseRecord(
   try {
     return validateRecord(migrateRecord(rawRecord, version, migrations));
   } catch {
-    // A migration receives unvalidated input, so it can throw on a damaged record.
+    // A migration receives unvalidated input, so it can throw on a corrupt record.
     return { isValid: false };
   }
 }

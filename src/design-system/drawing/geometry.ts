@@ -69,7 +69,7 @@ function measureSquaredDistanceToSegment(point: Vector, start: Vector, end: Vect
   return deltaX * deltaX + deltaY * deltaY;
 }
 
-/** Bounds the otherwise quadratic time of `findCorners` on a zigzag scribble. */
+/** Bounds the otherwise quadratic time of `findCorners` on a zigzag polyline. */
 const MAX_SPLIT_DEPTH = 20;
 
 /** Returns the interior vertices that the Ramer-Douglas-Peucker algorithm keeps. */

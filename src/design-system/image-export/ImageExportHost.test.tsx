@@ -5,7 +5,7 @@ import { ImageExportHost } from './ImageExportHost';
 
 function createRequest() {
   return {
-    image: { pixelSize: { width: 1080, height: 1920 }, render: jest.fn(() => null) },
+    image: { pixelSize: { width: 1080, height: 1920 }, renderImage: jest.fn(() => null) },
     onMount: jest.fn(),
   };
 }

@@ -17,14 +17,14 @@ export function ImageExportHost({ request }: { request: CaptureRequest | null })
   }, [request]);
 
   if (!request) return null;
-  const { pixelSize, render } = request.image;
+  const { pixelSize, renderImage } = request.image;
   const scale = 1 / PixelRatio.get();
   const width = pixelSize.width * scale;
   const height = pixelSize.height * scale;
   return (
     <View aria-hidden className="pointer-events-none absolute top-0" style={{ left: -2 * width }}>
       <View ref={viewRef} collapsable={false} style={{ width, height }}>
-        {render(scale)}
+        {renderImage(scale)}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ export interface ExportableImage extends CaptureOptions {
    * Renders the image, whose data must already be loaded. A length in image pixels multiplied by
    * `scale` is the length in points.
    */
-  render: (scale: number) => ReactNode;
+  renderImage: (scale: number) => ReactNode;
 }
 
 export interface CaptureRequest {
@@ -57,11 +57,14 @@ export function useImageExport(): ImageExport {
     }
   }
 
-  async function runAction(action: ExportAction, perform: () => Promise<void>): Promise<void> {
+  async function runAction(
+    action: ExportAction,
+    performExport: () => Promise<void>,
+  ): Promise<void> {
     if (pendingAction !== null) return;
     setPendingAction(action);
     try {
-      await perform();
+      await performExport();
     } catch {
       showToast({ message: t(`export.${action}Failed`) });
     } finally {

@@ -44,7 +44,9 @@ test('each language is read in its own voice', async () => {
 
   await playUntil(synthesizer, 'Origins');
 
-  expect(synthesizer.speak.mock.calls.slice(-2).map(([utterance]) => utterance)).toMatchObject([
+  expect(
+    synthesizer.enqueueUtterance.mock.calls.slice(-2).map(([utterance]) => utterance),
+  ).toMatchObject([
     { text: '源流', voice: VOICES.mandarin },
     { text: 'Origins', voice: VOICES.english },
   ]);
@@ -152,7 +154,7 @@ test('Speak reads only the chosen sentence, even with continuous play on', async
   await pressControl('Speak');
   await finishUtterance();
 
-  expect(synthesizer.speak.mock.calls.map(([{ text }]) => text)).toEqual([
+  expect(synthesizer.enqueueUtterance.mock.calls.map(([{ text }]) => text)).toEqual([
     expect.stringMatching(`^${firstSentence.replaceAll('仇', '[仇求]')}$`),
   ]);
 });

@@ -131,7 +131,7 @@ test('leaving the screen ends playback', async () => {
 
   await pressControl('Back');
 
-  expect(services.audioSession.release).toHaveBeenCalled();
+  expect(services.audioSession.releaseSession).toHaveBeenCalled();
 });
 
 test('without a voice, the lines advance in silence under a message', async () => {

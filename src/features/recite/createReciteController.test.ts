@@ -24,7 +24,7 @@ function setUpRecitation(initialLineNumber = 1) {
   /** Plays until the end, calling `finishLine` once a line, and returns the line numbers. */
   async function playToEnd(finishLine = services.synthesizer.finishUtterance) {
     const lineNumbers = [];
-    controller.play();
+    controller.startPlayback();
     while (engine.store.getState().isPlaying) {
       lineNumbers.push(controller.store.getState().lineNumber);
       await finishLine();
@@ -45,7 +45,7 @@ test('Play after the last line starts again from the first', async () => {
   const { controller, playToEnd } = setUpRecitation(142);
   await playToEnd();
 
-  controller.play();
+  controller.startPlayback();
 
   expect(controller.store.getState().lineNumber).toBe(1);
 });
@@ -101,7 +101,7 @@ test('the repeat pause uses the background timer, scaled by the speed', async ()
   const { controller, synthesizer, audioSession, settings } = setUpRecitation();
   settings.rate = 0.5;
   controller.setStepOptions({ hasRepeatPause: true });
-  controller.play();
+  controller.startPlayback();
 
   await synthesizer.finishUtterance();
 
@@ -115,13 +115,13 @@ test('1,000 random actions with late callbacks keep one utterance, on the highli
   const { controller, engine, synthesizer, settings } = setUpRecitation();
   const model = { lineNumber: 1, isPlaying: false, isLooping: false, hasFinished: false };
   const actions = {
-    play: () => {
-      controller.play();
+    startPlayback: () => {
+      controller.startPlayback();
       const lineNumber = model.hasFinished ? 1 : model.lineNumber;
       Object.assign(model, { lineNumber, isPlaying: true, hasFinished: false });
     },
-    pause: () => {
-      engine.pause();
+    pausePlayback: () => {
+      engine.pausePlayback();
       model.isPlaying = false;
     },
     seekToLine: (lineNumber) => {
@@ -148,7 +148,7 @@ test('1,000 random actions with late callbacks keep one utterance, on the highli
     },
     fireLateCallbacks: (value) => {
       const callbackName = ['onStart', 'onDone', 'onStopped', 'onError'][value % 4];
-      for (const [, callbacks] of synthesizer.speak.mock.calls.slice(-5)) {
+      for (const [, callbacks] of synthesizer.enqueueUtterance.mock.calls.slice(-5)) {
         if (callbacks !== synthesizer.queue[0]?.callbacks) callbacks[callbackName]();
       }
     },

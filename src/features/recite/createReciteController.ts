@@ -41,7 +41,7 @@ export interface ReciteController {
   store: StoreApi<ReciteState>;
   /** Makes the store follow the engine. Returns the unsubscribe function. */
   subscribeToEngine: () => () => void;
-  play: () => void;
+  startPlayback: () => void;
   playFromLine: (lineNumber: number) => void;
   /** Never starts playback. A line outside the range ends the range loop. */
   seekToLine: (lineNumber: number) => void;
@@ -104,7 +104,7 @@ export function createReciteController(
 
   function updateCurrentItem(changes: Partial<ReciteState>): void {
     setState(changes);
-    if (isOwner()) engine.seek(createItem(getState()));
+    if (isOwner()) engine.seekToItem(createItem(getState()));
   }
 
   function seekToLine(lineNumber: number): void {
@@ -118,17 +118,17 @@ export function createReciteController(
     });
   }
 
-  function play(): void {
+  function startPlayback(): void {
     const { hasFinished, range } = getState();
     if (hasFinished) seekToLine(range?.first ?? 1);
-    if (isOwner()) engine.resume();
-    else engine.play(createItem(getState()));
+    if (isOwner()) engine.resumePlayback();
+    else engine.startPlayback(createItem(getState()));
   }
 
   return {
     ownerId,
     store,
-    play,
+    startPlayback,
     seekToLine,
     subscribeToEngine: () =>
       engine.store.subscribe(({ item }, previous) => {
@@ -138,7 +138,7 @@ export function createReciteController(
       }),
     playFromLine: (lineNumber) => {
       seekToLine(lineNumber);
-      play();
+      startPlayback();
     },
     toggleLineLoop: () => setState({ isLineLooping: !getState().isLineLooping }),
     setRange: (range) => {

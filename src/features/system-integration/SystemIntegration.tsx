@@ -3,7 +3,7 @@ import { useSearchIndexSync } from './hooks/useSearchIndexSync';
 import { useSystemLinks } from './hooks/useSystemLinks';
 import { useWidgetSync } from './hooks/useWidgetSync';
 
-/** Keeps the operating system in step with the app. It must mount after the root navigator. */
+/** Synchronises the system features with the app. It must mount after the root navigator. */
 export function SystemIntegration(): null {
   useSystemLinks();
   useWidgetSync();

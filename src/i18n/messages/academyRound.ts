@@ -45,7 +45,7 @@ export const academyRound = defineMessages({
     result: {
       title: 'Result',
       score: 'Score {{score}} of {{total}}',
-      verdict: { perfect: 'Full marks', good: 'Well done', low: 'Keep practising' },
+      tier: { perfect: 'Full marks', good: 'Well done', low: 'Keep practising' },
       newBest: 'New best score',
       retryNote: 'A retry does not count towards your best score.',
       retryMistakes_one: 'Retry {{count}} mistake',
@@ -98,7 +98,7 @@ export const academyRound = defineMessages({
     result: {
       title: '本轮成绩',
       score: '得 {{score}} 分，满分 {{total}} 分',
-      verdict: { perfect: '全部答对', good: '答得不错', low: '温故知新' },
+      tier: { perfect: '全部答对', good: '答得不错', low: '温故知新' },
       newBest: '刷新最高分',
       retryNote: '错题重练不计入最高分。',
       retryMistakes_other: '重练 {{count}} 道错题',
@@ -150,7 +150,7 @@ export const academyRound = defineMessages({
     result: {
       title: '本回合成績',
       score: '得 {{score}} 分，滿分 {{total}} 分',
-      verdict: { perfect: '全部答對', good: '答得不錯', low: '溫故知新' },
+      tier: { perfect: '全部答對', good: '答得不錯', low: '溫故知新' },
       newBest: '刷新最高分',
       retryNote: '錯題重練不計入最高分。',
       retryMistakes_other: '重練 {{count}} 道錯題',

@@ -23,13 +23,13 @@ function setUpSession() {
   createAudioPlayer.mockReset().mockReturnValue(player);
   const session = createAudioSession();
   const commands = [];
-  session.subscribe((command) => commands.push(command));
+  session.subscribeToCommands((command) => commands.push(command));
   const emitStatus = (playing = !player.paused) => player.addListener.mock.calls[0][1]({ playing });
   return { session, player, commands, emitStatus };
 }
 
 test('playback is audible in silent mode and in the background', async () => {
-  await setUpSession().session.play(METADATA);
+  await setUpSession().session.activateSession(METADATA);
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
@@ -41,7 +41,7 @@ test('playback is audible in silent mode and in the background', async () => {
 test('a looping player owns the lock-screen controls', async () => {
   const { session, player } = setUpSession();
 
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
 
   expect(player).toMatchObject({ loop: true, paused: false });
   expect(player.setActiveForLockScreen).toHaveBeenCalledWith(
@@ -54,7 +54,7 @@ test('a looping player owns the lock-screen controls', async () => {
 test('concurrent calls to play share one player', async () => {
   const { session } = setUpSession();
 
-  await Promise.all([session.play(METADATA), session.play(METADATA)]);
+  await Promise.all([session.activateSession(METADATA), session.activateSession(METADATA)]);
 
   expect(createAudioPlayer).toHaveBeenCalledTimes(1);
 });
@@ -62,8 +62,8 @@ test('concurrent calls to play share one player', async () => {
 test('a release during activation leaves no player', async () => {
   const { session } = setUpSession();
 
-  const activation = session.play(METADATA);
-  session.release();
+  const activation = session.activateSession(METADATA);
+  session.releaseSession();
   await activation;
 
   expect(createAudioPlayer).not.toHaveBeenCalled();
@@ -71,16 +71,16 @@ test('a release during activation leaves no player', async () => {
 
 test('a release removes the lock-screen controls', async () => {
   const { session, player } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
 
-  session.release();
+  session.releaseSession();
 
   expect(player.clearLockScreenControls).toHaveBeenCalled();
 });
 
 test('an interruption and its end are reported as commands', async () => {
   const { session, player, commands, emitStatus } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
 
   player.pause();
   emitStatus();
@@ -92,7 +92,7 @@ test('an interruption and its end are reported as commands', async () => {
 
 test('a stale status event is not a command', async () => {
   const { session, commands, emitStatus } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
 
   emitStatus(false);
 
@@ -101,7 +101,7 @@ test('a stale status event is not a command', async () => {
 
 test('a player that is still loading is not reported as paused', async () => {
   const { session, player, commands, emitStatus } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
 
   Object.assign(player, { isLoaded: false, paused: true });
   emitStatus();
@@ -111,7 +111,7 @@ test('a player that is still loading is not reported as paused', async () => {
 
 test('a status event fires a timer once while setTimeout is suspended', async () => {
   const { session, emitStatus } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
   const callback = jest.fn();
   jest.spyOn(globalThis, 'setTimeout').mockReturnValueOnce(undefined);
   session.startTimer(callback, 2000);
@@ -125,7 +125,7 @@ test('a status event fires a timer once while setTimeout is suspended', async ()
 
 test('a cancelled timer never fires', async () => {
   const { session, emitStatus } = setUpSession();
-  await session.play(METADATA);
+  await session.activateSession(METADATA);
   const callback = jest.fn();
   const cancelTimer = session.startTimer(callback, 2000);
 

@@ -13,7 +13,7 @@ const STATUS_INTERVAL_MS = 250;
 
 interface Timer {
   deadline: number;
-  fire: () => void;
+  fireTimer: () => void;
 }
 
 /**
@@ -35,11 +35,11 @@ export function createAudioSession(): AudioSession {
       listeners.forEach((listener) => listener(command));
     }
     for (const timer of timers) {
-      if (timer.deadline <= performance.now()) timer.fire();
+      if (timer.deadline <= performance.now()) timer.fireTimer();
     }
   }
 
-  async function play({ title, subtitle }: LockScreenMetadata): Promise<void> {
+  async function activateSession({ title, subtitle }: LockScreenMetadata): Promise<void> {
     shouldPlay = true;
     if (!player) {
       await setAudioModeAsync({
@@ -63,26 +63,26 @@ export function createAudioSession(): AudioSession {
     if (player.paused) player.play();
   }
 
-  function pause(): void {
+  function pauseSession(): void {
     shouldPlay = false;
     player?.pause();
   }
 
-  function release(): void {
-    pause();
+  function releaseSession(): void {
+    pauseSession();
     player?.clearLockScreenControls();
     player?.remove();
     player?.release();
     player = null;
   }
 
-  function subscribe(listener: (command: RemoteCommand) => void): () => void {
+  function subscribeToCommands(listener: (command: RemoteCommand) => void): () => void {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
 
   function startTimer(callback: () => void, durationMs: number): () => void {
-    const timer = { deadline: performance.now() + durationMs, fire: fireTimer };
+    const timer = { deadline: performance.now() + durationMs, fireTimer };
     const timeoutId = setTimeout(fireTimer, durationMs);
     timers.add(timer);
 
@@ -99,5 +99,5 @@ export function createAudioSession(): AudioSession {
     return cancelTimer;
   }
 
-  return { play, pause, release, subscribe, startTimer };
+  return { activateSession, pauseSession, releaseSession, subscribeToCommands, startTimer };
 }

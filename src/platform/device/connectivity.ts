@@ -6,7 +6,7 @@ export function createConnectivity(): Connectivity {
   // By default NetInfo polls a remote URL on iOS. The app must send no request.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (listener) =>
+    subscribeToOnlineState: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   };
 }

@@ -18,7 +18,7 @@ async function listVoice(identifier, name = identifier) {
 test('an utterance names its voice, a bare language subtag and even the default rate', () => {
   const voice = { id: 'cmn-cn-x-ccc-local', languageTag: 'zh-CN' };
 
-  synthesizer.speak({ text: '赵', voice, rate: 1 }, {});
+  synthesizer.enqueueUtterance({ text: '赵', voice, rate: 1 }, {});
 
   expect(Speech.speak).toHaveBeenCalledWith('赵', { voice: voice.id, language: 'zh', rate: 1 });
 });

@@ -34,10 +34,10 @@ export const synthesizer: SpeechSynthesizer = {
     (await getAvailableVoicesAsync())
       .filter(({ identifier }) => !NETWORK_VOICE_PATTERN.test(identifier))
       .map(convertVoice),
-  speak: ({ text, voice, rate }, callbacks) => {
+  enqueueUtterance: ({ text, voice, rate }, callbacks) => {
     // Android parses only a bare language subtag, and keeps the previous rate if none is passed.
     const [language] = voice.languageTag.split('-');
     speak(text, { voice: voice.id, language, rate, ...callbacks });
   },
-  stop: () => void stop(),
+  cancelUtterances: () => void stop(),
 };

@@ -27,7 +27,7 @@ const appIconSwitcher: AppIconSwitcher = {
 
 function createSystemLinks(systemModule: IosSystemModule): SystemLinks {
   return {
-    subscribe: (listener) => {
+    subscribeToLinks: (listener) => {
       function deliverPendingLink(): void {
         const url = systemModule.takePendingLink();
         if (url) listener(url);

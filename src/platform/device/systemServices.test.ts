@@ -69,7 +69,7 @@ if (Platform.OS === 'ios') {
     const systemModule = { addListener: jest.fn(), takePendingLink: () => pendingUrls.shift() };
     const listener = jest.fn();
 
-    loadSystemServices(systemModule).systemLinks.subscribe(listener);
+    loadSystemServices(systemModule).systemLinks.subscribeToLinks(listener);
     const [, emitPendingLink] = systemModule.addListener.mock.lastCall;
     emitPendingLink();
 

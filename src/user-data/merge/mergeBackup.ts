@@ -8,7 +8,7 @@ import { mergeUserData } from './mergeUserData';
  * after the deletion, so that the copy of its tombstone on another device cannot delete it again.
  */
 export function mergeBackup(local: UserData, backup: UserData, now: number): UserData {
-  const droppedTombstoneKeys: string[] = [];
+  const removedTombstoneKeys: string[] = [];
   let restampedBackup = backup;
 
   for (const collection of CONTENT_COLLECTIONS) {
@@ -17,13 +17,13 @@ export function mergeBackup(local: UserData, backup: UserData, now: number): Use
       const tombstoneKey = getTombstoneKey(collection, key);
       const tombstone = local.tombstones.get(tombstoneKey);
       if (!tombstone) return;
-      droppedTombstoneKeys.push(tombstoneKey);
+      removedTombstoneKeys.push(tombstoneKey);
       if (record.updatedAt <= tombstone.deletedAt)
         records.set(key, { ...record, updatedAt: tombstone.deletedAt + 1 });
     });
     restampedBackup = { ...restampedBackup, [collection]: records };
   }
 
-  const tombstones = omitKeys(local.tombstones, droppedTombstoneKeys);
+  const tombstones = omitKeys(local.tombstones, removedTombstoneKeys);
   return mergeUserData({ ...local, tombstones }, restampedBackup, now);
 }

@@ -92,9 +92,9 @@ export async function loadUserData(
   if (unreadableKeys.length > 0 && (await storage.getItem(MANIFEST_KEY)) !== manifestText)
     return loadUserData(storage, migrations);
 
-  const isManifestDamaged = !storedManifest && storedRowKeys.length > 0;
-  if (isManifestDamaged) removeDeletedRecords(data);
-  const hasUnreadableData = isManifestDamaged || unreadableKeys.length > 0;
+  const isManifestCorrupt = !storedManifest && storedRowKeys.length > 0;
+  if (isManifestCorrupt) removeDeletedRecords(data);
+  const hasUnreadableData = isManifestCorrupt || unreadableKeys.length > 0;
   const needsRewrite = hasUnreadableData || manifest.version < version;
   return {
     data,

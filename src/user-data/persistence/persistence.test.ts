@@ -105,7 +105,7 @@ test('a setting outside its range falls back to the default', async () => {
   expect(getSetting((await loadUserData(storage)).data, 'fontScale')).toBe(1);
 });
 
-test('the records survive a damaged manifest', async () => {
+test('the records survive a corrupt manifest', async () => {
   const storage = await createStorageWithNotes([1, 2]);
   storage.rows.set(MANIFEST_KEY, '{');
 
@@ -114,7 +114,7 @@ test('the records survive a damaged manifest', async () => {
   expect((await loadUserData(storage)).data.notes.size).toBe(3);
 });
 
-test('a damaged manifest does not restore a deleted record from an obsolete row', async () => {
+test('a corrupt manifest does not restore a deleted record from an obsolete row', async () => {
   const storage = await createStorageWithNotes([1]);
   jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('Simulated failure'));
   await applyUpdate(storage, (data) => deleteRecords(data, 'notes', ['note-1'], 2));

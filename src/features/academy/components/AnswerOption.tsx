@@ -15,7 +15,7 @@ const TEXT_PROPS: Record<QuizMode, AppTextProps> = {
   origin: { variant: 'body' },
 };
 
-const VERDICT_STYLES = {
+const OUTCOME_STYLES = {
   correct: {
     className: 'border-positive bg-positiveSoft',
     color: 'positive',
@@ -46,24 +46,24 @@ export function AnswerOption({
   onPress,
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation('academy');
-  const verdict = isCorrect ? 'correct' : 'incorrect';
-  const verdictStyle = isSelected || (isAnswered && isCorrect) ? VERDICT_STYLES[verdict] : null;
+  const outcome = isCorrect ? 'correct' : 'incorrect';
+  const outcomeStyle = isSelected || (isAnswered && isCorrect) ? OUTCOME_STYLES[outcome] : null;
 
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={verdictStyle ? `${label}, ${t(`option.${verdict}`)}` : label}
+      aria-label={outcomeStyle ? `${label}, ${t(`option.${outcome}`)}` : label}
       // `disabled` would dim the option, which must stay legible after the answer.
       aria-disabled={isAnswered}
       onPress={isAnswered ? undefined : onPress}
       className={clsx(
         'grow flex-row items-center justify-center gap-2 rounded-md border px-3 py-3.5',
-        verdictStyle?.className ?? 'border-outlineStrong bg-card',
+        outcomeStyle?.className ?? 'border-outlineStrong bg-card',
       )}
     >
-      {verdictStyle && <Icon name={verdictStyle.icon} color={verdictStyle.color} />}
-      <AppText {...TEXT_PROPS[mode]} color={verdictStyle?.color} className="shrink text-center">
+      {outcomeStyle && <Icon name={outcomeStyle.icon} color={outcomeStyle.color} />}
+      <AppText {...TEXT_PROPS[mode]} color={outcomeStyle?.color} className="shrink text-center">
         {label}
       </AppText>
     </Touchable>

@@ -11,7 +11,7 @@ import { computeScore, type Round } from '../domain/round';
 
 const GOOD_SCORE_RATIO = 0.7;
 
-function getVerdict(score: number, total: number): 'perfect' | 'good' | 'low' {
+function getScoreTier(score: number, total: number): 'perfect' | 'good' | 'low' {
   if (score === total) return 'perfect';
   return score / total >= GOOD_SCORE_RATIO ? 'good' : 'low';
 }
@@ -33,7 +33,7 @@ export function ScoreCard({ round }: { round: Round }): ReactElement {
       <ScoreRing score={score} total={total} />
       <View className="items-center gap-1">
         <AppText role="heading" variant="title" color="onFeature" className="text-center">
-          {t(`result.verdict.${getVerdict(score, total)}`)}
+          {t(`result.tier.${getScoreTier(score, total)}`)}
         </AppText>
         <View className="flex-row items-center gap-1.5">
           {round.isNewBest && <Icon name="trophy" size="small" color="onFeatureAccent" />}

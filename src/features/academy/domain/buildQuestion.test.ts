@@ -43,7 +43,7 @@ function hasReading(surname, reading) {
   );
 }
 
-/** For each mode, whether a learner could defend `option` as the answer. */
+/** For each mode, whether `option` is a valid answer. */
 const ANSWER_PREDICATES = {
   recognition: (surname, option) => hasReading(option, surname.pinyin),
   pinyin: hasReading,

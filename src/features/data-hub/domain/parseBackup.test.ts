@@ -126,7 +126,7 @@ test.each([
 });
 
 test('the line number counts blank lines', () => {
-  const text = replaceThirdLine('damaged').replaceAll('\n', '\r\n\r\n');
+  const text = replaceThirdLine('corrupt').replaceAll('\n', '\r\n\r\n');
 
   expect(parseBackup(text).error.lineNumber).toBe(5);
 });

@@ -13,7 +13,7 @@ const SYNCED_COLLECTIONS: readonly Collection[] = [...CONTENT_COLLECTIONS, 'tomb
 
 const shardSchema = z.record(z.string(), z.array(z.unknown()));
 
-/** A shard is damaged or has a newer format. Sync stops, so that it never overwrites the shard. */
+/** A shard is corrupt or has a newer format. Sync stops, so that it never overwrites the shard. */
 export class UnreadableShardError extends Error {
   constructor(key: string, reason: string) {
     super(`SyncStore value for key "${key}" is unreadable: ${reason}`);

@@ -142,7 +142,7 @@ test('a request that exceeds the timeout fails the sync, and its late result is 
 
 test.each([
   ['a newer format', 'xingyuan/v99/0', '{}'],
-  ['damaged JSON', 'xingyuan/v1/0', '{"notes":['],
+  ['corrupt JSON', 'xingyuan/v1/0', '{"notes":['],
   ['an invalid record', 'xingyuan/v1/0', '{"notes":[{"id":1}]}'],
 ])('a shard with %s stops the sync before any upload', async (_name, key, value) => {
   syncStore.values.set(key, value);

@@ -17,13 +17,13 @@ export function MySurnameButton({ surname }: { surname: Surname }): ReactElement
   const { script } = useTheme();
   const showToast = useShowToast();
   const { value: mySurnameId, onChange: setMySurnameId } = useSettingControl('mySurnameId');
-  const isMine = mySurnameId === surname.id;
-  const color = isMine ? 'accent' : 'foregroundMuted';
+  const isMySurname = mySurnameId === surname.id;
+  const color = isMySurname ? 'accent' : 'foregroundMuted';
 
   function toggleMySurname(): void {
-    setMySurnameId(isMine ? null : surname.id);
+    setMySurnameId(isMySurname ? null : surname.id);
     showToast({
-      message: isMine
+      message: isMySurname
         ? t('mySurnameCleared')
         : t('mySurnameSet', { name: getUniqueName(surname, script) }),
       action: { label: t('common:undo.action'), onPress: () => setMySurnameId(mySurnameId) },
@@ -33,7 +33,7 @@ export function MySurnameButton({ surname }: { surname: Surname }): ReactElement
   return (
     <Touchable
       role="checkbox"
-      aria-checked={isMine}
+      aria-checked={isMySurname}
       aria-label={t('mySurname')}
       onPress={toggleMySurname}
       className="max-w-full justify-end"
@@ -41,12 +41,12 @@ export function MySurnameButton({ surname }: { surname: Surname }): ReactElement
       <View
         className={clsx(
           'min-h-9 flex-row items-center gap-1 rounded-full border bg-card px-3',
-          isMine ? 'border-accent' : 'border-outlineStrong',
+          isMySurname ? 'border-accent' : 'border-outlineStrong',
         )}
       >
-        <Icon name={isMine ? 'checkmark' : 'add'} size="small" color={color} />
+        <Icon name={isMySurname ? 'checkmark' : 'add'} size="small" color={color} />
         <AppText variant="label" color={color} className="shrink">
-          {t(isMine ? 'mySurname' : 'setMySurname')}
+          {t(isMySurname ? 'mySurname' : 'setMySurname')}
         </AppText>
       </View>
     </Touchable>

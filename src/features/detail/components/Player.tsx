@@ -16,7 +16,7 @@ interface PlayerProps {
 
 export function Player({ ownerId, onShowOptions }: PlayerProps): ReactElement | null {
   const { t } = useTranslation('detail');
-  const { resume, pause, seek } = useSpeechEngine();
+  const { resumePlayback, pausePlayback, seekToItem } = useSpeechEngine();
   const position = usePlayback((state) => getSpokenPosition(state, ownerId));
   const sectionTitle = usePlayback((state) => state.item?.metadata.subtitle);
   const isPlaying = usePlayback((state) => state.isPlaying);
@@ -40,9 +40,9 @@ export function Player({ ownerId, onShowOptions }: PlayerProps): ReactElement | 
         index={index}
         count={count}
         isPlaying={isPlaying}
-        onPlay={resume}
-        onPause={pause}
-        onSeek={(targetIndex) => seek(createItemAt(targetIndex))}
+        onPlay={resumePlayback}
+        onPause={pausePlayback}
+        onSeek={(targetIndex) => seekToItem(createItemAt(targetIndex))}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import { useCallback, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** After a drag, the page stays where the user left it for this long. */
+/** After a drag, automatic scrolling is suspended for this duration. */
 const DRAG_COOLDOWN_MS = 8000;
 const SCROLL_MARGIN = 48;
 

@@ -52,12 +52,12 @@ export function useReadAloud({ route, navigation }: ScreenProps<'Detail'>): Read
   // Playback ends when the user shows another surname.
   useEffect(() => {
     const position = getSpokenPosition(engine.store.getState(), ownerId);
-    if (position && position.surnameId !== surnameId) engine.stop();
+    if (position && position.surnameId !== surnameId) engine.stopPlayback();
   }, [engine, ownerId, surnameId]);
 
   // It also ends when the reading mode changes, which may hide the text that is being read.
   useEffect(() => {
-    if (getSpokenPosition(engine.store.getState(), ownerId)) engine.stop();
+    if (getSpokenPosition(engine.store.getState(), ownerId)) engine.stopPlayback();
   }, [engine, ownerId, preferences.mode]);
 
   function loadNextDetail(currentId: number): Promise<SurnameDetail> | null {
@@ -72,11 +72,11 @@ export function useReadAloud({ route, navigation }: ScreenProps<'Detail'>): Read
     isReady: detail !== undefined,
     isActive,
     togglePlayback: () => {
-      if (isActive) engine.stop();
-      else if (detail) engine.play(createEntryItem(environment, detail));
+      if (isActive) engine.stopPlayback();
+      else if (detail) engine.startPlayback(createEntryItem(environment, detail));
     },
     speakSelection: (selection) => {
-      if (detail) engine.play(createSelectionItem(environment, detail, selection));
+      if (detail) engine.startPlayback(createSelectionItem(environment, detail, selection));
     },
   };
 }

@@ -2,12 +2,12 @@
 import { measureDistance, type Polyline, type Vector } from '@/design-system/drawing/geometry';
 
 const DIRECTION_BIN_COUNT = 16;
-const NEIGHBOR_DIRECTION_BIN_COUNT = 8;
+const NEIGHBOUR_DIRECTION_BIN_COUNT = 8;
 const LENGTH_BIN_COUNT = 4;
 const LENGTH_BIN_WIDTH = 0.15;
 
 export const SEGMENT_CONTEXT_COUNT =
-  LENGTH_BIN_COUNT * DIRECTION_BIN_COUNT * NEIGHBOR_DIRECTION_BIN_COUNT ** 2;
+  LENGTH_BIN_COUNT * DIRECTION_BIN_COUNT * NEIGHBOUR_DIRECTION_BIN_COUNT ** 2;
 
 function quantizeDirection(start: Vector, end: Vector, binCount: number): number {
   const turns = Math.atan2(end.y - start.y, end.x - start.x) / (2 * Math.PI);
@@ -22,10 +22,10 @@ export function computeSegmentContext(stroke: Polyline, segmentIndex: number): n
   let context = Math.min(LENGTH_BIN_COUNT - 1, lengthBin);
   context *= DIRECTION_BIN_COUNT;
   context += quantizeDirection(start, end, DIRECTION_BIN_COUNT);
-  context *= NEIGHBOR_DIRECTION_BIN_COUNT;
-  context += quantizeDirection(stroke[segmentIndex - 1]!, start, NEIGHBOR_DIRECTION_BIN_COUNT);
-  context *= NEIGHBOR_DIRECTION_BIN_COUNT;
-  context += quantizeDirection(end, stroke[segmentIndex + 2]!, NEIGHBOR_DIRECTION_BIN_COUNT);
+  context *= NEIGHBOUR_DIRECTION_BIN_COUNT;
+  context += quantizeDirection(stroke[segmentIndex - 1]!, start, NEIGHBOUR_DIRECTION_BIN_COUNT);
+  context *= NEIGHBOUR_DIRECTION_BIN_COUNT;
+  context += quantizeDirection(end, stroke[segmentIndex + 2]!, NEIGHBOUR_DIRECTION_BIN_COUNT);
   return context;
 }
 

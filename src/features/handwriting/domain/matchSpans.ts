@@ -17,7 +17,7 @@ const MAX_PAIR_COST = 1.8;
 // Costs per unit of weight of an unmatched input segment that bridges two matched segments of its
 // stroke, that has the shape of a ligature, or both.
 const BRIDGING_INK_COST = 0.6;
-const STRAY_LIGATURE_COST = 0.6;
+const NON_BRIDGING_LIGATURE_COST = 0.6;
 const BRIDGING_LIGATURE_COST = 0.06;
 
 // Costs per span end that lies inside a stroke.
@@ -70,7 +70,7 @@ function createPair(inputSpan: Span, templateSpan: Span): SpanPair | null {
   return { inputSpan, templateSpan, cost, priority };
 }
 
-function listPlausiblePairs(input: Drawing, template: Segmentation): SpanPair[] {
+function listCandidatePairs(input: Drawing, template: Segmentation): SpanPair[] {
   const pairs: SpanPair[] = [];
   for (const templateSpan of template.spans) {
     const inputSpans = input.findNearbySpans(templateSpan.shape.centroid);
@@ -108,12 +108,12 @@ function isBetweenMatches(
 export function matchSpans(input: Drawing, template: Segmentation): Matching {
   const inputFlags = input.segments.map(() => false);
   const templateFlags = template.segments.map(() => false);
-  const plausiblePairs = listPlausiblePairs(input, template);
-  plausiblePairs.sort((first, second) => second.priority - first.priority);
+  const candidatePairs = listCandidatePairs(input, template);
+  candidatePairs.sort((first, second) => second.priority - first.priority);
 
   const pairs: SpanPair[] = [];
   let cost = 0;
-  for (const pair of plausiblePairs) {
+  for (const pair of candidatePairs) {
     const { inputSpan, templateSpan } = pair;
     if (!isSpanAvailable(inputSpan, inputFlags)) continue;
     if (!isSpanAvailable(templateSpan, templateFlags)) continue;
@@ -131,7 +131,7 @@ export function matchSpans(input: Drawing, template: Segmentation): Matching {
     const inkProbability = input.inkProbabilities[index]!;
     const isBridge = isBetweenMatches(input.segments, inputFlags, index);
     const inkCost = isBridge ? BRIDGING_INK_COST : 1;
-    const ligatureCost = isBridge ? BRIDGING_LIGATURE_COST : STRAY_LIGATURE_COST;
+    const ligatureCost = isBridge ? BRIDGING_LIGATURE_COST : NON_BRIDGING_LIGATURE_COST;
     cost += weight * (inkProbability * inkCost + (1 - inkProbability) * ligatureCost);
   });
   return { pairs, cost };

@@ -29,7 +29,7 @@ export interface RecognizerModel {
   readonly templateOffsets: Uint32Array;
   /** `MAX_PINYIN_LENGTH` zero-padded UTF-16 code units for each character. */
   readonly pinyinCodeUnits: Uint16Array;
-  /** 1 for a character in everyday use, otherwise 0. */
+  /** 1 for a frequently used character, otherwise 0. */
   readonly commonFlags: Uint8Array;
   readonly strokeCounts: Uint8Array;
   /** The mean prototype of each cluster. */
@@ -69,7 +69,7 @@ interface SectionConstructor<Section> {
 }
 
 /**
- * Parses a model file. The characters of `surnames`, single or compound, win close calls.
+ * Parses a model file. The characters of `surnames`, single or compound, get a cost bonus.
  *
  * @throws Error if `bytes` is truncated, or has another format or version.
  */

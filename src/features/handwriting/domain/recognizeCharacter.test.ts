@@ -115,12 +115,12 @@ describe('recognizeCharacter', () => {
     expect(listCandidates([[0, 100].map((x) => [x, 50])])[0]).toBe('一');
   });
 
-  it('returns five candidates for a 500-stroke scribble', () => {
+  it('returns five candidates for 500 random strokes', () => {
     const random = createRandom(1);
-    const scribble = Array.from({ length: 500 }, () =>
+    const randomStrokes = Array.from({ length: 500 }, () =>
       Array.from({ length: 100 }, (): Point => [random(), random()]),
     );
-    expect(listCandidates(scribble)).toHaveLength(5);
+    expect(listCandidates(randomStrokes)).toHaveLength(5);
   });
 
   it('returns five distinct candidates for any non-empty drawing', () => {

@@ -19,7 +19,7 @@ export interface Candidate {
 const CANDIDATE_COUNT = 5;
 const ALIGNED_TEMPLATE_COUNT = 7;
 
-/** A drawing with more segments is a scribble, on which span matching would be slow. */
+/** A drawing with more segments skips span matching, which would be slow. */
 const MAX_MATCHED_SEGMENT_COUNT = 80;
 
 function createDrawing(strokes: readonly Polyline[], inkProbabilities: readonly number[]): Drawing {
@@ -60,8 +60,8 @@ export function recognizeCharacter(
   const normalizedStrokes = normalizeStrokes(simplifiedStrokes);
   const inkProbabilities = estimateInkProbabilities(model.inkTable, normalizedStrokes);
   const shortlist = buildShortlist(model, normalizedStrokes, inkProbabilities);
-  const isScribble = inkProbabilities.length > MAX_MATCHED_SEGMENT_COUNT;
-  const hypotheses = isScribble
+  const exceedsSegmentLimit = inkProbabilities.length > MAX_MATCHED_SEGMENT_COUNT;
+  const hypotheses = exceedsSegmentLimit
     ? shortlist
     : rerankShortlist(model, createDrawing(normalizedStrokes, inkProbabilities), shortlist);
   return selectBest(hypotheses, CANDIDATE_COUNT).map(({ characterIndex }) => ({

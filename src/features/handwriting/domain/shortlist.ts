@@ -40,8 +40,8 @@ export function buildShortlist(
 ): Hypothesis[] {
   const ligatureCount = inkProbabilities.reduce((sum, probability) => sum + 1 - probability, 0);
   const strokeCount = strokes.length + ligatureCount;
-  const neighbors = searchPrototypes(model, extractFeatures(strokes, inkProbabilities));
-  const hypotheses = neighbors.map(({ index: characterIndex, squaredDistance }) => {
+  const neighbours = searchPrototypes(model, extractFeatures(strokes, inkProbabilities));
+  const hypotheses = neighbours.map(({ index: characterIndex, squaredDistance }) => {
     const strokeCountError = Math.abs(strokeCount - model.strokeCounts[characterIndex]!);
     const cost =
       PROTOTYPE_DISTANCE_COST * squaredDistance +

@@ -6,7 +6,7 @@ import {
   type Polyline,
 } from '@/design-system/drawing/geometry';
 
-/** These two limits bound the work on a scribble. No character has this many strokes. */
+/** These two limits bound the work on arbitrary input. No character has this many strokes. */
 const MAX_STROKE_COUNT = 64;
 const MAX_POINT_COUNT = 700;
 

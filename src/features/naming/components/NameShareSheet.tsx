@@ -47,7 +47,7 @@ export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNod
     void shareImage({
       pixelSize: NAME_IMAGE_SIZE,
       fileName: 'xingyuan-name.png',
-      render: (scale) => <NameImage name={displayedName} scale={scale} />,
+      renderImage: (scale) => <NameImage name={displayedName} scale={scale} />,
     });
   };
 

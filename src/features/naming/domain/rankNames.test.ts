@@ -28,14 +28,14 @@ test('each combination of gender, element and length fills a page for each surna
     ),
   );
 
-  const shortfalls = SURNAMES.flatMap((surname) => {
+  const failingCombinations = SURNAMES.flatMap((surname) => {
     const acceptedNames = new Set(rankNames(list, surname, DEFAULT_CRITERIA));
     return combinations
       .filter(({ names }) => names.filter((name) => acceptedNames.has(name)).length < PAGE_SIZE)
       .map(({ criteria }) => ({ surname: surname.hanzi, criteria }));
   });
 
-  expect(shortfalls).toEqual([]);
+  expect(failingCombinations).toEqual([]);
 });
 
 test.each([

@@ -33,6 +33,8 @@ test.each([
   ['adjacent third tones', 'lǐ yǔ xuān', 'lǐ yù xuān'],
   ['adjacent equal initials', 'liú lì wén', 'liú yì wén'],
   ['adjacent equal finals', 'wáng guāng yuǎn', 'wáng sī yuǎn'],
-])('a name with %s scores lower', (_description, worse, better) => {
-  expect(scoreSound(parseSyllables(worse))).toBeLessThan(scoreSound(parseSyllables(better)));
+])('a name with %s scores lower', (_description, lowerScoringName, higherScoringName) => {
+  expect(scoreSound(parseSyllables(lowerScoringName))).toBeLessThan(
+    scoreSound(parseSyllables(higherScoringName)),
+  );
 });

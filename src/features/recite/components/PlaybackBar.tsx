@@ -19,7 +19,7 @@ import { Scrubber } from './Scrubber';
 export function PlaybackBar({ controller }: { controller: ReciteController }): ReactElement {
   const { t } = useTranslation('recite');
   const { ownerId } = controller;
-  const { pause } = useSpeechEngine();
+  const { pausePlayback } = useSpeechEngine();
   const { lineNumber, isLineLooping, isMuted } = useStore(controller.store);
   const isPlaying = usePlayback((state) => state.isPlaying && state.item?.ownerId === ownerId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -40,8 +40,8 @@ export function PlaybackBar({ controller }: { controller: ReciteController }): R
           index={lineNumber - 1}
           count={CLASSIC_LINE_COUNT}
           isPlaying={isPlaying}
-          onPlay={controller.play}
-          onPause={pause}
+          onPlay={controller.startPlayback}
+          onPause={pausePlayback}
           onSeek={(index) => controller.seekToLine(index + 1)}
         />
         <View className="flex-row">

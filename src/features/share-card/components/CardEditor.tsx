@@ -41,7 +41,7 @@ export function CardEditor({ surname, detail, glyphs }: CardEditorProps): ReactE
   const image: ExportableImage = {
     pixelSize: CARD_SIZES[ratio],
     fileName: formatFileName(surname, cardStyle, ratio),
-    render: (scale) => <ShareCard {...cardProps} scale={scale} />,
+    renderImage: (scale) => <ShareCard {...cardProps} scale={scale} />,
   };
 
   return (

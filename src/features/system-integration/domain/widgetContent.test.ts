@@ -5,19 +5,19 @@ import { loadWidgetContent } from './widgetContent';
 
 const TODAY = '2027-01-08';
 
-function loadMineContent(settings) {
+function loadMineWidgetContent(settings) {
   return loadWidgetContent(createWidgetContext(settings), 'MineWidget', TODAY);
 }
 
 test('without My Surname the widget opens the picker', async () => {
-  expect(await loadMineContent()).toMatchObject({
+  expect(await loadMineWidgetContent()).toMatchObject({
     headline: 'Choose yours',
     url: 'xingyuan://picker/mySurname',
   });
 });
 
 test('the content follows the script and the phonetic system', async () => {
-  const content = await loadMineContent({
+  const content = await loadMineWidgetContent({
     mySurnameId: 10,
     uiLanguage: 'zh-Hant',
     phoneticSystem: 'zhuyin',
@@ -27,7 +27,7 @@ test('the content follows the script and the phonetic system', async () => {
 });
 
 test('the accent has a colour for each scheme', async () => {
-  const { colors } = await loadMineContent({ accent: 'teal' });
+  const { colors } = await loadMineWidgetContent({ accent: 'teal' });
 
   expect([colors.light.accent, colors.dark.accent]).toEqual(['#245E5E', '#7CC2BB']);
 });

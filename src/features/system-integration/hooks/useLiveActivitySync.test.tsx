@@ -12,7 +12,7 @@ test('by default playback starts no activity', async () => {
 
   await pressControl('Play');
 
-  expect(liveActivity.start).not.toHaveBeenCalled();
+  expect(liveActivity.startActivity).not.toHaveBeenCalled();
 });
 
 test('playback starts an activity with the line and its progress', async () => {
@@ -20,7 +20,7 @@ test('playback starts an activity with the line and its progress', async () => {
 
   await pressControl('Play');
 
-  expect(liveActivity.start).toHaveBeenCalledWith(
+  expect(liveActivity.startActivity).toHaveBeenCalledWith(
     expect.objectContaining({ characters: '赵钱孙李', progress: 1 / 142 }),
   );
 });
@@ -31,8 +31,8 @@ test('the next line updates the same activity', async () => {
 
   await finishUtterance();
 
-  expect(liveActivity.update.mock.lastCall[0].position).toBe('Line 2 of 142');
-  expect(liveActivity.start).toHaveBeenCalledTimes(1);
+  expect(liveActivity.updateActivity.mock.lastCall[0].position).toBe('Line 2 of 142');
+  expect(liveActivity.startActivity).toHaveBeenCalledTimes(1);
 });
 
 test('the activity ends after the last line', async () => {
@@ -41,22 +41,22 @@ test('the activity ends after the last line', async () => {
     142,
   );
   await pressControl('Play');
-  liveActivity.end.mockClear();
+  liveActivity.endActivity.mockClear();
 
   await finishUtterance();
 
-  expect(liveActivity.end).toHaveBeenCalledTimes(1);
+  expect(liveActivity.endActivity).toHaveBeenCalledTimes(1);
 });
 
 test('a launch ends the activity of an earlier process', async () => {
   const { liveActivity } = await openRecite();
 
-  expect(liveActivity.end).toHaveBeenCalledTimes(1);
+  expect(liveActivity.endActivity).toHaveBeenCalledTimes(1);
 });
 
 test('a refused activity leads to the system settings', async () => {
   const { pressControl, liveActivity } = await openRecite();
-  liveActivity.start.mockRejectedValue(new Error('Live Activities are disabled'));
+  liveActivity.startActivity.mockRejectedValue(new Error('Live Activities are disabled'));
 
   await pressControl('Play');
 

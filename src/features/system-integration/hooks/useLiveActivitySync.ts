@@ -10,7 +10,7 @@ import { useReadingPreferences } from '@/user-data/readingPreferences';
 import { useTaskQueue } from './useTaskQueue';
 import { createLiveActivityContent } from '../domain/liveActivityContent';
 
-/** `update` and `end` reject only when the activity is dismissed during the call. */
+/** `updateActivity` and `endActivity` reject only on a dismissal during the call. */
 function ignoreDismissal(): void {}
 
 /** Shows a Live Activity from the start of Recite's playback to its end. */
@@ -30,7 +30,7 @@ export function useLiveActivitySync(): void {
 
   const startActivity = useEffectEvent(() => {
     if (!liveActivity || !content) return;
-    enqueueTask(() => liveActivity.start(content)).catch(() =>
+    enqueueTask(() => liveActivity.startActivity(content)).catch(() =>
       showToast({
         message: t('liveActivityFailed'),
         action: { label: t('common:openSystemSettings'), onPress: openSystemSettings },
@@ -38,7 +38,7 @@ export function useLiveActivitySync(): void {
     );
   });
   const endActivity = useEffectEvent(() => {
-    if (liveActivity) enqueueTask(liveActivity.end).catch(ignoreDismissal);
+    if (liveActivity) enqueueTask(liveActivity.endActivity).catch(ignoreDismissal);
   });
 
   // An activity outlives a process that is killed during playback.
@@ -54,6 +54,6 @@ export function useLiveActivitySync(): void {
 
   useEffect(() => {
     if (liveActivity && content)
-      enqueueTask(() => liveActivity.update(content)).catch(ignoreDismissal);
+      enqueueTask(() => liveActivity.updateActivity(content)).catch(ignoreDismissal);
   }, [liveActivity, content, enqueueTask]);
 }

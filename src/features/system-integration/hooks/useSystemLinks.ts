@@ -9,7 +9,7 @@ export function useSystemLinks(): void {
   const { systemLinks } = useServices();
   const linkTo = useLinkTo();
   useEffect(
-    () => systemLinks?.subscribe((url) => linkTo(url.replace(LINK_PREFIX, '/'))),
+    () => systemLinks?.subscribeToLinks((url) => linkTo(url.replace(LINK_PREFIX, '/'))),
     [systemLinks, linkTo],
   );
 }

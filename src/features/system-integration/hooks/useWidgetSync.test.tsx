@@ -5,14 +5,14 @@ import { advanceTime, changeAppState, renderApp } from '@dev/testing/renderApp';
 import { TASK_DELAY_MS } from './useDeferredTask';
 
 function loadPublishedContent({ widgets }, name) {
-  const [source] = widgets.update.mock.lastCall;
+  const [source] = widgets.updateWidgets.mock.lastCall;
   return source.loadContent(name);
 }
 
 test('widgets are not updated during start-up', async () => {
   const { services } = await renderApp();
 
-  expect(services.widgets.update).not.toHaveBeenCalled();
+  expect(services.widgets.updateWidgets).not.toHaveBeenCalled();
 });
 
 test('a pending update runs when the app leaves the foreground', async () => {
@@ -20,7 +20,7 @@ test('a pending update runs when the app leaves the foreground', async () => {
 
   await changeAppState('background');
 
-  expect(services.widgets.update).toHaveBeenCalledTimes(1);
+  expect(services.widgets.updateWidgets).toHaveBeenCalledTimes(1);
 });
 
 test('a read updates the streak of the Progress widget', async () => {
@@ -54,5 +54,5 @@ test('a setting that no widget shows causes no update', async () => {
   await user.press(screen.getByRole('radio', { name: 'Elements' }));
   await advanceTime(TASK_DELAY_MS);
 
-  expect(services.widgets.update).toHaveBeenCalledTimes(1);
+  expect(services.widgets.updateWidgets).toHaveBeenCalledTimes(1);
 });

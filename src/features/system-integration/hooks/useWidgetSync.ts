@@ -10,6 +10,6 @@ export function useWidgetSync(): void {
   const { t } = useTranslation('systemIntegration');
   const { widgets } = useServices();
   const source = useWidgetSource();
-  const updateWidgets = useCallback(async () => widgets?.update(source), [widgets, source]);
+  const updateWidgets = useCallback(async () => widgets?.updateWidgets(source), [widgets, source]);
   useDeferredTask(updateWidgets, t('widgetUpdateFailed'));
 }

@@ -35,16 +35,17 @@ export function TracePhase({ character, glyph, state, dispatch }: PhaseProps): R
     () => glyph.medians.map(convertToCanvasPoints).map(createStrokeShape),
     [glyph],
   );
-  const { strokeIndex, missCount, lastVerdict, showOutline } = state;
+  const { strokeIndex, missCount, lastMatchResult, showOutline } = state;
   const strokeCount = references.length;
   const showHint = missCount >= HINT_MISS_COUNT;
-  const feedback = showHint && lastVerdict === 'incorrect' ? 'hint' : (lastVerdict ?? 'none');
+  const feedback =
+    showHint && lastMatchResult === 'incorrect' ? 'hint' : (lastMatchResult ?? 'none');
   const [startX, startY] = glyph.medians[strokeIndex]![0]!;
 
   function attemptStroke(stroke: Point[]): void {
-    const verdict = matchStroke(stroke, references, strokeIndex);
-    playHaptic(verdict === 'correct' ? 'selection' : 'error');
-    dispatch({ type: 'attemptStroke', verdict, strokeCount });
+    const matchResult = matchStroke(stroke, references, strokeIndex);
+    playHaptic(matchResult === 'correct' ? 'selection' : 'error');
+    dispatch({ type: 'attemptStroke', matchResult, strokeCount });
   }
 
   function renderCanvas(size: number): ReactElement {
@@ -52,7 +53,7 @@ export function TracePhase({ character, glyph, state, dispatch }: PhaseProps): R
       <DrawingCanvas label={t('canvas', { character })} size={size} onStrokeEnd={attemptStroke}>
         <GlyphProgress glyph={glyph} finishedStrokeCount={strokeIndex} showOutline={showOutline}>
           {showHint && <AnimatedStroke key={missCount} glyph={glyph} strokeIndex={strokeIndex} />}
-          {(showHint || lastVerdict === 'reversed') && (
+          {(showHint || lastMatchResult === 'reversed') && (
             <Circle
               cx={startX}
               cy={startY}

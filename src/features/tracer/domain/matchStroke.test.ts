@@ -34,11 +34,11 @@ test.each([2, 3, 6, 7])(
 test('a horizontal in the middle of 国 is accepted only as the middle one', () => {
   const middleStroke = getCanvasStrokes('国')[3];
 
-  const verdicts = [2, 3, 5].map((strokeIndex) =>
+  const matchResults = [2, 3, 5].map((strokeIndex) =>
     matchCharacterStroke(middleStroke, '国', strokeIndex),
   );
 
-  expect(verdicts).toEqual(['incorrect', 'correct', 'incorrect']);
+  expect(matchResults).toEqual(['incorrect', 'correct', 'incorrect']);
 });
 
 test('a tap on a long stroke is not accepted', () => {

@@ -16,9 +16,9 @@ const SHAPE_TOLERANCE_PER_LENGTH = 0.06;
 const MIN_LENGTH_RATIO = 0.35;
 const SHAPE_COST_WEIGHT = 2;
 /** Another stroke must fit better by this cost before the drawing is attributed to it. */
-const COMPETITOR_MARGIN = 35;
+const OTHER_STROKE_COST_MARGIN = 35;
 
-export type StrokeVerdict = 'correct' | 'reversed' | 'incorrect';
+export type StrokeMatchResult = 'correct' | 'reversed' | 'incorrect';
 
 interface StrokeShape {
   centroid: Vector;
@@ -72,11 +72,15 @@ export function matchStroke(
   stroke: readonly Point[],
   references: readonly StrokeShape[],
   expectedIndex: number,
-): StrokeVerdict {
+): StrokeMatchResult {
   const drawn = createStrokeShape(stroke);
   const { cost, isReversed, isWithinTolerance } = fitStroke(drawn, references[expectedIndex]!);
   if (!isWithinTolerance) return 'incorrect';
-  if (references.some((reference) => fitStroke(drawn, reference).cost + COMPETITOR_MARGIN < cost))
+  if (
+    references.some(
+      (reference) => fitStroke(drawn, reference).cost + OTHER_STROKE_COST_MARGIN < cost,
+    )
+  )
     return 'incorrect';
   return isReversed ? 'reversed' : 'correct';
 }

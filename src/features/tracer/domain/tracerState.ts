@@ -1,4 +1,4 @@
-import type { StrokeVerdict } from './matchStroke';
+import type { StrokeMatchResult } from './matchStroke';
 
 export const HINT_MISS_COUNT = 3;
 
@@ -12,7 +12,7 @@ export interface TracerState {
   strokeIndex: number;
   /** The misses on the current stroke. */
   missCount: number;
-  lastVerdict: StrokeVerdict | null;
+  lastMatchResult: StrokeMatchResult | null;
   /** One item for each finished stroke of the surname. */
   outcomes: StrokeOutcome[];
 }
@@ -20,7 +20,7 @@ export interface TracerState {
 /** `strokeCount` is that of the current character. */
 export type TracerAction =
   | { type: 'setPhase'; phase: 'watch' | 'trace' }
-  | { type: 'attemptStroke'; verdict: StrokeVerdict; strokeCount: number }
+  | { type: 'attemptStroke'; matchResult: StrokeMatchResult; strokeCount: number }
   | { type: 'skipStroke'; strokeCount: number }
   | { type: 'restart'; showOutline: boolean };
 
@@ -32,7 +32,7 @@ export function createTracerState(characterCount: number): TracerState {
     characterIndex: 0,
     strokeIndex: 0,
     missCount: 0,
-    lastVerdict: null,
+    lastMatchResult: null,
     outcomes: [],
   };
 }
@@ -46,7 +46,7 @@ function finishStroke(
     ...state,
     strokeIndex: state.strokeIndex + 1,
     missCount: 0,
-    lastVerdict: outcome === 'skipped' ? null : 'correct',
+    lastMatchResult: outcome === 'skipped' ? null : 'correct',
     outcomes: [...state.outcomes, outcome],
   };
   if (next.strokeIndex < strokeCount) return next;
@@ -56,7 +56,7 @@ function finishStroke(
     phase: state.showOutline ? 'watch' : 'trace',
     characterIndex: state.characterIndex + 1,
     strokeIndex: 0,
-    lastVerdict: null,
+    lastMatchResult: null,
   };
 }
 
@@ -65,13 +65,13 @@ export function reduceTracerState(state: TracerState, action: TracerAction): Tra
     case 'setPhase':
       return { ...state, phase: action.phase };
     case 'attemptStroke':
-      return action.verdict === 'correct'
+      return action.matchResult === 'correct'
         ? finishStroke(
             state,
             state.missCount === 0 ? 'firstAttempt' : 'afterMisses',
             action.strokeCount,
           )
-        : { ...state, missCount: state.missCount + 1, lastVerdict: action.verdict };
+        : { ...state, missCount: state.missCount + 1, lastMatchResult: action.matchResult };
     case 'skipStroke':
       return finishStroke(state, 'skipped', action.strokeCount);
     case 'restart':

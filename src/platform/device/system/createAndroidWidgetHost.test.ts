@@ -104,7 +104,7 @@ test('an update draws only the widgets that are on the home screen', async () =>
     widgetName === 'DailyWidget' ? [{ widgetName, widgetId: 7, ...SMALL_SIZE }] : [],
   );
 
-  await createAndroidWidgetHost(systemModule).update(createSource());
+  await createAndroidWidgetHost(systemModule).updateWidgets(createSource());
   await jest.advanceTimersByTimeAsync(0);
 
   expect(drawWidgetById.mock.calls).toEqual([[expect.anything(), 'DailyWidget', 7]]);

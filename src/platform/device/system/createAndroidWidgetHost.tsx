@@ -41,7 +41,7 @@ export function createAndroidWidgetHost(systemModule: AndroidSystemModule): Widg
   }
 
   return {
-    update: async (source) => {
+    updateWidgets: async (source) => {
       scheduleMidnightRefresh();
       for (const widgetName of WIDGET_NAMES) {
         await requestWidgetUpdate({

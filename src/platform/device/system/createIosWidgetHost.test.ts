@@ -17,7 +17,7 @@ function createSource(headlines = {}) {
 }
 
 test('a timeline is published with the font of its script', async () => {
-  await createIosWidgetHost().update(createSource());
+  await createIosWidgetHost().updateWidgets(createSource());
 
   expect(mockUpdateTimeline).toHaveBeenCalledWith('DailyWidget', [
     { date, props: { script: 'traditional', headline: '', fontName: 'NotoSerifTC-Regular' } },
@@ -26,10 +26,10 @@ test('a timeline is published with the font of its script', async () => {
 
 test('only a changed timeline is published again', async () => {
   const host = createIosWidgetHost();
-  await host.update(createSource());
+  await host.updateWidgets(createSource());
   mockUpdateTimeline.mockClear();
 
-  await host.update(createSource({ ProgressWidget: '1' }));
+  await host.updateWidgets(createSource({ ProgressWidget: '1' }));
 
   expect(mockUpdateTimeline.mock.calls).toEqual([['ProgressWidget', expect.anything()]]);
 });

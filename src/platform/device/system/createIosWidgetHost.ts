@@ -10,7 +10,7 @@ export function createIosWidgetHost(): WidgetHost {
   const publishedTimelines = new Map<WidgetName, string>();
 
   return {
-    update: async (source) => {
+    updateWidgets: async (source) => {
       for (const name of WIDGET_NAMES) {
         const timeline = await source.loadTimeline(name);
         const timelineJson = JSON.stringify(timeline);

@@ -11,7 +11,7 @@ beforeEach(() => mockFactory.start.mockReset());
 test('an activity starts with its link and a stale date', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-08T09:00') });
 
-  await createLiveActivityPresenter().start(CONTENT);
+  await createLiveActivityPresenter().startActivity(CONTENT);
 
   expect(mockFactory.start).toHaveBeenCalledWith(
     expect.objectContaining(CONTENT),
@@ -23,7 +23,7 @@ test('an activity starts with its link and a stale date', async () => {
 test('an update does not restart a dismissed activity', async () => {
   mockFactory.getInstances.mockReturnValue([]);
 
-  await createLiveActivityPresenter().update(CONTENT);
+  await createLiveActivityPresenter().updateActivity(CONTENT);
 
   expect(mockFactory.start).not.toHaveBeenCalled();
 });
@@ -32,7 +32,7 @@ test('the activity of an earlier process is removed at once', async () => {
   const activity = { end: jest.fn() };
   mockFactory.getInstances.mockReturnValue([activity]);
 
-  await createLiveActivityPresenter().end();
+  await createLiveActivityPresenter().endActivity();
 
   expect(activity.end).toHaveBeenCalledWith('immediate');
 });

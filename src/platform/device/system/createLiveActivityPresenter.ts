@@ -24,15 +24,15 @@ export function createLiveActivityPresenter(): LiveActivityPresenter {
   }
 
   return {
-    start: async (content) => {
+    startActivity: async (content) => {
       getFactory().start(createLayoutProps(content), content.url, getStaleDate());
     },
-    update: async (content) => {
+    updateActivity: async (content) => {
       for (const activity of getFactory().getInstances()) {
         await activity.update(createLayoutProps(content), getStaleDate());
       }
     },
-    end: async () => {
+    endActivity: async () => {
       for (const activity of getFactory().getInstances()) await activity.end('immediate');
     },
   };
