@@ -1,12 +1,11 @@
-import fs from 'node:fs';
-
-import type { SurnameDetail } from '@/catalog/types';
 import type { WidgetContext } from '@/features/system-integration/domain/widgetContent';
 import { selectWidgetState } from '@/features/system-integration/domain/widgetState';
 import { createI18n } from '@/i18n/createI18n';
 import { resolveReadingPreferences } from '@/user-data/readingPreferences';
 import type { SettingKey, Settings } from '@/user-data/settings';
 import { createEmptyUserData, putRecords } from '@/user-data/userData';
+
+import { readDetailById } from './readDetail';
 
 /** Returns the context of a user with `settings`, which reads the generated details in Node. */
 export function createWidgetContext(settings: Partial<Settings> = {}): WidgetContext {
@@ -20,9 +19,6 @@ export function createWidgetContext(settings: Partial<Settings> = {}): WidgetCon
     ...selectWidgetState(data),
     preferences,
     i18n: createI18n(preferences.uiLanguage),
-    loadTrivia: async (surnameId) => {
-      const text = fs.readFileSync(`assets/generated/detail/${surnameId - 1}.dat`, 'utf8');
-      return (JSON.parse(text) as SurnameDetail).trivia;
-    },
+    loadTrivia: async (surnameId) => readDetailById(surnameId).trivia,
   };
 }

@@ -1,12 +1,12 @@
-import fs from 'node:fs';
-
 import { convertToCanvasPoints } from '@/catalog/glyphGeometry';
 import { getGlyphShardIndex } from '@/catalog/glyphShards';
 import type { StrokeGlyph } from '@/catalog/types';
 import type { Point } from '@/design-system/drawing/geometry';
 
+import { readGeneratedAsset } from './readGeneratedAsset';
+
 export function readGlyphShard(shardIndex: number): Record<string, StrokeGlyph> {
-  return JSON.parse(fs.readFileSync(`assets/generated/glyphShard/${shardIndex}.dat`, 'utf8'));
+  return readGeneratedAsset(`glyphShard/${shardIndex}`);
 }
 
 /** Returns the centre line of each stroke of a surname character, in canvas coordinates. */

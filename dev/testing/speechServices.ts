@@ -2,7 +2,7 @@ import type { RemoteCommand, Voice } from '@/platform/SpeechServices';
 
 import { startForegroundTimer } from '../stand-ins/startForegroundTimer';
 
-export const UTTERANCE_DURATION_MS = 1000;
+const UTTERANCE_DURATION_MS = 1000;
 
 export const VOICES = {
   mandarin: { id: 'tingting', name: 'Tingting', languageTag: 'zh-CN', quality: 'normal' },

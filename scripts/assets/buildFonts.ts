@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 
-import { create as parseFont, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 
 import type { FontFace } from '@/design-system/tokens/typography';
 import type { Script } from '@/i18n/languages';
+
+import { getNotoFontFile, readFont } from './fontFiles';
 
 type FontSubset = 'latin' | Script;
 
@@ -37,19 +38,15 @@ const FAMILY_SUFFIXES: Record<FontSubset, string> = {
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
 const CJK_PATTERN = /[\u2E80-\u9FFF\uFF00-\uFFEF]/;
 
-function readSourceFont(face: FontFace, subset: FontSubset): Buffer {
+function getSourceFontFile(face: FontFace, subset: FontSubset): string {
   const { style, weight } = FACES[face];
-  const suffix = FAMILY_SUFFIXES[subset];
-  const packageName = ['noto', style, suffix].filter(Boolean).join('-').toLowerCase();
-  return fs.readFileSync(
-    `node_modules/@expo-google-fonts/${packageName}/${weight}/Noto${style}${suffix}_${weight}.ttf`,
-  );
+  return getNotoFontFile(style, FAMILY_SUFFIXES[subset], weight);
 }
 
 /** Returns the members of `characters` that the serif or the sans font of `subset` lacks. */
 function listUnsupportedCharacters(characters: readonly string[], subset: FontSubset): string[] {
-  const fonts = (['serif', 'sans'] as const).map(
-    (face) => parseFont(readSourceFont(face, subset)) as Font,
+  const fonts = (['serif', 'sans'] as const).map((face) =>
+    readFont(getSourceFontFile(face, subset)),
   );
   return characters.filter(
     (character) => !fonts.every((font) => font.hasGlyphForCodePoint(character.codePointAt(0)!)),
@@ -78,7 +75,10 @@ export async function buildFonts({ content, controls }: FontText): Promise<Fonts
         .filter((character) => !isControlsOnly || controls.has(character))
         .join('');
       const options = { targetFormat: 'sfnt', noLayoutClosure: subset !== 'latin' } as const;
-      files.set(`${face}-${subset}`, await subsetFont(readSourceFont(face, subset), text, options));
+      files.set(
+        `${face}-${subset}`,
+        await subsetFont(fs.readFileSync(getSourceFontFile(face, subset)), text, options),
+      );
     }
   }
 

@@ -53,7 +53,7 @@ export function readYamlFile<Value>(file: string, schema: z.ZodType<Value>): Val
   );
 }
 
-export function listYamlFiles(directory: string): string[] {
+function listYamlFiles(directory: string): string[] {
   return fs
     .readdirSync(directory)
     .filter((name) => name.endsWith('.yaml'))

@@ -4,7 +4,8 @@ import type { Glyph } from 'fontkit';
 import { resolveColors } from '@/design-system/tokens/colors';
 import { LAUNCHER_ACTIONS, SYSTEM_ACTIONS } from '@/routes/systemActions';
 
-import { fitGlyphPath, getSerifGlyph, readFont } from './shapes';
+import { fitGlyphPath, getSerifGlyph } from './shapes';
+import { readFont } from '../assets/fontFiles';
 
 const COLORS = resolveColors('light', 'red');
 const IONICONS = readFont(

@@ -1,21 +1,17 @@
 import fs from 'node:fs';
 
-import { create as parseFont, type Font, type Glyph } from 'fontkit';
+import type { Glyph } from 'fontkit';
 
 import { GLYPH_SIZE, GLYPH_TRANSFORM } from '@/catalog/glyphGeometry';
 import type { StrokeGlyph } from '@/catalog/types';
+
+import { getNotoFontFile, readFont } from '../assets/fontFiles';
 
 /** The side of the square in which each artwork is drawn. */
 export const CANVAS_SIZE = GLYPH_SIZE;
 export const CENTER = CANVAS_SIZE / 2;
 
-export function readFont(file: string): Font {
-  return parseFont(fs.readFileSync(file)) as Font;
-}
-
-const SERIF_FONT = readFont(
-  'node_modules/@expo-google-fonts/noto-serif-sc/700Bold/NotoSerifSC_700Bold.ttf',
-);
+const SERIF_FONT = readFont(getNotoFontFile('Serif', 'SC', '700Bold'));
 
 /** Returns the path data of `glyph`, centred on (`center`, `center`), with a longer side of `size`. */
 export function fitGlyphPath(glyph: Glyph, size: number, center: number): string {

@@ -12,7 +12,7 @@ import { SYSTEM_ACTIONS } from '@/routes/systemActions';
 
 import { listMatches } from './listMatches';
 import { WIDGET_TARGET_NAME } from '../../plugins/ios/widgetTarget';
-import { readFont } from '../icons/shapes';
+import { readFont } from '../assets/fontFiles';
 
 const APP_TARGET_NAME = 'Xingyuan';
 const MAX_APP_SHORTCUT_COUNT = 10;

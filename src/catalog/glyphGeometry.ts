@@ -2,7 +2,7 @@ import type { Point } from '@/design-system/drawing/geometry';
 
 export const GLYPH_SIZE = 1024;
 /** The y of a glyph's top edge. Glyph coordinates have y up. */
-export const GLYPH_TOP = 900;
+const GLYPH_TOP = 900;
 
 export const GLYPH_VIEW_BOX = `0 0 ${GLYPH_SIZE} ${GLYPH_SIZE}`;
 /** Maps glyph coordinates to those of `GLYPH_VIEW_BOX`. */

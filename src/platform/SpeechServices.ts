@@ -12,7 +12,7 @@ export interface Utterance {
   rate: number;
 }
 
-export interface UtteranceCallbacks {
+interface UtteranceCallbacks {
   onStart: () => void;
   onDone: () => void;
   onStopped: () => void;

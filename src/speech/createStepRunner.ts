@@ -9,7 +9,7 @@ import { loadVoices, selectVoice } from './voices';
 const MIN_AUDIBLE_DURATION_MS = 50;
 const MAX_INAUDIBLE_UTTERANCE_COUNT = 3;
 
-export type StepResult = UtteranceResult | 'noVoice';
+type StepResult = UtteranceResult | 'noVoice';
 
 export type StepRunner = (
   item: PlaybackItem,

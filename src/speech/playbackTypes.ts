@@ -16,7 +16,7 @@ interface SilenceStep {
 
 export type PlaybackStep = SpeechStep | SilenceStep;
 
-export interface LinePosition {
+interface LinePosition {
   kind: 'line';
   lineNumber: number;
   /** The iteration of a range loop, from 1. */

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/platform/ServicesContext';
 import type { Voice } from '@/platform/SpeechServices';
+import { subscribeToForeground } from '@/platform/subscribeToForeground';
 
 import { loadVoices } from './voices';
 
@@ -16,12 +16,7 @@ export function useVoices(): Voice[] | undefined {
     staleTime: 0,
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
 
   return data;
 }

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { selectScript, type Script, type UiLanguage } from '@/i18n/languages';
+import { CHINESE_LANGUAGES, selectScript, type Script, type UiLanguage } from '@/i18n/languages';
 import { useRequiredContext } from '@/platform/useRequiredContext';
 
 import type { ReadingMode, Settings } from './settings';
@@ -21,6 +21,15 @@ export interface ReadingPreferences {
   phoneticSystem: Settings['phoneticSystem'] | null;
 }
 
+export function getContentLanguage(uiLanguage: UiLanguage): ContentLanguage {
+  return uiLanguage === 'en' ? 'en' : 'zh';
+}
+
+/** Returns the language of the messages that appear inside content in `language`. */
+export function getMessageLanguage(language: ContentLanguage, script: Script): UiLanguage {
+  return language === 'en' ? 'en' : CHINESE_LANGUAGES[script];
+}
+
 export function resolveReadingPreferences(
   data: UserData,
   deviceLanguage: UiLanguage,
@@ -29,12 +38,11 @@ export function resolveReadingPreferences(
   const readingMode = getSetting(data, 'readingMode');
   const showGlosses = readingMode === 'en' || getSetting(data, 'showEnglish');
   const mode = showGlosses ? readingMode : 'zh';
-  const interfaceLanguage = uiLanguage === 'en' ? 'en' : 'zh';
   return {
     uiLanguage,
     script: selectScript(uiLanguage, getSetting(data, 'englishScript')),
     mode,
-    primaryLanguage: mode === 'bilingual' ? interfaceLanguage : mode,
+    primaryLanguage: mode === 'bilingual' ? getContentLanguage(uiLanguage) : mode,
     showGlosses,
     phoneticSystem: getSetting(data, 'showPinyin') ? getSetting(data, 'phoneticSystem') : null,
   };

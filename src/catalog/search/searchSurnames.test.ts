@@ -1,13 +1,11 @@
-import fs from 'node:fs';
-
 import * as fc from 'fast-check';
 
-import { searchIndexAsset } from '@generated/searchIndexAsset';
+import { readGeneratedAsset } from '@dev/readGeneratedAsset';
 
 import { SURNAMES } from '../surnames';
 import { searchSurnames } from './searchSurnames';
 
-const index = JSON.parse(fs.readFileSync(searchIndexAsset, 'utf8'));
+const index = readGeneratedAsset('searchIndex');
 
 function listResultNames(query) {
   const { exactMatches, prefixMatches } = searchSurnames(index, query);

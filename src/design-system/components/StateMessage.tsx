@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 import { CharacterCell } from './CharacterCell';
 import { PracticeGrid } from './PracticeGrid';
 
@@ -36,14 +36,7 @@ export function StateMessage({
           </PracticeGrid>
         </View>
       )}
-      <View className="w-full max-w-sm gap-2">
-        <AppText role="heading" variant="title" className="text-center">
-          {title}
-        </AppText>
-        <AppText color="foregroundMuted" className="text-center">
-          {message}
-        </AppText>
-      </View>
+      <CenteredHeading title={title} message={message} className="w-full max-w-sm gap-2" />
       <View className="max-w-full gap-2">{children}</View>
     </View>
   );

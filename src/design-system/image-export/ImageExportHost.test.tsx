@@ -18,7 +18,7 @@ test.each([2, 2.625, 3])('an image pixel is a physical pixel at pixel ratio %d',
 
   render(<ImageExportHost request={request} />);
 
-  expect(request.image.render).toHaveBeenCalledWith(1 / pixelRatio);
+  expect(request.image.renderImage).toHaveBeenCalledWith(1 / pixelRatio);
 });
 
 test('the view is reported one frame after it renders', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { putRecords } from '@/user-data/userData';
 import { getSurnameId } from '@dev/getSurnameId';
+import { listSurnameLabels } from '@dev/testing/listSurnameLabels';
 import { renderApp } from '@dev/testing/renderApp';
 
 function renderProgress() {
@@ -14,14 +15,10 @@ function renderProgress() {
   });
 }
 
-function listRowLabels() {
-  return screen.getAllByLabelText(/^\p{Script=Han} /u).map((row) => row.props.accessibilityLabel);
-}
-
 test('the list has the known and the mastered surnames', async () => {
   await renderProgress();
 
-  expect(listRowLabels()).toEqual(['钱 Qián', '孙 Sūn']);
+  expect(listSurnameLabels()).toEqual(['钱 Qián', '孙 Sūn']);
 });
 
 test('the Mastered filter omits the known surnames', async () => {
@@ -29,7 +26,7 @@ test('the Mastered filter omits the known surnames', async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Mastered' }));
 
-  expect(listRowLabels()).toEqual(['孙 Sūn']);
+  expect(listSurnameLabels()).toEqual(['孙 Sūn']);
 });
 
 test('Unmark mastered leaves the surname known', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listSurnameLabels } from '@dev/testing/listSurnameLabels';
 import { renderApp } from '@dev/testing/renderApp';
 
 test('a bucket lists its surnames', async () => {
@@ -7,10 +8,11 @@ test('a bucket lists its surnames', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Top 10, 10 surnames' }));
 
-  const tiles = screen.getAllByLabelText(/^\p{Script=Han} /u);
-  expect(tiles.map((tile) => tile.props.accessibilityLabel[0]).join('')).toBe(
-    '王李张刘陈杨黄吴赵周',
-  );
+  expect(
+    listSurnameLabels()
+      .map((label) => label[0])
+      .join(''),
+  ).toBe('王李张刘陈杨黄吴赵周');
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SURNAMES } from '@/catalog/surnames';
 import { getSurnameId } from '@dev/getSurnameId';
-import { readDetail } from '@dev/testing/readDetail';
+import { readDetail } from '@dev/readDetail';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 async function renderDetail(characters, settings = {}) {

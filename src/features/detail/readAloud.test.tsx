@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getSurnameId } from '@dev/getSurnameId';
-import { readDetail } from '@dev/testing/readDetail';
+import { readDetail } from '@dev/readDetail';
 import { advanceTime } from '@dev/testing/renderApp';
 import { renderAppWithSpeech } from '@dev/testing/renderAppWithSpeech';
 import { VOICES } from '@dev/testing/speechServices';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedLists } from '@dev/seedRecords';
+import { listSurnameLabels } from '@dev/testing/listSurnameLabels';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 test('acceptance 5: Undo within 5 s returns a removed favourite to its list', async () => {
@@ -17,10 +18,5 @@ test('acceptance 5: Undo within 5 s returns a removed favourite to its list', as
   await user.press(screen.getByRole('button', { name: 'Undo' }));
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
-  const rows = screen.getAllByLabelText(/^\p{Script=Han} /u);
-  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-    '林 Lín',
-    '陈 Chén',
-    '黄 Huáng',
-  ]);
+  expect(listSurnameLabels()).toEqual(['林 Lín', '陈 Chén', '黄 Huáng']);
 });

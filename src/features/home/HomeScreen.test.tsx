@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { selectDailyPick } from '@/catalog/dailyPick';
 import { recordRead } from '@/user-data/reads';
 import { getSurnameId } from '@dev/getSurnameId';
+import { listSurnameLabels } from '@dev/testing/listSurnameLabels';
 import { advanceTime, changeAppState, renderApp } from '@dev/testing/renderApp';
 
 function getDailyCard(date) {
@@ -80,11 +81,11 @@ test('recent reads list the last 10 surnames, newest first', async () => {
       surnameIds.reduce((result, id) => recordRead(result, `read-${id}`, id, now + id), data),
   });
 
-  const tiles = screen.getAllByLabelText(/^\p{Script=Han} /u);
-
-  expect(tiles.map((tile) => tile.props.accessibilityLabel[0]).join('')).toBe(
-    '褚陈冯王郑吴周李孙钱',
-  );
+  expect(
+    listSurnameLabels()
+      .map((label) => label[0])
+      .join(''),
+  ).toBe('褚陈冯王郑吴周李孙钱');
 });
 
 test('Continue browsing opens the bucket of the last browsed surname', async () => {

@@ -29,7 +29,7 @@ interface StepOptions {
   hasRepeatPause: boolean;
 }
 
-export interface ReciteState extends Cursor, LoopOptions, StepOptions, VisibilityOptions {
+interface ReciteState extends Cursor, LoopOptions, StepOptions, VisibilityOptions {
   /** True from the end of the text or of the range loop until the next seek. */
   hasFinished: boolean;
   /** Increases with each seek, which distinguishes it from the advance of playback. */

@@ -1,11 +1,9 @@
-import fs from 'node:fs';
-
 import { removeToneMarks } from '@/catalog/pinyin';
 import { getSurname, SURNAMES } from '@/catalog/surnames';
 import { getCharacters } from '@/catalog/surnameText';
 import { SCRIPTS } from '@/i18n/languages';
 import { getSurnameId } from '@dev/getSurnameId';
-import { distractorIndexAsset } from '@generated/distractorIndexAsset';
+import { readGeneratedAsset } from '@dev/readGeneratedAsset';
 
 import { buildQuestion } from './buildQuestion';
 import { getZhuyin } from './distractorIndex';
@@ -14,7 +12,7 @@ import { listEligibleSurnames } from './selectRoundSurnames';
 import { createRandom } from '../../../../scripts/handwriting/random';
 
 const SEEDS = [1, 2, 3];
-const distractorIndex = JSON.parse(fs.readFileSync(distractorIndexAsset, 'utf8'));
+const distractorIndex = readGeneratedAsset('distractorIndex');
 
 function buildQuestions(mode, script = 'simplified', surnames = SURNAMES) {
   return SEEDS.flatMap((seed) => {

@@ -8,7 +8,7 @@ import type { SourceLicence } from '@/catalog/vocabulary';
 import { AppText } from '@/design-system/components/AppText';
 import { Button } from '@/design-system/components/Button';
 import { RowGroup } from '@/design-system/components/RowGroup';
-import { useReadingPreferences } from '@/user-data/readingPreferences';
+import { getContentLanguage, useReadingPreferences } from '@/user-data/readingPreferences';
 
 const COLLAPSED_SOURCE_COUNT = 5;
 
@@ -17,7 +17,7 @@ export function SourceGroup({ licence }: { licence: SourceLicence }): ReactEleme
   const { t } = useTranslation(['dataHub', 'vocabulary']);
   const { uiLanguage, script } = useReadingPreferences();
   const [isExpanded, setIsExpanded] = useState(false);
-  const language = uiLanguage === 'en' ? 'en' : 'zh';
+  const language = getContentLanguage(uiLanguage);
   const sources = Object.entries(SOURCES).filter(([, source]) => source.licence === licence);
   const visibleSources = isExpanded ? sources : sources.slice(0, COLLAPSED_SOURCE_COUNT);
   if (sources.length === 0) return null;

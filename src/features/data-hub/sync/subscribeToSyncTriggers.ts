@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { subscribeToForeground } from '@/platform/subscribeToForeground';
 import type { UserDataStore } from '@/user-data/userDataStore';
 
 export const EDIT_DEBOUNCE_MS = 3000;
@@ -16,13 +15,11 @@ export function subscribeToSyncTriggers(store: UserDataStore, requestSync: () =>
     clearTimeout(timeoutId);
     if (data.undoEntries.size === 0) timeoutId = setTimeout(requestSync, EDIT_DEBOUNCE_MS);
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') requestSync();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(requestSync);
 
   return () => {
     clearTimeout(timeoutId);
     unsubscribeFromStore();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
   };
 }

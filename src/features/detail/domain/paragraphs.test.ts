@@ -1,7 +1,7 @@
 import { SURNAMES } from '@/catalog/surnames';
 import { createI18n } from '@/i18n/createI18n';
 import { splitSentences } from '@/speech/splitSentences';
-import { readDetail } from '@dev/testing/readDetail';
+import { readDetail } from '@dev/readDetail';
 
 import { listParagraphs } from './paragraphs';
 

@@ -13,7 +13,7 @@ import type {
   SurnameDetail,
 } from '@/catalog/types';
 import { selectScript, type UiLanguage } from '@/i18n/languages';
-import type { ContentLanguage } from '@/user-data/readingPreferences';
+import { getContentLanguage } from '@/user-data/readingPreferences';
 
 import { formatDistribution, formatPopulationNote, type Population } from './formatDistribution';
 import { listSections, type SectionName } from './sections';
@@ -23,10 +23,6 @@ import { listSections, type SectionName } from './sections';
 export interface Paragraph {
   text: LocalizedText;
   section?: SectionName;
-}
-
-export function getContentLanguage(uiLanguage: UiLanguage): ContentLanguage {
-  return uiLanguage === 'en' ? 'en' : 'zh';
 }
 
 export function localizeMessage(formatMessage: (lng: UiLanguage) => string): LocalizedText {

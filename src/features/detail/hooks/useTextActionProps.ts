@@ -1,9 +1,12 @@
 import type { PressableProps } from 'react-native';
 
 import type { LocalizedText } from '@/catalog/types';
-import { useReadingPreferences, type ContentLanguage } from '@/user-data/readingPreferences';
+import {
+  getContentLanguage,
+  useReadingPreferences,
+  type ContentLanguage,
+} from '@/user-data/readingPreferences';
 
-import { getContentLanguage } from '../domain/paragraphs';
 import { useParagraphContext } from '../ParagraphContext';
 
 type TextActionProps = Pick<

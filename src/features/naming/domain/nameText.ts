@@ -4,7 +4,11 @@ import { getChineseText, getLocalizedText } from '@/catalog/localizedText';
 import { formatProperNoun } from '@/catalog/pinyin';
 import { getCharacters } from '@/catalog/surnameText';
 import type { Script } from '@/i18n/languages';
-import type { ContentLanguage, ReadingPreferences } from '@/user-data/readingPreferences';
+import {
+  getMessageLanguage,
+  type ContentLanguage,
+  type ReadingPreferences,
+} from '@/user-data/readingPreferences';
 
 import type { Citation, FullName } from './types';
 
@@ -34,9 +38,8 @@ export function formatAttribution(
   { source, era, title }: Citation,
   { primaryLanguage, script }: ReadingPreferences,
 ): string {
-  const chineseLanguage = script === 'traditional' ? 'zh-Hant' : 'zh-Hans';
   // An attribution is content, so it follows the reading mode and not the interface language.
-  const lng = primaryLanguage === 'en' ? 'en' : chineseLanguage;
+  const lng = getMessageLanguage(primaryLanguage, script);
   const values = {
     lng,
     source: getLocalizedText(source, primaryLanguage, script),

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CLASSIC_LINES } from '@/catalog/classicLines';
 import { SurnameGrid } from '@/catalog/components/SurnameGrid';
 import { getSurname } from '@/catalog/surnames';
+import { CenteredHeading } from '@/design-system/components/CenteredHeading';
 import { OptionList } from '@/design-system/components/OptionList';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
@@ -12,8 +13,6 @@ import { READING_COLUMN_WIDTH } from '@/design-system/tokens/layout';
 import { LANGUAGE_NAMES, UI_LANGUAGES } from '@/i18n/languages';
 import { useSetSetting } from '@/user-data/hooks';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
-
-import { PageHeading } from './PageHeading';
 
 const ILLUSTRATION_LINE_COUNT = 2;
 const CELL_WIDTH_RATIO = 0.18;
@@ -35,7 +34,7 @@ export function LanguagePage(): ReactElement {
           </View>
         ))}
       </View>
-      <PageHeading title={t('welcomeTitle')} message={t('welcomeMessage')} />
+      <CenteredHeading title={t('welcomeTitle')} message={t('welcomeMessage')} />
       <OptionList
         label={t('language')}
         options={UI_LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}

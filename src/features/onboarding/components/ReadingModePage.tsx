@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ReadingSample } from '@/catalog/components/ReadingSample';
 import { useReadingModeControl } from '@/catalog/useReadingModeControl';
+import { CenteredHeading } from '@/design-system/components/CenteredHeading';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
 import { OptionList } from '@/design-system/components/OptionList';
 import { Overline } from '@/design-system/components/Overline';
@@ -11,8 +12,6 @@ import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { SCRIPTS, type Script } from '@/i18n/languages';
 import { useSettingControl } from '@/user-data/hooks';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
-
-import { PageHeading } from './PageHeading';
 
 const SCRIPT_EXAMPLES: Record<Script, string> = { simplified: '陈', traditional: '陳' };
 
@@ -24,7 +23,7 @@ export function ReadingModePage(): ReactElement {
 
   return (
     <ScrollContent>
-      <PageHeading title={t('readingTitle')} message={t('readingMessage')} />
+      <CenteredHeading title={t('readingTitle')} message={t('readingMessage')} />
       <View className="min-h-40 justify-center rounded-md border border-goldOutline bg-goldSoft p-4">
         <ReadingSample />
       </View>

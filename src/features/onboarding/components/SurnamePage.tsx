@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SurnamePicker } from '@/catalog/components/SurnamePicker';
 import type { Surname } from '@/catalog/types';
+import { CenteredHeading } from '@/design-system/components/CenteredHeading';
 import { useSetSetting } from '@/user-data/hooks';
-
-import { PageHeading } from './PageHeading';
 
 export function SurnamePage({ onComplete }: { onComplete: () => void }): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -18,7 +17,7 @@ export function SurnamePage({ onComplete }: { onComplete: () => void }): ReactEl
 
   return (
     <SurnamePicker
-      heading={<PageHeading title={t('surnameTitle')} message={t('surnameMessage')} />}
+      heading={<CenteredHeading title={t('surnameTitle')} message={t('surnameMessage')} />}
       onSelect={selectSurname}
     />
   );

@@ -37,7 +37,7 @@ const LAYOUTS: Record<CardRatio, CardLayout & { titleSlip: Bounds }> = {
 };
 
 /** The cover of a thread-bound genealogy, with the surname's position in the classic. */
-export function BookCard({ content, ratio, scale }: CardProps): ReactElement {
+export function BookCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.book;
   const { titleSlip, figure, caption } = LAYOUTS[ratio];
   return (
@@ -60,10 +60,8 @@ export function BookCard({ content, ratio, scale }: CardProps): ReactElement {
         />
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         maxTitleSize={88}
         facts={content.classicIndex ?? content.origin}
         textAlign="left"

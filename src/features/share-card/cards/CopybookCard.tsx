@@ -19,7 +19,7 @@ const LAYOUTS: Record<CardRatio, { grid: Bounds; caption: Bounds }> = {
 };
 
 /** A copybook page that adds one stroke in each cell. */
-export function CopybookCard({ content, ratio, scale }: CardProps): ReactElement {
+export function CopybookCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.copybook;
   const { grid, caption } = LAYOUTS[ratio];
   const cells = layOutCopybook(content.glyphs, grid);
@@ -47,14 +47,7 @@ export function CopybookCard({ content, ratio, scale }: CardProps): ReactElement
           );
         })}
       </Artwork>
-      <Caption
-        bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
-        maxTitleSize={84}
-        facts={content.strokeCount}
-      />
+      <Caption {...captionProps} bounds={caption} maxTitleSize={84} facts={content.strokeCount} />
     </>
   );
 }

@@ -49,7 +49,7 @@ const LAYOUTS: Record<CardRatio, CardLayout & { plaque: Bounds; leftScroll: Boun
 };
 
 /** The doorway of an ancestral hall: a plaque, a couplet and the surname on a diamond. */
-export function CoupletCard({ content, ratio, scale }: CardProps): ReactElement {
+export function CoupletCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.couplet;
   const { plaque, leftScroll, figure, caption } = LAYOUTS[ratio];
   const rightScroll = {
@@ -87,14 +87,7 @@ export function CoupletCard({ content, ratio, scale }: CardProps): ReactElement 
           color={palette.title}
         />
       </Artwork>
-      <Caption
-        bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
-        maxTitleSize={72}
-        notes={notes}
-      />
+      <Caption {...captionProps} bounds={caption} maxTitleSize={72} notes={notes} />
     </>
   );
 }

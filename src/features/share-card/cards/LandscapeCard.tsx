@@ -42,7 +42,7 @@ const LAYOUTS: Record<CardRatio, CardLayout & { sun: Square; peakHeight: number 
 };
 
 /** Mountains in mist, with the surname's home commandery. */
-export function LandscapeCard({ content, ratio, scale }: CardProps): ReactElement {
+export function LandscapeCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.landscape;
   const { figure, sun, peakHeight, caption } = LAYOUTS[ratio];
   return (
@@ -66,10 +66,8 @@ export function LandscapeCard({ content, ratio, scale }: CardProps): ReactElemen
         <BrushSurname glyphs={content.glyphs} area={figure} color={palette.ink} />
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         maxTitleSize={72}
         facts={content.commandery ?? content.origin}
       />

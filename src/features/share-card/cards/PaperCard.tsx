@@ -14,7 +14,7 @@ import { layOutSurname, scaleSquare } from '../domain/geometry';
 const SEAL_MARGIN = 96;
 
 /** Ink on a practice grid, with the surname's origin. */
-export function PaperCard({ content, ratio, scale }: CardProps): ReactElement {
+export function PaperCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.paper;
   const { figure, caption, hasTrivia } = FRAMED_LAYOUTS[ratio];
   const { width, height } = CARD_SIZES[ratio];
@@ -40,10 +40,8 @@ export function PaperCard({ content, ratio, scale }: CardProps): ReactElement {
         />
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         facts={content.origin}
         notes={hasTrivia ? content.trivia : []}
       />

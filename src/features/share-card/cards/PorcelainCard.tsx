@@ -11,7 +11,7 @@ import { CARD_SIZES } from '../domain/cardFormats';
 import { insetBounds, scaleSquare } from '../domain/geometry';
 
 /** A blue-and-white plate, with the surname's regional spellings. */
-export function PorcelainCard({ content, ratio, scale }: CardProps): ReactElement {
+export function PorcelainCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.porcelain;
   const { figure, caption, hasTrivia } = FRAMED_LAYOUTS[ratio];
   return (
@@ -26,10 +26,8 @@ export function PorcelainCard({ content, ratio, scale }: CardProps): ReactElemen
         />
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         facts={content.spellings ?? content.origin}
         notes={hasTrivia ? content.trivia : []}
       />

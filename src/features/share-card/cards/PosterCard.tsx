@@ -32,7 +32,7 @@ const LAYOUTS: Record<CardRatio, CardLayout & { compoundFigures: Square[] }> = {
 };
 
 /** An oversized character that bleeds off the edge, with the surname's population rank. */
-export function PosterCard({ content, ratio, scale }: CardProps): ReactElement {
+export function PosterCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.poster;
   const { figure, compoundFigures, caption } = LAYOUTS[ratio];
   const squares = content.glyphs.length === 1 ? [figure] : compoundFigures;
@@ -49,10 +49,8 @@ export function PosterCard({ content, ratio, scale }: CardProps): ReactElement {
         ))}
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         maxTitleSize={168}
         facts={content.populationRank ?? content.origin}
         textAlign="left"

@@ -16,7 +16,7 @@ import { createBounds, getSquareBounds, insetBounds, scaleSquare } from '../doma
 const COLUMN_WIDTH = 72;
 
 /** An ink rubbing of a stele, with the surname's origin as its vertical inscription. */
-export function RubbingCard({ content, ratio, scale }: CardProps): ReactElement {
+export function RubbingCard({ content, ratio, captionProps }: CardProps): ReactElement {
   const palette = PALETTES.rubbing;
   const { figure, caption, hasTrivia } = FRAMED_LAYOUTS[ratio];
   const surnameArea = scaleSquare(figure, 0.86);
@@ -54,10 +54,8 @@ export function RubbingCard({ content, ratio, scale }: CardProps): ReactElement 
         />
       </Artwork>
       <Caption
+        {...captionProps}
         bounds={caption}
-        scale={scale}
-        palette={palette}
-        title={content.title}
         maxTitleSize={88}
         facts={content.origin.filter((line) => line !== inscription)}
         notes={hasTrivia ? content.trivia : []}

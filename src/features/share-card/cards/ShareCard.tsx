@@ -24,8 +24,10 @@ const CARD_COMPONENTS: Record<CardStyle, ComponentType<CardProps>> = {
   poster: PosterCard,
 };
 
-export interface ShareCardProps extends CardProps {
+export interface ShareCardProps extends Omit<CardProps, 'captionProps'> {
   cardStyle: CardStyle;
+  /** Points for each pixel of the exported image. */
+  scale: number;
 }
 
 /** One card. The thumbnail, the preview and the exported image differ only in `scale`. */
@@ -36,6 +38,7 @@ export const ShareCard = memo(function ShareCard({
   scale,
 }: ShareCardProps): ReactElement {
   const CardComponent = CARD_COMPONENTS[cardStyle];
+  const palette = PALETTES[cardStyle];
   const { width, height } = CARD_SIZES[ratio];
   return (
     <View
@@ -43,10 +46,14 @@ export const ShareCard = memo(function ShareCard({
       style={{
         width: width * scale,
         height: height * scale,
-        backgroundColor: PALETTES[cardStyle].background,
+        backgroundColor: palette.background,
       }}
     >
-      <CardComponent content={content} ratio={ratio} scale={scale} />
+      <CardComponent
+        content={content}
+        ratio={ratio}
+        captionProps={{ scale, palette, title: content.title }}
+      />
     </View>
   );
 });

@@ -1,12 +1,12 @@
 import type { CardContent } from '../domain/cardContent';
 import type { CardRatio } from '../domain/cardFormats';
 import { createBounds, createSquare, type Bounds, type Square } from '../domain/geometry';
+import type { CaptionProps } from './parts/Caption';
 
 export interface CardProps {
   content: CardContent;
   ratio: CardRatio;
-  /** Points for each pixel of the exported image. */
-  scale: number;
+  captionProps: Pick<CaptionProps, 'scale' | 'palette' | 'title'>;
 }
 
 export interface CardLayout {

@@ -1,9 +1,7 @@
-import fs from 'node:fs';
-
 import { getSurname, SURNAMES } from '@/catalog/surnames';
 import { createI18n } from '@/i18n/createI18n';
 import { getSurnameId } from '@dev/getSurnameId';
-import { detailAssets } from '@generated/detailAssets';
+import { readDetailById } from '@dev/readDetail';
 
 import { createCardContent } from './cardContent';
 
@@ -20,7 +18,7 @@ function createContent({ surname = CHEN, detail = {}, preferences = {}, familySp
   return createCardContent({
     i18n,
     surname,
-    detail: { ...JSON.parse(fs.readFileSync(detailAssets[surname.id - 1](), 'utf8')), ...detail },
+    detail: { ...readDetailById(surname.id), ...detail },
     glyphs: [],
     preferences: {
       script: 'simplified',

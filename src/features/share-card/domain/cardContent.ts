@@ -3,8 +3,11 @@ import type { i18n as I18n, TFunction } from 'i18next';
 import { getChineseText, getLocalizedText } from '@/catalog/localizedText';
 import { getCharacters, getNameReading, getStrokeCount } from '@/catalog/surnameText';
 import type { Surname, SurnameDetail } from '@/catalog/types';
-import { CHINESE_LANGUAGES } from '@/i18n/languages';
-import type { ContentLanguage, ReadingPreferences } from '@/user-data/readingPreferences';
+import {
+  getMessageLanguage,
+  type ContentLanguage,
+  type ReadingPreferences,
+} from '@/user-data/readingPreferences';
 
 import { listKnownSpellings } from './familySpelling';
 
@@ -64,10 +67,7 @@ function getTranslator(
   { i18n, preferences }: CardSource,
   language: ContentLanguage,
 ): TFunction<typeof NAMESPACES> {
-  return i18n.getFixedT(
-    language === 'en' ? 'en' : CHINESE_LANGUAGES[preferences.script],
-    NAMESPACES,
-  );
+  return i18n.getFixedT(getMessageLanguage(language, preferences.script), NAMESPACES);
 }
 
 function formatLines(

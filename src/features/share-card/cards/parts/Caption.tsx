@@ -22,7 +22,7 @@ const TEXT_METRICS = {
   },
 };
 
-interface CaptionProps {
+export interface CaptionProps {
   bounds: Bounds;
   scale: number;
   palette: CardPalette;
