@@ -57,7 +57,7 @@ figures:
   - name: { zh: 缪燧, en: Miao Sui }
     era: qing
     note:
-      zh: 任定海知县二十二年，修筑海塘，挡咸蓄淡，使农田日增。
+      zh: 任定海知县二十二年，修筑海塘，挡住海潮、蓄积淡水，使农田日增。
       en: Magistrate of Dinghai for twenty-two years, whose sea walls kept out salt water, stored fresh and opened new farmland.
   - name: { zh: 缪荃孙, en: Miao Quansun }
     era: qing
