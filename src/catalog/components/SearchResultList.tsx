@@ -48,9 +48,10 @@ function listRows({
 export interface SearchResultListProps {
   index: SearchIndex;
   query: string;
-  onPress: (surname: Surname) => void;
+  /** `spelling` is defined when the query is a regional spelling of `surname`. */
+  onPress: (surname: Surname, spelling?: string) => void;
   /** Rendered after the exact matches when several surnames share a spelling. */
-  spellingHelp?: ReactNode;
+  spellingHelp: ReactNode;
   /** The next step that an empty result offers. */
   emptyAction?: ReactNode;
 }

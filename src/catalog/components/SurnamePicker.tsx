@@ -2,6 +2,8 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/design-system/components/AppText';
+import { Callout } from '@/design-system/components/Callout';
 import { Overline } from '@/design-system/components/Overline';
 import { SearchField } from '@/design-system/components/SearchField';
 
@@ -19,7 +21,7 @@ const COMMON_SURNAMES = SURNAMES.filter(
 interface SurnamePickerProps {
   /** Hidden once the user types, which leaves room for the results above the keyboard. */
   heading?: ReactElement;
-  onSelect: (surname: Surname) => void;
+  onSelect: (surname: Surname, spelling?: string) => void;
 }
 
 /** A search field over the most common surnames. It fills the body of a screen. */
@@ -40,7 +42,17 @@ export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactE
           />
         </View>
       </View>
-      <SurnameSearch query={deferredQuery} onPress={onSelect}>
+      <SurnameSearch
+        query={deferredQuery}
+        onPress={onSelect}
+        spellingHelp={
+          <Callout title={t('helpTitle')}>
+            <AppText variant="label" color="foregroundMuted">
+              {t('pickerHelpMessage')}
+            </AppText>
+          </Callout>
+        }
+      >
         <View className="gap-2">
           <Overline title={t('commonHeading')} />
           <SurnameTiles surnames={COMMON_SURNAMES} onPress={onSelect} />

@@ -40,6 +40,8 @@ export const search = defineMessages({
     draw: 'Draw the character',
     handwriting: 'Handwriting',
     pickerTitle: 'Choose a surname',
+    pickerHelpMessage:
+      'The spelling follows the language your family spoke. If you are not sure, choose the likeliest; you can change it later.',
   },
   'zh-Hans': {
     fieldLabel: '搜索姓氏',
@@ -77,6 +79,7 @@ export const search = defineMessages({
     draw: '手写查找',
     handwriting: '手写',
     pickerTitle: '选择姓氏',
+    pickerHelpMessage: '拼写取决于家里说的方言。拿不准可以先选一个，以后随时能改。',
   },
   'zh-Hant': {
     fieldLabel: '搜尋姓氏',
@@ -114,5 +117,6 @@ export const search = defineMessages({
     draw: '手寫查詢',
     handwriting: '手寫',
     pickerTitle: '選擇姓氏',
+    pickerHelpMessage: '拼法取決於家裡說的語言。不確定可以先選一個，之後隨時能改。',
   },
 });
