@@ -166,6 +166,6 @@ describe('the system search switch', () => {
     await renderApp({ path: 'data', services: { ...createTestServices(), searchIndex: null } });
 
     expect(screen.getByLabelText('Show in system search')).toBeDisabled();
-    expect(screen.getByText('Unavailable on this device')).toBeVisible();
+    expect(screen.getByText('Not available on this device')).toBeVisible();
   });
 });

@@ -69,7 +69,7 @@ test('a change of language rewrites the reminders', async () => {
   await user.press(screen.getByRole('radio', { name: '繁體中文' }));
   await advanceTime(SCHEDULING_DELAY_MS);
 
-  expect(notifier.pendingReminders[0].title).toMatch(/^今日一姓/);
+  expect(notifier.pendingReminders[0].title).toMatch(/^每日一姓/);
 });
 
 test('a return to the foreground after weeks refills the schedule', async () => {

@@ -90,7 +90,7 @@ export const academy = defineMessages({
     best: '最高分',
     bestScore: '最高 {{score}} 分，满分 {{total}} 分',
     noBestScore: '还没有最高分',
-    dueCount_other: '{{count}} 张卡片待复习',
+    dueCount_other: '{{count}} 张闪卡待复习',
     scope: {
       label: '学习范围',
       top100: '人口前 100 位',
@@ -160,7 +160,7 @@ export const academy = defineMessages({
       markedLines: '圈點的句子',
       knownCount: '已認識 {{count}} 個',
       markMoreLines: '每回合需要 {{total}} 個姓氏。請在「誦讀」中多圈點幾句，或換個範圍。',
-      addMoreFavourites: '每回合需要 {{total}} 個姓氏。請在這份清單多加幾個，或換個範圍。',
+      addMoreFavourites: '每回合需要 {{total}} 個姓氏。請在這個清單多加幾個，或換個範圍。',
     },
     tooSmall: {
       status: '姓氏不足：{{count}} / {{total}}',

@@ -89,7 +89,7 @@ export const academyRound = defineMessages({
     readAbout: '了解{{name}}姓',
     excerptUnavailable: '未能读取这个条目，打开条目可以重试。',
     flashcard: {
-      flip: '轻点翻面',
+      flip: '点一下翻面',
       known: '认识',
       again: '再学',
       markMastered: '标为已掌握',

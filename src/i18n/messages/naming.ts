@@ -128,7 +128,7 @@ export const naming = defineMessages({
       add: '将{{name}}加入备选',
       remove: '将{{name}}移出备选',
       emptyTitle: '还没有备选的名字',
-      emptyMessage: '轻点名字旁的书签，就能把它留在这里慢慢比较。',
+      emptyMessage: '点一下名字旁的书签，就能把它留在这里慢慢比较。',
       emptyAction: '去找名字',
       unlisted: '当前版本没有这个名字的详细资料。',
     },

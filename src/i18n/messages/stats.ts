@@ -60,7 +60,7 @@ export const stats = defineMessages({
       element: '最常见的五行',
       strokes: '最常见的笔画数',
       pinyin: '最常见的首字母',
-      province: '最多姓氏的第一大省',
+      province: '最多姓氏聚居的省份',
     },
     description: {
       rank: '前 20 大姓各有多少人',
@@ -99,7 +99,7 @@ export const stats = defineMessages({
       element: '最常見的五行',
       strokes: '最常見的筆畫數',
       pinyin: '最常見的首字母',
-      province: '最多姓氏的第一大省',
+      province: '最多姓氏聚居的省份',
     },
     description: {
       rank: '前 20 大姓各有多少人',

@@ -38,7 +38,7 @@ export const study = defineMessages({
       stats: '从图表看姓氏',
       naming: '为姓氏配个好名字',
     },
-    noCardsDue: '暂无待复习的卡片',
+    noCardsDue: '暂无待复习的闪卡',
     progressLabel: '学习进度，已认识 {{knownCount}} 个，共 {{total}} 个',
     tools: '探索',
     anyStrokeOrder: '不限笔顺',

@@ -61,7 +61,7 @@ export const tracer = defineMessages({
     retryWithoutOutline: '不看底字写一遍',
     retryWithOutline: '照着底字再描一遍',
     missingTitle: '这个字形没有笔顺',
-    missingMessage: '暂无“{{character}}”的笔顺数据，可以改写它的简体字。',
+    missingMessage: '暂无“{{character}}”的笔顺数据，可以改用简体字练写。',
     useSimplified: '练写“{{character}}”',
   },
   'zh-Hant': {
@@ -92,7 +92,7 @@ export const tracer = defineMessages({
     retryWithoutOutline: '不看底字寫一遍',
     retryWithOutline: '照著底字再描一遍',
     missingTitle: '這個字形沒有筆順',
-    missingMessage: '目前沒有「{{character}}」的筆順資料，可以改寫它的簡體字。',
+    missingMessage: '目前沒有「{{character}}」的筆順資料，可以改用簡體字練寫。',
     useSimplified: '練寫「{{character}}」',
   },
 });

@@ -120,12 +120,11 @@ export const backupImport = defineMessages({
     upToDate: { title: '資料已是最新', message: '備份中的內容本機都有，或已有較新的版本。' },
     unsaved: {
       title: '已匯入，但未能儲存',
-      message: '手機未能儲存匯入的資料，關閉應用程式後就會遺失。請保留備份檔，騰出空間後重新儲存。',
+      message: '手機未能儲存匯入的資料，關閉 App 後就會遺失。請保留備份檔，騰出空間後重新儲存。',
     },
     savingDisabled: {
       title: '已匯入，但未能儲存',
-      message:
-        '原有資料未能開啟，目前不會儲存任何變更。請保留備份檔，重新啟動應用程式後再匯入一次。',
+      message: '原有資料未能開啟，目前不會儲存任何變更。請保留備份檔，重新啟動 App 後再匯入一次。',
     },
     invalidLine: {
       title: '匯入在第 {{lineNumber}} 行失敗',
@@ -135,7 +134,7 @@ export const backupImport = defineMessages({
       title: '備份不完整',
       message: '檔案缺少結尾。請重新下載或複製，再匯入完整的檔案。',
     },
-    newerVersion: { title: '這份備份需要新版姓苑', message: '請更新應用程式，再重新匯入。' },
+    newerVersion: { title: '這份備份需要新版姓苑', message: '請更新 App，再重新匯入。' },
     notBackup: {
       title: '這不是姓苑的備份',
       message:
