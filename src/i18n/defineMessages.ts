@@ -1,4 +1,4 @@
-interface MessageTree {
+export interface MessageTree {
   [key: string]: string | MessageTree;
 }
 
