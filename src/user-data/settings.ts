@@ -6,6 +6,7 @@ import { BROWSE_DIMENSIONS } from '@/routes/dimensions';
 
 export const SURNAME_COUNT = 967;
 export const CLASSIC_LINE_COUNT = 142;
+export const MAX_SPELLING_LENGTH = 20;
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const READING_MODES = ['bilingual', 'zh', 'en'] as const;
@@ -63,6 +64,13 @@ export const SETTING_SCHEMAS = {
   indexSearch: z.boolean(),
   hasCompletedOnboarding: z.boolean(),
   mySurnameId: z.nullable(surnameIdSchema),
+  /** The spelling by which the user found their surname, such as Teoh. */
+  familySpelling: z.nullable(
+    z.object({
+      surnameId: surnameIdSchema,
+      text: z.string().check(z.minLength(1), z.maxLength(MAX_SPELLING_LENGTH)),
+    }),
+  ),
   streak: z.nullable(z.object({ count: z.int().check(z.gte(1)), lastDate: z.iso.date() })),
   browseDimension: z.enum(BROWSE_DIMENSIONS),
   browseLayout: z.enum(SURNAME_LAYOUTS),
@@ -109,6 +117,7 @@ export const DEFAULT_SETTINGS: Settings = {
   indexSearch: false,
   hasCompletedOnboarding: false,
   mySurnameId: null,
+  familySpelling: null,
   streak: null,
   browseDimension: 'classicOrder',
   browseLayout: 'grid',

@@ -6,6 +6,7 @@ import type { Script } from '@/i18n/languages';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { findMatchRange } from '../search/findMatchRange';
+import { normalizeSearchText } from '../search/normalizeSearchText';
 import type { SearchMatch, SearchTermKind } from '../search/searchTypes';
 import { formatSpellingUsage } from '../surnameText';
 import type { Surname } from '../types';
@@ -17,17 +18,24 @@ function getReasonKey({ surname, term }: SearchMatch): SearchTermKind | Script {
   return term.text === surname.hanzi ? 'simplified' : term.kind;
 }
 
+/** Returns the spelling that the query matches in full, or `undefined` for any other match. */
+function getMatchedSpelling({ term }: SearchMatch, searchKey: string): string | undefined {
+  const isSpelling = term.kind === 'spelling' || term.kind === 'wadeGiles';
+  return isSpelling && normalizeSearchText(term.text) === searchKey ? term.text : undefined;
+}
+
 interface SearchResultRowProps {
   match: SearchMatch;
   searchKey: string;
   isFirst: boolean;
   isLast: boolean;
-  onPress: (surname: Surname) => void;
+  onPress: (surname: Surname, spelling?: string) => void;
 }
 
 export function SearchResultRow({
   match,
   searchKey,
+  onPress,
   ...rowProps
 }: SearchResultRowProps): ReactElement {
   const { t, i18n } = useTranslation('search');
@@ -37,7 +45,12 @@ export function SearchResultRow({
   const reason = t(`reason.${getReasonKey(match)}`, { usage: formatSpellingUsage(i18n, term) });
   const description = `${termText} ${reason}`;
   return (
-    <SurnameRow surname={surname} accessibilityHint={description} {...rowProps}>
+    <SurnameRow
+      surname={surname}
+      accessibilityHint={description}
+      onPress={() => onPress(surname, getMatchedSpelling(match, searchKey))}
+      {...rowProps}
+    >
       <HighlightedText
         variant="label"
         color="foregroundMuted"

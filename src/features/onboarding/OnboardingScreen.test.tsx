@@ -30,7 +30,17 @@ test('the surname found on the last page becomes My surname', async () => {
   await user.type(screen.getByRole('searchbox'), 'Teoh');
   await user.press(await screen.findByRole('button', { name: '张 Zhāng' }));
 
-  expect(await screen.findByRole('button', { name: 'My surname, 张 Zhāng' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'My surname, Teoh, 张 Zhāng' })).toBeVisible();
+});
+
+test('a spelling of several surnames gets help with the choice', async () => {
+  const { user } = await renderApp({ settings });
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+
+  await user.type(screen.getByRole('searchbox'), 'Ng');
+
+  expect(await screen.findByText('Which one is my family’s?')).toBeVisible();
 });
 
 test('skipped onboarding does not return after a relaunch', async () => {

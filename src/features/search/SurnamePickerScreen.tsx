@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SurnamePicker } from '@/catalog/components/SurnamePicker';
+import { useSetMySurname } from '@/catalog/mySurname';
 import type { Surname } from '@/catalog/types';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import type { ScreenProps } from '@/routes/params';
-import { useSetSetting } from '@/user-data/hooks';
 
 export function SurnamePickerScreen({
   route,
   navigation,
 }: ScreenProps<'SurnamePicker'>): ReactElement {
   const { t } = useTranslation('search');
-  const setSetting = useSetSetting();
+  const setMySurname = useSetMySurname();
 
-  function selectSurname({ id }: Surname): void {
+  function selectSurname(surname: Surname, spelling?: string): void {
     if (route.params.purpose === 'naming') {
-      navigation.popTo('Naming', { surnameId: id });
+      navigation.popTo('Naming', { surnameId: surname.id });
     } else {
-      setSetting('mySurnameId', id);
+      setMySurname(surname, spelling);
       navigation.goBack();
     }
   }

@@ -62,7 +62,7 @@ export function EntryView({
     <View className="gap-3">
       <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
       <KeyFacts surname={surname} />
-      {detail && <SpellingList detail={detail} />}
+      {detail && <SpellingList surnameId={surname.id} detail={detail} />}
       <NoteCard surnameId={surname.id} />
     </View>
   );

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useFamilySpelling } from '@/catalog/mySurname';
 import { formatSpellingUsage } from '@/catalog/surnameText';
 import type { SurnameDetail } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
@@ -10,13 +11,18 @@ import type { UiLanguage } from '@/i18n/languages';
 
 import { MessageView } from './MessageView';
 
-export const SpellingList = memo(function SpellingList({
-  detail,
-}: {
+interface SpellingListProps {
+  surnameId: number;
   detail: SurnameDetail;
-}): ReactElement {
+}
+
+export const SpellingList = memo(function SpellingList({
+  surnameId,
+  detail,
+}: SpellingListProps): ReactElement {
   const { t, i18n } = useTranslation('detail');
   const { isWide } = useWindowLayout();
+  const familySpelling = useFamilySpelling(surnameId);
   const items = [
     ...detail.spellings.map((spelling) => ({
       text: spelling.text,
@@ -28,7 +34,11 @@ export const SpellingList = memo(function SpellingList({
       formatUsage: (lng?: UiLanguage) => t('variantForm', { lng }),
     })),
   ];
-  const chips = items.map(({ text, formatUsage }, index) => (
+  const orderedItems = [
+    ...items.filter(({ text }) => text === familySpelling),
+    ...items.filter(({ text }) => text !== familySpelling),
+  ];
+  const chips = orderedItems.map(({ text, formatUsage }, index) => (
     <MessageView
       key={index}
       formatMessage={(lng) => `${text} ${formatUsage(lng)}`}

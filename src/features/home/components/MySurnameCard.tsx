@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SurnameGlyph } from '@/catalog/components/SurnameGlyph';
+import { useFamilySpelling } from '@/catalog/mySurname';
 import { getSurname } from '@/catalog/surnames';
 import { getNameReading, getSurnameLabel, getUniqueName } from '@/catalog/surnameText';
 import { AppText } from '@/design-system/components/AppText';
@@ -22,10 +23,14 @@ export function MySurnameCard(): ReactElement {
   const openDetail = useOpenDetail();
   const surnameId = useSetting('mySurnameId');
   const surname = surnameId === null ? null : getSurname(surnameId);
+  const familySpelling = useFamilySpelling(surnameId);
+  const surnameLabel = surname
+    ? getSurnameLabel(surname, preferences.script)
+    : t('chooseMySurname');
 
   return (
     <TouchableCard
-      aria-label={`${t('mySurname')}, ${surname ? getSurnameLabel(surname, preferences.script) : t('chooseMySurname')}`}
+      aria-label={[t('mySurname'), familySpelling, surnameLabel].filter(Boolean).join(', ')}
       onPress={() =>
         surname
           ? openDetail(surname)
@@ -44,7 +49,9 @@ export function MySurnameCard(): ReactElement {
         </AppText>
         {surname ? (
           <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {getNameReading(surname, preferences) ?? getUniqueName(surname, preferences.script)}
+            {familySpelling ??
+              getNameReading(surname, preferences) ??
+              getUniqueName(surname, preferences.script)}
           </AppText>
         ) : (
           <AppText variant="labelStrong">{t('chooseMySurname')}</AppText>

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SurnamePicker } from '@/catalog/components/SurnamePicker';
+import { useSetMySurname } from '@/catalog/mySurname';
 import type { Surname } from '@/catalog/types';
 import { CenteredHeading } from '@/design-system/components/CenteredHeading';
-import { useSetSetting } from '@/user-data/hooks';
 
 export function SurnamePage({ onComplete }: { onComplete: () => void }): ReactElement {
   const { t } = useTranslation('onboarding');
-  const setSetting = useSetSetting();
+  const setMySurname = useSetMySurname();
 
-  function selectSurname({ id }: Surname): void {
-    setSetting('mySurnameId', id);
+  function selectSurname(surname: Surname, spelling?: string): void {
+    setMySurname(surname, spelling);
     onComplete();
   }
 

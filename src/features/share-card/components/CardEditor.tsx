@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFamilySpelling } from '@/catalog/mySurname';
 import type { Surname, SurnameDetail } from '@/catalog/types';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
@@ -31,7 +32,8 @@ export function CardEditor({ surname, detail, glyphs }: CardEditorProps): ReactE
   const hasSidePanel = isWide && width > height;
   const [cardStyle, setCardStyle] = useState<CardStyle>('paper');
   const [ratio, setRatio] = useState<CardRatio>('4:5');
-  const [familySpelling, setFamilySpelling] = useState('');
+  const savedSpelling = useFamilySpelling(surname.id);
+  const [familySpelling, setFamilySpelling] = useState(savedSpelling ?? '');
 
   const content = useMemo(
     () => createCardContent({ i18n, surname, detail, glyphs, preferences, familySpelling }),

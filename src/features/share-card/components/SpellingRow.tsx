@@ -10,8 +10,9 @@ import { RowGroup } from '@/design-system/components/RowGroup';
 import { Sheet } from '@/design-system/components/Sheet';
 import { SheetTextField } from '@/design-system/components/SheetTextField';
 import { countCharacters } from '@/user-data/records';
+import { MAX_SPELLING_LENGTH } from '@/user-data/settings';
 
-import { MAX_SPELLING_LENGTH, normalizeSpelling } from '../domain/familySpelling';
+import { normalizeSpelling } from '../domain/familySpelling';
 
 interface SpellingRowProps {
   /** At least one spelling. */

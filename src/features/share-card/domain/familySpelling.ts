@@ -1,8 +1,6 @@
 import { formatProperNoun, removeToneMarks } from '@/catalog/pinyin';
 import type { Surname, SurnameDetail } from '@/catalog/types';
 
-export const MAX_SPELLING_LENGTH = 20;
-
 /** Returns the regional spellings, then the pinyin without tones, then Wade–Giles. */
 export function listKnownSpellings(surname: Surname, detail: SurnameDetail): string[] {
   return [
