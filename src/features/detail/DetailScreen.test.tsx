@@ -55,7 +55,7 @@ test('Next follows the order of the bucket that the page was opened from', async
 test('a hall chip lists the other surnames with that hall', async () => {
   const { user } = await renderDetail('陈');
 
-  await user.press(screen.getByRole('button', { name: '颍川堂' }));
+  await user.press(screen.getByRole('button', { name: '颍川堂 Yǐngchuān' }));
 
   expect(screen.getByRole('button', { name: '钟 Zhōng' })).toBeVisible();
 });

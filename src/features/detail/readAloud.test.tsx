@@ -170,7 +170,7 @@ test('Translate shows the paired paragraph', async () => {
 
 test('the story in a hall’s sheet has the text actions', async () => {
   const { longPressText, pressControl } = await renderDetail({}, '曾');
-  await pressControl('三省堂');
+  await pressControl(/^三省堂/);
 
   await longPressText(readDetail('曾').clanNames[0].note.hans);
 

@@ -17,15 +17,15 @@ const KINDS = ['hall', 'commandery'] as const;
 
 export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): ReactElement {
   const { t } = useTranslation('detail');
-  const { mode, primaryLanguage, script } = useReadingPreferences();
+  const { primaryLanguage, script } = useReadingPreferences();
   const openDetail = useOpenDetail();
   const { ownerId, openTextActions, textActionsLabel } = useParagraphContext();
   // The selection outlives isOpen, so that the sheet keeps its content while it closes.
   const [selection, setSelection] = useState<ClanName | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  function formatName({ name }: ClanName, includeReading: boolean): string {
-    return includeReading
+  function formatName({ name }: ClanName): string {
+    return primaryLanguage === 'en'
       ? `${getChineseText(name, script)} ${name.en}`
       : getChineseText(name, script);
   }
@@ -51,7 +51,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
               .map((clanName) => (
                 <ClanNameChip
                   key={clanName.name.hans}
-                  label={formatName(clanName, mode === 'en')}
+                  label={formatName(clanName)}
                   clanName={clanName}
                   onPress={() => explainClanName(clanName)}
                 />
@@ -60,11 +60,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
         </View>
       ))}
       {selection && (
-        <Sheet
-          title={formatName(selection, primaryLanguage === 'en')}
-          isOpen={isOpen}
-          onClose={() => setIsOpen(false)}
-        >
+        <Sheet title={formatName(selection)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
           <ParagraphContext value={{ ownerId, openTextActions, textActionsLabel }}>
             <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
           </ParagraphContext>
