@@ -193,6 +193,20 @@ describe('a flashcard', () => {
     expect(screen.getByText('Card 2 of 10')).toBeVisible();
   });
 
+  test.each([
+    ['ignores the second press of a double tap on the previous card', 0, 1],
+    ['accepts a grade once the double tap interval has passed', 300, 2],
+  ])('%s', async (_description, delayMs, expectedGradeCount) => {
+    const { user, readStoredData } = await startRound('Flashcards');
+    await pressButton(user, '单, Tap to turn over');
+    await pressButton(user, 'Known');
+    await advanceTime(delayMs);
+
+    await pressButton(user, 'Known');
+
+    expect((await readStoredData()).progress.size).toBe(expectedGradeCount);
+  });
+
   test('shows its back when graded without a flip', async () => {
     const { user } = await startRound('Flashcards');
 

@@ -16,6 +16,8 @@ import { reviewFlashcard } from '../domain/reviewFlashcard';
 import { useMasteredToggle } from '../hooks/useMasteredToggle';
 import type { RoundController } from '../hooks/useRound';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 interface FlashcardStepProps {
   surname: Surname;
   controller: RoundController;
@@ -27,7 +29,16 @@ export function FlashcardStep({ surname, controller }: FlashcardStepProps): Reac
   const updateData = useUpdateUserData();
   const { isMastered, onToggle } = useMasteredToggle(surname.id);
   const [flipCount, setFlipCount] = useState(0);
+  const [mountedAt] = useState(() => performance.now());
   const hasSeenBack = flipCount > 0;
+
+  /** The second press of a double tap on the previous card's footer lands on this card's footer. */
+  function isDoubleTap(): boolean {
+    const hasPreviousCard = controller.round.questionIndex > 0;
+    return (
+      hasPreviousCard && !hasSeenBack && performance.now() - mountedAt < DOUBLE_TAP_INTERVAL_MS
+    );
+  }
 
   function flipCard(): void {
     setFlipCount(flipCount + 1);
@@ -35,6 +46,7 @@ export function FlashcardStep({ surname, controller }: FlashcardStepProps): Reac
 
   /** A card that is graded from its front shows its back before the round advances. */
   function gradeCard(isKnown: boolean): void {
+    if (isDoubleTap()) return;
     void updateData((data, now) => reviewFlashcard(data, { surnameId: surname.id, isKnown }, now));
     controller.submitAnswer(isKnown);
     playHaptic(isKnown ? 'success' : 'selection');
