@@ -61,6 +61,15 @@ test('a link with other parameters keeps the open screen under the new one', asy
   expect(screen.getByRole('heading', { name: '63 strokes' })).toBeVisible();
 });
 
+test('a link closes the open sheet of the screen that it covers', async () => {
+  const { user } = await renderApp({ path: 'settings' });
+  await user.press(screen.getByRole('button', { name: /^Theme/ }));
+
+  await receiveLink('search');
+
+  expect(screen.queryByLabelText('Dark', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a system link that was buffered during start-up opens its screen', async () => {
   const services = createTestServices();
   services.systemLinks.subscribeToLinks.mockImplementationOnce((listener) => {

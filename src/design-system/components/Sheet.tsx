@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -25,6 +26,7 @@ interface SheetProps extends SheetVisibilityProps {
 
 export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation('common');
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -36,6 +38,12 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
     else if (isPresentedRef.current) modalRef.current?.dismiss();
     isPresentedRef.current = isOpen;
   }, [isOpen]);
+
+  // The sheet renders above the navigator, so it would stay above a screen that a link opens.
+  useEffect(
+    () => (isOpen ? navigation.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useHardwareBack(isOpen, onClose);
 
