@@ -1,20 +1,17 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test } from '@playwright/test';
 
 import { putNote } from '@dev/testing/userDataBuilders';
 
 import { chooseFile } from './support/chooseFile';
 import { openApp } from './support/openApp';
+import { downloadFile } from './support/userActions';
 
 test('an exported file imports into empty storage and survives a reload', async ({
   page,
   browser,
 }) => {
   await openApp(page, { path: 'data', addRecords: (data, now) => putNote(data, '李松仁 🏮', now) });
-  const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export backup' }).click();
-  const backup = readFileSync(await (await pendingDownload).path());
+  const backup = await downloadFile(page, 'Export backup');
   const newPage = await browser.newPage();
   await openApp(newPage, { path: 'data' });
 

@@ -1,10 +1,10 @@
-import fs from 'node:fs';
-
 import { expect, test } from '@playwright/test';
 
 import { getSurnameId } from '@dev/getSurnameId';
 
 import { openApp } from './support/openApp';
+import { readPngSize } from './support/readPngSize';
+import { downloadFile } from './support/userActions';
 
 const CHEN_PATH = `naming?surnameId=${getSurnameId('陈')}`;
 
@@ -15,14 +15,9 @@ test('a shared name is a PNG of 1080 by 1350 pixels', async ({ page }) => {
     .first()
     .click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Share as image' }).click(),
-  ]);
+  const png = await downloadFile(page, 'Share as image');
 
-  // The IHDR chunk stores the width at byte 16 and the height at byte 20.
-  const png = fs.readFileSync(await download.path());
-  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1080, 1350]);
+  expect(readPngSize(png)).toEqual([1080, 1350]);
 });
 
 test('an IME composes the generation character while the list updates', async ({ page }) => {

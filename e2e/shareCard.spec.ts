@@ -1,25 +1,17 @@
-import fs from 'node:fs';
-
 import { expect, test } from '@playwright/test';
 
 import { getSurnameId } from '@dev/getSurnameId';
 
 import { openApp } from './support/openApp';
+import { readPngSize } from './support/readPngSize';
+import { downloadFile } from './support/userActions';
 
 const CHEN_PATH = `surname/${getSurnameId('陈')}/share`;
-const PNG_WIDTH_OFFSET = 16;
-const PNG_HEIGHT_OFFSET = 20;
 
 async function saveCard(page, styleName, ratio) {
   await page.getByRole('radio', { name: styleName }).click();
   await page.getByRole('radio', { name: ratio }).click();
-  const downloadPromise = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save to Photos' }).click();
-  return fs.readFileSync(await (await downloadPromise).path());
-}
-
-function readPngSize(png) {
-  return [png.readUInt32BE(PNG_WIDTH_OFFSET), png.readUInt32BE(PNG_HEIGHT_OFFSET)];
+  return downloadFile(page, 'Save to Photos');
 }
 
 /** Returns the number of pixels that have exactly the opaque colour `rgb`. */
