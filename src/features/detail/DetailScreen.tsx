@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSurname } from '@/catalog/surnames';
@@ -29,9 +29,10 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
   );
   useRecordRead(surnameId, dimension);
 
-  function showSurname({ id }: Surname): void {
-    navigation.setParams({ surnameId: id });
-  }
+  const showSurname = useCallback(
+    ({ id }: Surname) => navigation.setParams({ surnameId: id }),
+    [navigation],
+  );
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/design-system/components/ActionRow';
@@ -14,7 +14,11 @@ import { useFavouriteLists } from '@/user-data/useFavouriteLists';
 import { ListCheckbox } from './ListCheckbox';
 import { useToggleFavourite } from '../hooks/useToggleFavourite';
 
-export function AddToListButton({ surnameId }: { surnameId: number }): ReactElement {
+export const AddToListButton = memo(function AddToListButton({
+  surnameId,
+}: {
+  surnameId: number;
+}): ReactElement {
   const { t } = useTranslation(['favourites', 'common']);
   const lists = useFavouriteLists();
   const updateData = useUpdateUserData();
@@ -50,4 +54,4 @@ export function AddToListButton({ surnameId }: { surnameId: number }): ReactElem
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,11 @@ import { createDistributionText } from '../domain/paragraphs';
 import { TIER_OPACITIES } from '../domain/provinceTiers';
 
 /** The legend of the map, and its text equivalent. */
-export function DistributionLegend({ distribution }: { distribution: Distribution }): ReactElement {
+export const DistributionLegend = memo(function DistributionLegend({
+  distribution,
+}: {
+  distribution: Distribution;
+}): ReactElement {
   const { i18n } = useTranslation();
   const { uiLanguage } = useReadingPreferences();
 
@@ -44,4 +48,4 @@ export function DistributionLegend({ distribution }: { distribution: Distributio
       })}
     </ParagraphView>
   );
-}
+});

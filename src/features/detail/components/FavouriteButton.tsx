@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/design-system/components/IconButton';
@@ -6,7 +6,11 @@ import { useFavouriteLists } from '@/user-data/useFavouriteLists';
 
 import { useToggleFavourite } from '../hooks/useToggleFavourite';
 
-export function FavouriteButton({ surnameId }: { surnameId: number }): ReactElement {
+export const FavouriteButton = memo(function FavouriteButton({
+  surnameId,
+}: {
+  surnameId: number;
+}): ReactElement {
   const { t } = useTranslation('favourites');
   const defaultList = useFavouriteLists()[0]!;
   const toggleFavourite = useToggleFavourite(surnameId);
@@ -19,4 +23,4 @@ export function FavouriteButton({ surnameId }: { surnameId: number }): ReactElem
       onPress={() => toggleFavourite(defaultList)}
     />
   );
-}
+});

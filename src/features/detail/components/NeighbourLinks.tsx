@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,10 @@ interface NeighbourLinksProps {
   onSelect: (surname: Surname) => void;
 }
 
-export function NeighbourLinks({ neighbours, onSelect }: NeighbourLinksProps): ReactElement {
+export const NeighbourLinks = memo(function NeighbourLinks({
+  neighbours,
+  onSelect,
+}: NeighbourLinksProps): ReactElement {
   const { t } = useTranslation('detail');
   const preferences = useReadingPreferences();
 
@@ -59,4 +62,4 @@ export function NeighbourLinks({ neighbours, onSelect }: NeighbourLinksProps): R
       })}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/design-system/components/RowGroup';
@@ -11,7 +11,11 @@ import { useReadingPreferences } from '@/user-data/readingPreferences';
 import { Player } from './Player';
 
 /** The player, its error notice and its options. It is empty until playback starts or fails. */
-export function ReadAloudPanel({ ownerId }: { ownerId: string }): ReactElement {
+export const ReadAloudPanel = memo(function ReadAloudPanel({
+  ownerId,
+}: {
+  ownerId: string;
+}): ReactElement {
   const { t } = useTranslation('detail');
   const { mode } = useReadingPreferences();
   const continuousPlayControl = useSettingControl('continuousPlay');
@@ -40,4 +44,4 @@ export function ReadAloudPanel({ ownerId }: { ownerId: string }): ReactElement {
       </VoiceSheet>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FontScaleControl } from '@/catalog/components/FontScaleControl';
@@ -8,7 +8,7 @@ import { IconButton } from '@/design-system/components/IconButton';
 import { Overline } from '@/design-system/components/Overline';
 import { Sheet } from '@/design-system/components/Sheet';
 
-export function TextOptionsButton(): ReactElement {
+export const TextOptionsButton = memo(function TextOptionsButton(): ReactElement {
   const { t } = useTranslation(['detail', 'catalog']);
   const readingModeControl = useReadingModeControl();
   const [isOpen, setIsOpen] = useState(false);
@@ -23,4 +23,4 @@ export function TextOptionsButton(): ReactElement {
       </Sheet>
     </>
   );
-}
+});

@@ -33,6 +33,8 @@ export function CandidateList({
   const { t } = useTranslation('naming');
   const deferredCriteria = useDeferredValue(criteria);
   const { candidates, matchCount, showNextPage } = useCandidates(list, surname, deferredCriteria);
+  // The cards mount after the first frame, so that the screen transition does not wait for them.
+  const canRenderCards = useDeferredValue(true, false);
   const listRef = useRef<FlashListRef<GivenName>>(null);
 
   // With a header, scrolling would move the control that the user is editing.
@@ -57,7 +59,7 @@ export function CandidateList({
         ref={listRef}
         // On iOS, this also scrolls the focused field of the header above the keyboard.
         automaticallyAdjustKeyboardInsets
-        data={candidates}
+        data={canRenderCards ? candidates : []}
         keyExtractor={({ hanzi }) => hanzi}
         renderItem={renderCandidate}
         contentContainerStyle={{ padding: SCREEN_PADDING }}
@@ -68,16 +70,18 @@ export function CandidateList({
           </View>
         }
         ListFooterComponent={
-          <View className="gap-4 pt-1">
-            {candidates.length < matchCount && (
-              <Button variant="secondary" label={t('more')} onPress={showNextPage} />
-            )}
-            {matchCount > 0 && (
-              <AppText variant="caption" color="foregroundSubtle" className="px-1">
-                {t('disclaimer')}
-              </AppText>
-            )}
-          </View>
+          canRenderCards ? (
+            <View className="gap-4 pt-1">
+              {candidates.length < matchCount && (
+                <Button variant="secondary" label={t('more')} onPress={showNextPage} />
+              )}
+              {matchCount > 0 && (
+                <AppText variant="caption" color="foregroundSubtle" className="px-1">
+                  {t('disclaimer')}
+                </AppText>
+              )}
+            </View>
+          ) : null
         }
       />
     </View>
