@@ -30,6 +30,18 @@ test('a section link scrolls to its section', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Figures' })).toBeInViewport();
 });
 
+test('a scrolled Browse list returns to its top for another dimension', async ({ page }) => {
+  await openApp(page, { path: 'browse', settings: { browseDimension: 'pinyin' } });
+  const firstBucket = page.getByRole('button', { name: /^A, / });
+  await firstBucket.hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(firstBucket).not.toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Strokes' }).click();
+
+  await expect(page.getByRole('button', { name: /^1 stroke,/ })).toBeInViewport();
+});
+
 test('dragging the text size slider to its end selects 160%', async ({ page }) => {
   await openApp(page, { path: CHEN_PATH });
   await page.getByRole('button', { name: 'Text options' }).click();
