@@ -10,6 +10,7 @@ export const credits = defineMessages({
     contentMessage:
       'The surname entries and given names are model-written, drawing on the works below. They may contain mistakes: check the sources before you rely on them.',
     works: 'Data, fonts and icons',
+    licenceTexts: 'Licence texts',
     sources: 'Sources · {{licence}}',
     showAll: 'Show all {{count}} works',
     factsOnlyFootnote: 'Only facts are taken from these works, none of their text.',
@@ -34,6 +35,7 @@ export const credits = defineMessages({
     referenceOnly: '仅供参考',
     contentMessage: '姓氏条目和名字由模型参考下列资料撰写，可能有误，引用前请核对原始资料。',
     works: '数据、字体与图标',
+    licenceTexts: '许可协议全文',
     sources: '参考资料 · {{licence}}',
     showAll: '显示全部 {{count}} 种',
     factsOnlyFootnote: '只引用这些资料中的事实，未采用其文字。',
@@ -58,6 +60,7 @@ export const credits = defineMessages({
     referenceOnly: '僅供參考',
     contentMessage: '姓氏條目和名字由模型參考下列資料撰寫，可能有誤，引用前請核對原始資料。',
     works: '資料、字型與圖示',
+    licenceTexts: '授權條款全文',
     sources: '參考資料 · {{licence}}',
     showAll: '顯示全部 {{count}} 種',
     factsOnlyFootnote: '只引用這些資料中的事實，未採用其文字。',
