@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { SURNAMES } from '@/catalog/surnames';
 import { toggleMastered } from '@/user-data/progress';
 import { putRecords } from '@/user-data/userData';
@@ -6,12 +8,11 @@ import { addKnownCards, createScopeSeed } from '@dev/studySeeds';
 
 import { defineScenes } from '../support/defineScenes';
 
-const HOUR_MS = 3_600_000;
 const OTHER_ROUND_NAMES = [...'赵钱孙李周吴郑王陈'];
 
 function addActivity(data, now) {
   const names = SURNAMES.slice(0, 128).map(({ hanzi }) => hanzi);
-  const dueData = addKnownCards(data, names.slice(0, 5), now - HOUR_MS);
+  const dueData = addKnownCards(data, names.slice(0, 5), now - millisecondsInHour);
   const reviewedData = [2, 4, 8].reduce(
     (result, surnameId) => toggleMastered(result, surnameId, now),
     addKnownCards(dueData, [...names.slice(5), ...names.slice(5)], now),

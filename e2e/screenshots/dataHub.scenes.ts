@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { formatBackup } from '@/features/data-hub/domain/formatBackup';
 import { parseBackup } from '@/features/data-hub/domain/parseBackup';
 import { recordRead } from '@/user-data/reads';
@@ -8,7 +10,6 @@ import { getSurnameId } from '@dev/getSurnameId';
 import { chooseFile } from '../support/chooseFile';
 import { defineScenes } from '../support/defineScenes';
 
-const ONE_HOUR_MS = 3_600_000;
 /** Has no settings, which would override those of the variant. */
 const BACKUP = formatBackup(
   { ...parseBackup(readBackupFixture(1)).data, settings: new Map() },
@@ -37,7 +38,7 @@ function addReads(data, now) {
         result,
         `read-${index}`,
         getSurnameId(characters),
-        now - Math.round(ageHours * ONE_HOUR_MS),
+        now - Math.round(ageHours * millisecondsInHour),
       ),
     data,
   );

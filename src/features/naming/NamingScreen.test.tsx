@@ -85,12 +85,19 @@ test('Reset options recovers from an empty result', async () => {
   expect(listDisplayedNames()).not.toEqual([]);
 });
 
-test('uncommitted pinyin is kept and shows no error', async () => {
+test('uncommitted pinyin is kept', async () => {
   const { user } = await openOptions();
 
   await user.type(screen.getByLabelText('Generation character'), 'ji a', { skipBlur: true });
 
   expect(screen.getByLabelText('Generation character')).toHaveDisplayValue('ji a');
+});
+
+test('uncommitted pinyin shows no error', async () => {
+  const { user } = await openOptions();
+
+  await user.type(screen.getByLabelText('Generation character'), 'ji a', { skipBlur: true });
+
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { addKnownCards } from '@dev/studySeeds';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
-
-const MINUTE_MS = 60_000;
 
 test('Recite shows the line reached', async () => {
   await renderApp({ path: 'study', settings: { reciteLine: 20 } });
@@ -14,7 +13,8 @@ test('Recite shows the line reached', async () => {
 test('the due count omits cards outside the study scope', async () => {
   await renderApp({
     path: 'study',
-    addRecords: (data, now) => addKnownCards(data, ['王', '李', '万俟'], now - 60 * MINUTE_MS),
+    addRecords: (data, now) =>
+      addKnownCards(data, ['王', '李', '万俟'], now - 60 * millisecondsInMinute),
   });
 
   expect(screen.getByRole('button', { name: 'Academy, 2 cards due' })).toBeVisible();
@@ -24,7 +24,7 @@ test('the due count rises when a card falls due', async () => {
   await renderApp({ path: 'study', addRecords: (data, now) => addKnownCards(data, ['王'], now) });
   expect(screen.getByRole('button', { name: 'Academy, No cards due' })).toBeVisible();
 
-  await advanceTime(11 * MINUTE_MS);
+  await advanceTime(11 * millisecondsInMinute);
 
   expect(screen.getByRole('button', { name: 'Academy, 1 card due' })).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { SURNAMES } from '@/catalog/surnames';
 import { ACADEMY_MODES } from '@/routes/academyModes';
 import { toggleMastered } from '@/user-data/progress';
@@ -9,7 +11,6 @@ import { listEligibleSurnames, selectRoundSurnames } from './selectRoundSurnames
 import { createRandom } from '../../../../scripts/handwriting/random';
 
 const NOW = Date.UTC(2027, 0, 8);
-const HOUR_MS = 3_600_000;
 
 function selectNames(mode, surnames, { progress } = createEmptyUserData()) {
   const context = { progress, now: NOW, random: createRandom(1) };
@@ -29,8 +30,8 @@ test('only the 504 surnames of the classic are eligible for the chain', () => {
 });
 
 test('due flashcards come first, the longest overdue at the start', () => {
-  const recentData = addKnownCards(createEmptyUserData(), ['赵'], NOW - HOUR_MS);
-  const data = addKnownCards(recentData, ['林'], NOW - 2 * HOUR_MS);
+  const recentData = addKnownCards(createEmptyUserData(), ['赵'], NOW - millisecondsInHour);
+  const data = addKnownCards(recentData, ['林'], NOW - 2 * millisecondsInHour);
 
   expect(selectNames('flashcard', SURNAMES, data).slice(0, 2)).toEqual(['林', '赵']);
 });
@@ -42,7 +43,7 @@ test('a flashcard that is not yet due follows the unreviewed ones', () => {
 });
 
 test('a mastered flashcard comes last even after its due time', () => {
-  const dueData = addKnownCards(createEmptyUserData(), ['赵'], NOW - HOUR_MS);
+  const dueData = addKnownCards(createEmptyUserData(), ['赵'], NOW - millisecondsInHour);
   const data = toggleMastered(dueData, getSurnameId('赵'), NOW);
 
   expect(selectNames('flashcard', SURNAMES.slice(0, 10), data).at(-1)).toBe('赵');

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { mergeBackup } from '@/user-data/merge/mergeBackup';
@@ -20,7 +21,6 @@ import { REQUEST_TIMEOUT_MS, syncUserData } from './syncUserData';
 import { parseBackup } from '../domain/parseBackup';
 
 const NOW = new Date('2027-01-08T09:00').getTime();
-const ONE_HOUR_MS = 3_600_000;
 let syncStore;
 
 beforeEach(() => {
@@ -99,7 +99,9 @@ test('an upload that a simultaneous one overwrote is repeated by the next sync',
 
 describe('while a note from a device with a fast clock downloads', () => {
   const initialData = putNote(EMPTY_DATA, 'Initial', 1);
-  beforeEach(() => syncInOrder(createDevice(putNote(initialData, 'Remote', NOW + ONE_HOUR_MS))));
+  beforeEach(() =>
+    syncInOrder(createDevice(putNote(initialData, 'Remote', NOW + millisecondsInHour))),
+  );
 
   test('an edit of that note is kept', async () => {
     const phone = createDevice(initialData);
@@ -128,15 +130,22 @@ describe('while a note from a device with a fast clock downloads', () => {
   });
 });
 
-test('a request that exceeds the timeout fails the sync, and its late result is ignored', async () => {
+test('a request that exceeds the timeout fails the sync', async () => {
+  syncStore.delayMs = REQUEST_TIMEOUT_MS + 1;
+
+  const pendingError = syncInOrder(createDevice()).catch((error) => error);
+  await jest.runAllTimersAsync();
+
+  expect((await pendingError).message).toContain('timeout');
+});
+
+test('a result that arrives after the timeout is ignored', async () => {
   await syncInOrder(createDevice(putNote(EMPTY_DATA, 'Remote', 1)));
   const phone = createDevice();
   syncStore.delayMs = REQUEST_TIMEOUT_MS + 1;
 
-  const pendingError = syncInOrder(phone).catch((error) => error);
-  await jest.runAllTimersAsync();
+  await Promise.allSettled([syncInOrder(phone), jest.runAllTimersAsync()]);
 
-  expect((await pendingError).message).toContain('timeout');
   expect(getData(phone)).toBe(EMPTY_DATA);
 });
 

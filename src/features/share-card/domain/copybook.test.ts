@@ -9,11 +9,20 @@ function createGlyph(character, strokeCount) {
   return { character, strokes: Array.from({ length: strokeCount }, (_, index) => `M${index} 0`) };
 }
 
-test('each step adds one stroke, and a compound restarts at its second character', () => {
-  const cells = layOutCopybook([createGlyph('万', 3), createGlyph('丁', 2)], BOUNDS);
+function listStepStrokeCounts(glyphs) {
+  return layOutCopybook(glyphs, BOUNDS)
+    .filter(({ kind }) => kind === 'step')
+    .map(({ glyph }) => glyph.strokes.length);
+}
 
-  const steps = cells.filter(({ kind }) => kind === 'step');
-  expect(steps.map(({ glyph }) => glyph.strokes.length)).toEqual([1, 2, 3, 1, 2]);
+test('each step adds one stroke', () => {
+  expect(listStepStrokeCounts([createGlyph('万', 3)])).toEqual([1, 2, 3]);
+});
+
+test('the steps of a compound restart at its second character', () => {
+  expect(listStepStrokeCounts([createGlyph('万', 3), createGlyph('丁', 2)])).toEqual([
+    1, 2, 3, 1, 2,
+  ]);
 });
 
 test('a model and tracings fill the cells after the steps', () => {
