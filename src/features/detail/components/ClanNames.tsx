@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getChineseText } from '@/catalog/localizedText';
 import type { ClanName, Surname } from '@/catalog/types';
 import { Sheet } from '@/design-system/components/Sheet';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
@@ -20,9 +21,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
   const { primaryLanguage, script } = useReadingPreferences();
   const openDetail = useOpenDetail();
   const { ownerId, openTextActions, textActionsLabel } = useParagraphContext();
-  // The selection outlives isOpen, so that the sheet keeps its content while it closes.
-  const [selection, setSelection] = useState<ClanName | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { selection, isOpen, openSheet, closeSheet } = useSheetSelection<ClanName>();
 
   function formatName({ name }: ClanName): string {
     return primaryLanguage === 'en'
@@ -30,13 +29,8 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
       : getChineseText(name, script);
   }
 
-  function explainClanName(clanName: ClanName): void {
-    setSelection(clanName);
-    setIsOpen(true);
-  }
-
   function openSharedSurname(surname: Surname): void {
-    setIsOpen(false);
+    closeSheet();
     openDetail(surname);
   }
 
@@ -53,14 +47,14 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
                   key={clanName.name.hans}
                   label={formatName(clanName)}
                   clanName={clanName}
-                  onPress={() => explainClanName(clanName)}
+                  onPress={() => openSheet(clanName)}
                 />
               ))}
           </View>
         </View>
       ))}
       {selection && (
-        <Sheet title={formatName(selection)} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Sheet title={formatName(selection)} isOpen={isOpen} onClose={closeSheet}>
           <ParagraphContext value={{ ownerId, openTextActions, textActionsLabel }}>
             <ClanNameExplanation clanName={selection} onOpenSurname={openSharedSurname} />
           </ParagraphContext>

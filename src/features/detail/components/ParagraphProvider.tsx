@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/design-system/components/Sheet';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useServices } from '@/platform/ServicesContext';
 
 import { TextActions } from './TextActions';
@@ -22,10 +23,7 @@ export function ParagraphProvider({
 }: ParagraphProviderProps): ReactElement {
   const { t } = useTranslation('detail');
   const { playHaptic } = useServices();
-  // The selection outlives isOpen, so that the sheet keeps its content while it closes.
-  const [selection, setSelection] = useState<TextSelection | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
+  const { selection, isOpen, openSheet, closeSheet } = useSheetSelection<TextSelection>();
 
   const context = useMemo<ParagraphContextValue>(
     () => ({
@@ -34,11 +32,10 @@ export function ParagraphProvider({
       textActionsLabel: t('textActions.open'),
       openTextActions: (paragraph) => {
         playHaptic('selection');
-        setSelection(paragraph);
-        setIsOpen(true);
+        openSheet(paragraph);
       },
     }),
-    [ownerId, scrollIntoView, playHaptic, t],
+    [ownerId, scrollIntoView, playHaptic, openSheet, t],
   );
 
   return (
@@ -48,7 +45,7 @@ export function ParagraphProvider({
         <Sheet title={t('textActions.title')} isOpen={isOpen} onClose={closeSheet}>
           <TextActions
             selection={selection}
-            onSelect={setSelection}
+            onSelect={openSheet}
             onSpeak={speakSelection}
             onClose={closeSheet}
           />

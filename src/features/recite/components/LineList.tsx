@@ -1,8 +1,9 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CLASSIC_LINES } from '@/catalog/classicLines';
 import { VirtualList } from '@/design-system/components/VirtualList';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 
 import type { ReciteController } from '../createReciteController';
@@ -18,9 +19,7 @@ export function LineList({ controller }: { controller: ReciteController }): Reac
   const { isWide } = useWindowLayout();
   // The list opens one line above the current one, which gives the cue for it.
   const [initialIndex] = useState(() => controller.store.getState().lineNumber - 2);
-  // The line number outlives isOpen, so that the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ lineNumber: 1, isOpen: false });
-  const openSheet = useCallback((lineNumber: number) => setSheet({ lineNumber, isOpen: true }), []);
+  const { selection, isOpen, openSheet, closeSheet } = useSheetSelection<number>();
 
   return (
     <>
@@ -49,11 +48,14 @@ export function LineList({ controller }: { controller: ReciteController }): Reac
         onScrollEndDrag={() => scroller.setDragging(false)}
       />
       <CurrentLineButton scroller={scroller} />
-      <LineSheet
-        {...sheet}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
-        onPlay={controller.playFromLine}
-      />
+      {selection !== null && (
+        <LineSheet
+          lineNumber={selection}
+          isOpen={isOpen}
+          onClose={closeSheet}
+          onPlay={controller.playFromLine}
+        />
+      )}
     </>
   );
 }

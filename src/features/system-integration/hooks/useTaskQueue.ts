@@ -1,12 +1,9 @@
-import { useCallback, useRef } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useId } from 'react';
 
-type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
+type Task = () => Promise<void>;
 
 /** Returns a stable function that runs `task` after each earlier task has settled. */
-export function useTaskQueue(): EnqueueTask {
-  const lastTask = useRef(Promise.resolve());
-  return useCallback((task) => {
-    lastTask.current = lastTask.current.then(task, task);
-    return lastTask.current;
-  }, []);
+export function useTaskQueue(): (task: Task) => Promise<void> {
+  return useMutation({ scope: { id: useId() }, mutationFn: (task: Task) => task() }).mutateAsync;
 }
