@@ -3,6 +3,7 @@ import { getSurnameId } from '@dev/getSurnameId';
 
 import { defineScenes } from '../support/defineScenes';
 import { installFakeVoices } from '../support/installFakeVoices';
+import { pressButton } from '../support/userActions';
 
 const LONG_PRESS = { delay: 800 };
 const DETAIL = { path: `surname/${getSurnameId('曾')}` };
@@ -16,10 +17,6 @@ const RECITE = {
       now,
     ),
 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function startRecitation(page, t) {
   await installFakeVoices(page);
