@@ -4,6 +4,7 @@ import type { i18n as I18n } from 'i18next';
 
 import { createI18n } from '@/i18n/createI18n';
 
+import { listUnresolvedMessages } from './listUnresolvedMessages';
 import { openApp, type OpenOptions } from './openApp';
 
 const PHONE = { width: 390, height: 844 };
@@ -60,6 +61,7 @@ export function defineScenes(scenes: Record<string, Scene>) {
         await page.screenshot({ path: `screenshots/${sceneName}.${variantName}.png` });
 
         expect(pageErrors).toEqual([]);
+        expect(await listUnresolvedMessages(page)).toEqual([]);
         if (variantName === 'en') expect(await listSeriousViolations(page)).toEqual([]);
       });
     }
