@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,6 +29,18 @@ export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactE
   const { t } = useTranslation('search');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  // A new element on each keystroke would render the memoised result list again.
+  const spellingHelp = useMemo(
+    () => (
+      <Callout title={t('helpTitle')}>
+        <AppText variant="label" color="foregroundMuted">
+          {t('pickerHelpMessage')}
+        </AppText>
+      </Callout>
+    ),
+    [t],
+  );
+
   return (
     <View className="flex-1">
       <View className="items-center px-4 pt-4">
@@ -42,17 +54,7 @@ export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactE
           />
         </View>
       </View>
-      <SurnameSearch
-        query={deferredQuery}
-        onPress={onSelect}
-        spellingHelp={
-          <Callout title={t('helpTitle')}>
-            <AppText variant="label" color="foregroundMuted">
-              {t('pickerHelpMessage')}
-            </AppText>
-          </Callout>
-        }
-      >
+      <SurnameSearch query={deferredQuery} onPress={onSelect} spellingHelp={spellingHelp}>
         <View className="gap-2">
           <Overline title={t('commonHeading')} />
           <SurnameTiles surnames={COMMON_SURNAMES} onPress={onSelect} />
