@@ -26,6 +26,7 @@ export function deleteWithUndo(
   }
   if (result === data) return data;
 
+  if (result === data) return data;
   const undoEntries = new Map(data.undoEntries).set(id, {
     id,
     kind,
