@@ -51,6 +51,7 @@ export function buildSurnames(
       pinyin,
       zhuyin: convertToZhuyin(pinyin),
       alternateReadings: entry.alternateReadings,
+      alternateZhuyinReadings: entry.alternateReadings.map(convertToZhuyin),
       initial: removeToneMarks(pinyin).charAt(0).toUpperCase(),
       pinyinOrder: idsByPinyin.indexOf(id),
       simplifiedStrokeCount: countStrokes(entry, 'hanzi'),

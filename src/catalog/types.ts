@@ -36,6 +36,7 @@ export interface Surname {
   pinyin: string;
   zhuyin: string;
   alternateReadings: string[];
+  alternateZhuyinReadings: string[];
   initial: string;
   /** The index in alphabetical order of `pinyin`, then tone. */
   pinyinOrder: number;

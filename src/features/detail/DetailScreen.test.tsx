@@ -115,3 +115,9 @@ test('My surname set on Detail appears on Home', async () => {
 
   expect(screen.getByRole('button', { name: 'My surname, 陈 Chén' })).toBeVisible();
 });
+
+test('an alternate reading follows the zhuyin setting', async () => {
+  await renderDetail('覃', { phoneticSystem: 'zhuyin' });
+
+  expect(screen.getByText(/Also read ㄊㄢˊ/)).toBeVisible();
+});

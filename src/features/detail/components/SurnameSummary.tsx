@@ -40,12 +40,14 @@ export const SurnameSummary = memo(function SurnameSummary({
   const otherScript = script === 'simplified' ? 'traditional' : 'simplified';
   const hasOtherForm =
     surname.hanzi !== surname.traditional || (surname.hasHomograph && script === 'simplified');
+  const alternateReadings =
+    phoneticSystem === 'zhuyin' ? surname.alternateZhuyinReadings : surname.alternateReadings;
   const caption = [
     hasOtherForm && `${t(`catalog:script.${otherScript}`)} ${getCharacters(surname, otherScript)}`,
     phoneticSystem && surname[phoneticSystem === 'pinyin' ? 'zhuyin' : 'pinyin'],
     phoneticSystem &&
-      surname.alternateReadings.length > 0 &&
-      t('alsoRead', { readings: surname.alternateReadings.join(t('common:listSeparator')) }),
+      alternateReadings.length > 0 &&
+      t('alsoRead', { readings: alternateReadings.join(t('common:listSeparator')) }),
   ]
     .filter(Boolean)
     .join(' · ');
