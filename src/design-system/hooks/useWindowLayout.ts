@@ -10,14 +10,18 @@ interface WindowLayout {
   isTablet: boolean;
   /** True when the window fits two columns of content. */
   isWide: boolean;
+  /** True when a wide window is also wider than it is high. */
+  isLandscape: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
+  const isWide = width >= WIDE_MIN_WIDTH;
   return {
     width,
     height,
     isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
-    isWide: width >= WIDE_MIN_WIDTH,
+    isWide,
+    isLandscape: isWide && width > height,
   };
 }

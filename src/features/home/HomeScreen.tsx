@@ -25,7 +25,7 @@ import { formatHomeDate } from './domain/formatHomeDate';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('common');
   const { uiLanguage, script } = useReadingPreferences();
-  const { isWide } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   const isCompact = useIsCompact();
   const today = useToday();
 
@@ -41,12 +41,12 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollContent isWide>
-        <View className={clsx('gap-2', isWide && 'flex-row')}>
-          <View className={clsx(isWide && 'flex-[3]')}>
+        <View className={clsx('gap-2', isLandscape && 'flex-row')}>
+          <View className={clsx(isLandscape && 'flex-[3]')}>
             <DailyCard date={today} />
           </View>
-          <View className={clsx('gap-2', isWide && 'flex-[2]')}>
-            <Columns columnCount={isWide || isCompact ? 1 : 2}>
+          <View className={clsx('gap-2', isLandscape && 'flex-[2]')}>
+            <Columns columnCount={isLandscape || isCompact ? 1 : 2}>
               <MySurnameCard />
               <ProgressCard today={today} />
             </Columns>

@@ -14,7 +14,7 @@ import { ToolCards } from './components/ToolCards';
 
 export function StudyScreen(): ReactElement {
   const { t } = useTranslation(['study', 'common']);
-  const { isWide } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   return (
     <Screen
       header={
@@ -22,9 +22,9 @@ export function StudyScreen(): ReactElement {
       }
     >
       <ScrollContent isWide>
-        <View className={clsx('gap-2', isWide && 'flex-row')}>
+        <View className={clsx('gap-2', isLandscape && 'flex-row')}>
           <ReciteCard />
-          <View className={clsx('gap-2', isWide && 'flex-1')}>
+          <View className={clsx('gap-2', isLandscape && 'flex-1')}>
             <AcademyCards />
           </View>
         </View>

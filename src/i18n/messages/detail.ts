@@ -39,7 +39,7 @@ export const detail = defineMessages({
       figures: 'notable figures',
       distribution: 'places',
     },
-    nothingRecorded: 'We found no reliable record for this surname of: {{topics}}.',
+    nothingRecorded: 'We found no reliable record of this surname’s {{topics}}.',
     clan: {
       hallHint: 'A hall name marks a branch of the family. Tap one for its story.',
       commanderyHint: 'Home commanderies: the old districts where the family was prominent.',

@@ -16,7 +16,7 @@ import type { LocalDate } from '@/platform/localDate';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-const GRID_SIZES = { phone: 108, wide: 156 };
+const GRID_SIZES = { phone: 108, wide: 200 };
 /** Below this window width, the trivia does not fit beside the glyph. */
 const SIDE_BY_SIDE_MIN_WIDTH = 360;
 

@@ -29,7 +29,7 @@ export function ShortcutGrid(): ReactElement | null {
   const navigation = useNavigation();
   const shortcuts = useSetting('shortcuts');
   const narrowColumnCount = useIsCompact() ? 2 : 3;
-  const fitsOneRow = useWindowLayout().isWide && textScale <= 1;
+  const fitsOneRow = useWindowLayout().isLandscape && textScale <= 1;
 
   function openShortcut(shortcut: Shortcut): void {
     if (shortcut === 'browse') navigation.navigate('Tabs', { screen: 'Browse' });

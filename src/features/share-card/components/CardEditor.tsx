@@ -28,8 +28,7 @@ interface CardEditorProps {
 export function CardEditor({ surname, detail, glyphs }: CardEditorProps): ReactElement {
   const { i18n } = useTranslation();
   const preferences = useReadingPreferences();
-  const { width, height, isWide } = useWindowLayout();
-  const hasSidePanel = isWide && width > height;
+  const { isLandscape: hasSidePanel } = useWindowLayout();
   const [cardStyle, setCardStyle] = useState<CardStyle>('paper');
   const [ratio, setRatio] = useState<CardRatio>('4:5');
   const savedSpelling = useFamilySpelling(surname.id);

@@ -27,15 +27,15 @@ const SOURCE_KEYS = {
 export const ChartView = memo(function ChartView({ name }: { name: ChartName }): ReactElement {
   const { t } = useTranslation('stats');
   const { script } = useTheme();
-  const { isWide } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   const chart = useMemo(() => buildChart(name, script), [name, script]);
   const items = useChartItems(chart);
   const missingKey = name === 'population' ? 'unranked' : 'missing';
 
   return (
     <ScrollContent isWide>
-      <View className={clsx('-mt-2 gap-3', isWide && 'flex-row items-start')}>
-        <View className={clsx('gap-3', isWide && 'flex-[2]')}>
+      <View className={clsx('-mt-2 gap-3', isLandscape && 'flex-row items-start')}>
+        <View className={clsx('gap-3', isLandscape && 'flex-[2]')}>
           <ChartHighlight
             title={t(`highlight.${name}`)}
             item={items.find(({ isLargest }) => isLargest)!}
@@ -44,7 +44,7 @@ export const ChartView = memo(function ChartView({ name }: { name: ChartName }):
             {`${t(`source.${SOURCE_KEYS[name]}`)} ${t(chart.missingCount > 0 ? missingKey : 'complete', { count: chart.missingCount })}`}
           </AppText>
         </View>
-        <Card className={clsx('p-4', isWide && 'flex-[3]')}>
+        <Card className={clsx('p-4', isLandscape && 'flex-[3]')}>
           <AppText role="heading" variant="heading" className="pb-1">
             {t(`description.${name}`)}
           </AppText>

@@ -18,13 +18,13 @@ export function ReciteCard(): ReactElement {
   const { t } = useTranslation(['study', 'home']);
   const { script } = useReadingPreferences();
   const navigation = useNavigation();
-  const { width, isWide } = useWindowLayout();
+  const { width, isLandscape } = useWindowLayout();
   const lineNumber = useSetting('reciteLine');
   const markCount = useUserData((data) => data.marks.size);
 
   const line = CLASSIC_LINES[lineNumber - 1]!;
   const contentWidth = Math.min(WIDE_COLUMN_WIDTH, width - 2 * SCREEN_PADDING);
-  const cardWidth = isWide ? contentWidth * WIDE_LAYOUT_RATIO : contentWidth;
+  const cardWidth = isLandscape ? contentWidth * WIDE_LAYOUT_RATIO : contentWidth;
   const positionText = t('recite.position', { lineNumber, total: CLASSIC_LINES.length });
   const actionText = [
     t(lineNumber === 1 ? 'recite.start' : 'recite.resume'),
