@@ -2,6 +2,7 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Path, Svg } from 'react-native-svg';
 
 import type { FiveElement } from '@/catalog/vocabulary';
@@ -16,6 +17,7 @@ import type { LabelledChartItem } from '../hooks/useChartItems';
 
 const RADIUS = 120;
 const DIAMETER = 2 * RADIUS;
+const MAX_TAP_DISTANCE = 10;
 
 const createSlices = pie<LabelledChartItem>()
   .sort(null)
@@ -32,25 +34,36 @@ export function ElementPie({ items }: { items: LabelledChartItem[] }): ReactElem
   const { colors } = useTheme();
   const slices = createSlices(items);
 
+  function openSliceAt({ x, y }: { x: number; y: number }): void {
+    // As in d3, the angle runs clockwise from the top, from 0 to 2π.
+    const angle = Math.PI - Math.atan2(x - RADIUS, y - RADIUS);
+    slices.find(({ endAngle }) => angle <= endAngle)?.data.openSurnames();
+  }
+
+  const tapGesture = Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onEnd(openSliceAt);
+
   return (
     <View
       className="my-3 items-center justify-center self-center"
       style={{ width: DIAMETER, height: DIAMETER }}
     >
-      <Svg
-        width={DIAMETER}
-        height={DIAMETER}
-        viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
-      >
-        {slices.map((slice) => (
-          <Path
-            key={slice.data.key}
-            d={sliceArc(slice) ?? ''}
-            fill={colors[slice.data.color]}
-            onPress={slice.data.openSurnames}
-          />
-        ))}
-      </Svg>
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <View collapsable={false}>
+          <Svg
+            width={DIAMETER}
+            height={DIAMETER}
+            viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
+          >
+            {slices.map((slice) => (
+              <Path
+                key={slice.data.key}
+                d={sliceArc(slice) ?? ''}
+                fill={colors[slice.data.color]}
+              />
+            ))}
+          </Svg>
+        </View>
+      </GestureDetector>
       <AppText variant="title" className="absolute">
         {SURNAME_COUNT}
       </AppText>
