@@ -9,7 +9,7 @@ import type { AuthoredText, Entry } from '../content/entrySchema';
 import type { Content } from '../content/loadContent';
 
 /** 颍川堂, 颍川郡 and 颍川 all have the base name 颍川. */
-function getBaseName(name: string): string {
+export function getBaseName(name: string): string {
   return name.replace(/[堂郡]$/, '');
 }
 

@@ -17,7 +17,6 @@ export function buildDetails(
     const localizeText = (text: AuthoredText): LocalizedText => localizer.localizeText(text, entry);
     return {
       id: entry.id,
-      variantForms: entry.variantForms,
       wadeGiles: convertToWadeGiles(entry.pinyin),
       spellings: entry.spellings,
       population: entry.population ?? null,

@@ -4,7 +4,7 @@ import { normalizeSearchText } from '@/catalog/search/normalizeSearchText';
 import type { SearchIndex, SearchTerm } from '@/catalog/search/searchTypes';
 import type { ClanName, Surname, SurnameDetail } from '@/catalog/types';
 
-import { convertToZhuyin } from '../phonetics/convertToZhuyin';
+import { getBaseName } from './buildClanNames';
 
 interface KeyedTerm {
   term: SearchTerm;
@@ -50,7 +50,7 @@ function listMeaningKeys(meaning: string): string[] {
 /** A commandery is also a hall name, and a plaque reads from right to left. */
 function listClanNameKeys({ name, isNamedAfterCommandery }: ClanName): string[] {
   return listScriptMixtures([name.hans, name.hant]).flatMap((form) => {
-    const baseName = form.replace(/[堂郡]$/, '');
+    const baseName = getBaseName(form);
     const hallName = `${baseName}堂`;
     return [
       baseName,
@@ -65,6 +65,7 @@ function listClanNameKeys({ name, isNamedAfterCommandery }: ClanName): string[] 
 function listTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
   const { id, hanzi, traditional, englishMeaning } = surname;
   const readings = [surname.pinyin, ...surname.alternateReadings];
+  const zhuyinReadings = [surname.zhuyin, ...surname.alternateZhuyinReadings];
   const createTerm = (term: Omit<SearchTerm, 'id'>, keys: string[]): KeyedTerm => ({
     term: { id, ...term },
     keys,
@@ -73,11 +74,11 @@ function listTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
     ...listScriptMixtures([hanzi, traditional]).map((text) =>
       createTerm({ kind: 'character', text }, [text]),
     ),
-    ...detail.variantForms.map((text) => createTerm({ kind: 'variant', text }, [text])),
+    ...surname.variantForms.map((text) => createTerm({ kind: 'variant', text }, [text])),
     ...readings.map((reading) =>
       createTerm({ kind: 'pinyin', text: formatProperNoun(reading) }, listPinyinKeys(reading)),
     ),
-    ...readings.map(convertToZhuyin).map((text) => createTerm({ kind: 'zhuyin', text }, [text])),
+    ...zhuyinReadings.map((text) => createTerm({ kind: 'zhuyin', text }, [text])),
     ...detail.spellings.map((spelling) =>
       createTerm({ kind: 'spelling', ...spelling }, listRomanKeys(spelling.text)),
     ),

@@ -107,7 +107,6 @@ export interface Couplet {
 
 export interface SurnameDetail {
   id: number;
-  variantForms: string[];
   wadeGiles: string;
   spellings: Spelling[];
   population: {

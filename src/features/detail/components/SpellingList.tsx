@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useFamilySpelling } from '@/catalog/mySurname';
+import { getSurname } from '@/catalog/surnames';
 import { formatSpellingUsage } from '@/catalog/surnameText';
 import type { SurnameDetail } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
@@ -29,7 +30,7 @@ export const SpellingList = memo(function SpellingList({
       formatUsage: (lng?: UiLanguage) => formatSpellingUsage(i18n, spelling, lng),
     })),
     { text: detail.wadeGiles, formatUsage: (lng?: UiLanguage) => t('wadeGiles', { lng }) },
-    ...detail.variantForms.map((text) => ({
+    ...getSurname(detail.id).variantForms.map((text) => ({
       text,
       formatUsage: (lng?: UiLanguage) => t('variantForm', { lng }),
     })),
