@@ -98,6 +98,10 @@ distribution:
       - { tier: main, provinces: [CN-SD, CN-HA], share: 0.28 }
       - { tier: secondary, provinces: [CN-HL, CN-HE, CN-JS, CN-LN, CN-JL, CN-AH], share: 0.41 }
 couplets:
+  - firstLine: 名高吴境
+    secondLine: 威振齐邦
+    en: The strategist Sun Wu (Sun Tzu) stood high in the land of Wu; the might of Sun Bin resounded through the state of Qi.
+    provenance: traditional
   - firstLine: 兵书垂百世
     secondLine: 医典抵千金
     en: A book of war that has lasted a hundred generations; a book of healing worth a thousand in gold.

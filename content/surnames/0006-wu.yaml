@@ -111,6 +111,10 @@ distribution:
       - { tier: main, provinces: [CN-GD, CN-FJ, CN-GX, CN-GZ, CN-JS], share: 0.34 }
       - { tier: secondary, provinces: [CN-HA, CN-ZJ, CN-HN, CN-SC, CN-HB, CN-SD, CN-JX, CN-AH], share: 0.41 }
 couplets:
+  - firstLine: 百年丕振延陵绪
+    secondLine: 三让犹存泰伯心
+    en: Down the years the line of Jizha of Yanling flourishes; the spirit of Taibo, who three times yielded the throne, lives on. (From the Wu hall in Shangyou, Jiangxi.)
+    provenance: traditional
   - firstLine: 让国三番称至德
     secondLine: 酬心一剑见高风
     en: Three times yielding a realm, Taibo showed the highest virtue; with one sword Jizha kept an unspoken promise.

@@ -96,6 +96,10 @@ distribution:
       - { tier: main, provinces: [CN-JS, CN-HA, CN-AH, CN-ZJ, CN-GD], share: 0.44 }
       - { tier: secondary, provinces: [CN-HN, CN-SD, CN-HB, CN-SC, CN-JX, CN-YN, CN-HE, CN-SH], share: 0.34 }
 couplets:
+  - firstLine: 紫阳世泽
+    secondLine: 白鹿家声
+    en: Blessings handed down from the philosopher Zhu Xi, known as Ziyang; a name made at the White Deer Grotto Academy, where he taught.
+    provenance: traditional
   - firstLine: 折槛汉廷留直节
     secondLine: 传经闽地继斯文
     en: At the Han court a broken railing kept Zhu Yun’s courage in mind; in Fujian Zhu Xi taught the classics and carried learning on.

@@ -115,6 +115,10 @@ distribution:
       - { tier: main, provinces: [CN-GD, CN-JX, CN-HN], share: 0.36 }
       - { tier: secondary, provinces: [CN-HA, CN-SC, CN-FJ, CN-AH, CN-HB, CN-GX, CN-TW], share: 0.37 }
 couplets:
+  - firstLine: 家传玉树
+    secondLine: 门接乌衣
+    en: The family hands down its jade trees, Xie Xuan’s image for gifted children; its gate leads back to Black Robe Lane, its home in Jin-dynasty Nanjing. (From a Xie hall at Nanshe, Dongguan.)
+    provenance: traditional
   - firstLine: 东山再起安天下
     secondLine: 宝树同荣耀户庭
     en: Rising again from East Mountain, he brought the realm peace; flourishing together, the precious trees light up the courtyard.

@@ -41,6 +41,10 @@ halls:
     note:
       zh: 因潘岳官至黄门侍郎而得名。
       en: “Yellow Gate Hall”, from Pan Yue’s post as a gentleman of the palace’s Yellow Gate.
+  - name: 礼耕堂
+    note:
+      zh: 苏州“富潘”一支的堂号。这一支在清代经商致富，堂匾由书法家梁同书题写。
+      en: “Rites and the Plough”, the hall of the “Rich Pan” of Suzhou, who made their fortune in trade under the Qing. The calligrapher Liang Tongshu wrote its name board.
 migration:
   - zh: 春秋战国时潘姓主要在湖北一带，汉代北上中牟。晋代潘才任广宗太守，在今河北安家；西晋时也有潘姓进入广东，唐代到达福建。明初，山西潘姓迁往山东、河南、江苏等省，清康熙年间有族人渡台。今天广东、广西和江浙都是潘姓较多的地方，越南、朝鲜半岛也有此姓。
     en: The early Pan lived mainly in Hubei and moved north to Zhongmu in Henan under the Han. In the Jin, Pan Cai settled in Hebei as governor of Guangzong, and others entered Guangdong; Fujian followed in the Tang. Families from Shanxi were resettled in Shandong, Henan and Jiangsu early in the Ming, and some crossed to Taiwan in the Kangxi reign. The name is now common in Guangdong, Guangxi, Jiangsu and Zhejiang, and is also found in Vietnam and Korea.

@@ -106,6 +106,10 @@ distribution:
       - { tier: main, provinces: [CN-HA, CN-HE, CN-SX, CN-JS], share: 0.414 }
       - { tier: secondary, provinces: [CN-SC, CN-AH, CN-LN, CN-SN, CN-HL, CN-SD], share: 0.338 }
 couplets:
+  - firstLine: 汴水家声远
+    secondLine: 扶风世泽长
+    en: From the Bian, the river of Kaifeng, the family’s name has travelled far; from Fufeng, its old seat, its blessings have long endured. (From the Ma hall at Fengxia, Guangzhou.)
+    provenance: traditional
   - firstLine: 铜柱南标功盖世
     secondLine: 绛纱高设士盈门
     en: Bronze pillars in the south marked Ma Yuan’s matchless deeds; beneath Ma Rong’s crimson curtain scholars filled the hall.

@@ -102,6 +102,10 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-SC, CN-HE], share: 0.23 }
 couplets:
+  - firstLine: 司马门将相临门
+    secondLine: 尚书第子孙及第
+    en: To this marshal’s gate come generals and chancellors; from this minister’s house, sons and grandsons go on to pass the examinations. (From the gate of the Yuan family temple at Changmei in Jieyang, Guangdong.)
+    provenance: traditional
   - firstLine: 邵公卧雪
     secondLine: 彦伯扬风
     en: Shaogong (Yuan An) lay snowed in; Yanbo (Yuan Hong) spread a kindly breeze.

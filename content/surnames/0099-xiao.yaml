@@ -101,6 +101,10 @@ distribution:
     provinceGroups:
       - { tier: top, provinces: [CN-HN], share: null }
 couplets:
+  - firstLine: 相国家声远
+    secondLine: 河南世泽长
+    en: The name of Chancellor Xiao He has travelled far; from Henan, one of the family’s old seats, its blessings have long endured. (From a Xiao family temple in Wuping, Fujian.)
+    provenance: traditional
   - firstLine: 相国九章定律
     secondLine: 昭明卅卷选文
     en: The Chancellor fixed the law in nine chapters; Prince Zhaoming chose the best writing for thirty scrolls.

@@ -101,6 +101,10 @@ distribution:
       - { tier: main, provinces: [CN-SD, CN-HA, CN-HE, CN-HL], share: 0.43 }
       - { tier: secondary, provinces: [CN-LN, CN-SC, CN-HB, CN-JS, CN-SX, CN-JL, CN-HN, CN-AH], share: 0.34 }
 couplets:
+  - firstLine: 父子同馆
+    secondLine: 兄弟联科
+    en: Song Gao and his son Song Shou served in the same imperial library; the brothers Song Xiang and Song Qi passed the highest examination together.
+    provenance: traditional
   - firstLine: 不弃糟糠存厚德
     secondLine: 详推狱案洗沉冤
     en: True to the wife of his poor days, Song Hong kept his honour; sifting every case, Song Ci washed old wrongs away.

@@ -112,6 +112,10 @@ distribution:
       - { tier: main, provinces: [CN-HE, CN-HA, CN-LN, CN-HB], share: 0.315 }
       - { tier: secondary, provinces: [CN-SD, CN-SC, CN-GX, CN-SX, CN-AH, CN-GS, CN-GD], share: 0.34 }
 couplets:
+  - firstLine: 清辉近接鄜州月
+    secondLine: 壮策长雄芦子关
+    en: Close by shines the moon of Fuzhou in Shaanxi, of which Du Fu wrote when parted from his wife; his bold plan to hold Luzi Pass lends it lasting glory. (By Chen Binglin of the Qing, for Du Fu’s shrine at Yan’an.)
+    provenance: traditional
   - firstLine: 元凯胸中藏武库
     secondLine: 少陵笔下有苍生
     en: Yuankai (Du Yu) kept an arsenal in his mind; Shaoling (Du Fu) had the common people at the tip of his brush.

@@ -101,6 +101,10 @@ distribution:
       - { tier: main, provinces: [CN-SD, CN-AH, CN-JS], share: 0.3 }
       - { tier: secondary, provinces: [CN-HB, CN-HE, CN-HA, CN-SC, CN-GD], share: 0.31 }
 couplets:
+  - firstLine: 著姓冠巨族
+    secondLine: 人文甲一邦
+    en: A noted name, first among the great clans; in learning, foremost in the region. (Presented by a prefect of Quanzhou to the Gao of Anping, Fujian, a family of many Song graduates.)
+    provenance: traditional
   - firstLine: 燕市和歌闻击筑
     secondLine: 塞垣走马看题诗
     en: In the market of Yan a friend sang to Gao Jianli’s strings; riding the frontier wall, Gao Shi wrote his poems.

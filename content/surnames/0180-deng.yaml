@@ -39,6 +39,10 @@ halls:
     note:
       zh: 福建连城姑田邓氏宗祠的堂号，祠建于1804年。
       en: “Honouring the Root”, the hall of the Deng of Gutian in Liancheng, Fujian, built in 1804.
+  - name: 友恭堂
+    note:
+      zh: 香港元朗厦村邓氏宗祠的堂号，祠于1750年建成，纪念在当地开基的两位祖先。
+      en: “Brotherly Love and Respect”, the family’s hall at Ha Tsuen in Yuen Long, Hong Kong, completed in 1750 in memory of the two ancestors who settled there.
 migration:
   - zh: 战国到汉代，邓姓已进入四川、陕西、江苏、广东。晋代一支因做官迁居西北的安定；永嘉之乱后，南阳邓氏南渡丹阳，中原族人也陆续迁往江西、江苏。江西袁州一部邓氏族谱的堂联，记下了本支由汀州经潮州、惠州到袁州的路线；福建连城邓氏的后人则分布到梅州和台湾。今天四川、广东、湖南三省邓姓最为集中。
     en: By the Han the name had reached Sichuan, Shaanxi, Jiangsu and Guangdong. Under the Jin an official posting took one branch north-west to Anding, and when the north fell in the early fourth century the Nanyang family crossed to Danyang, while others made for Jiangxi and Jiangsu. A couplet in one Jiangxi genealogy records a later route from Tingzhou through Chaozhou and Huizhou to Yuanzhou; the Deng of Liancheng in Fujian have descendants in Meizhou and Taiwan. Today the name is concentrated in Sichuan, Guangdong and Hunan.
@@ -101,6 +105,10 @@ distribution:
       - { tier: main, provinces: [CN-SC, CN-GD, CN-HN], share: 0.56 }
       - { tier: secondary, provinces: [CN-HB, CN-JX, CN-YN, CN-GX], share: 0.24 }
 couplets:
+  - firstLine: 南阳承世泽
+    secondLine: 东汉启勋名
+    en: Blessings inherited from Nanyang; fame first won by Deng Yu, who helped to found the Eastern Han. (From the gate of the Tang Ancestral Hall at Ping Shan, Hong Kong.)
+    provenance: traditional
   - firstLine: 仲华杖策
     secondLine: 士载裹毡
     en: Zhonghua (Deng Yu) took up his whip to follow his lord; Shizai (Deng Ai) wrapped himself in felt to cross the mountains.

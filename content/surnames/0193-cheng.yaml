@@ -97,6 +97,10 @@ distribution:
       - { tier: top, provinces: [CN-AH], share: 0.17 }
       - { tier: main, provinces: [CN-AH, CN-HA, CN-HB, CN-SD, CN-JX, CN-SC, CN-HE, CN-JS], share: 0.64 }
 couplets:
+  - firstLine: 气象从容瞻道范
+    secondLine: 发挥定性是心传
+    en: In Cheng Hao’s calm bearing we see a model of the Way; his teaching on steadying one’s nature passes from mind to mind. (By Sun Naikun, for Cheng Hao’s shrine in Huxian, Shaanxi.)
+    provenance: traditional
   - firstLine: 门前立雪尊师道
     secondLine: 难里存孤报故人
     en: At the door they stood in the snow to honour a teacher; amid disaster he saved an orphan to repay a friend.

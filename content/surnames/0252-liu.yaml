@@ -128,6 +128,10 @@ distribution:
     provinceGroups:
       - { tier: top, provinces: [CN-SD], share: null }
 couplets:
+  - firstLine: 卯金启瑞
+    secondLine: 乙火腾辉
+    en: Good fortune opens with mao and jin, parts of the traditional character for Liu; light rises from the flame that, in legend, the spirit Taiyi lent the scholar Liu Xiang. (From the Liu hall at Wanluan, Taiwan.)
+    provenance: traditional
   - firstLine: 燃藜校籍
     secondLine: 织席兴邦
     en: By a burning staff Liu Xiang edited the classics; from weaving mats Liu Bei rose to found a state.
