@@ -35,6 +35,10 @@ halls:
     note:
       zh: 纪念孔子门下的秦祖、秦商、秦非等秦姓弟子。
       en: The Hall of Three Worthies honours disciples of Confucius who bore the name, among them Qin Zu, Qin Shang and Qin Fei.
+  - name: 顺德堂
+    note:
+      zh: 江苏常州一支秦氏的堂号，这一支奉北宋词人秦观为始祖。
+      en: Used by a Qin lineage of Changzhou in Jiangsu that traces its descent from the Song poet Qin Guan.
 migration:
   - zh: 汉初迁徙大族充实关中，鲁地的秦氏搬到扶风茂陵，后来一门五人同时官至二千石，号称“万石秦氏”。三国至西晋，有族人南下江浙；宋元明时又到广西、安徽、贵州、福建，近代以来不少人移居海外。今天河南最多，广西、河北、四川、山西也很集中。
     en: Early in the Han the Qin of Lu were resettled at Maoling near the capital, where five kinsmen held top-salaried posts at once and were called the “ten-thousand-bushel Qin”. Some moved to Jiangsu and Zhejiang in the third century, and between the Song and Ming to Guangxi, Anhui, Guizhou and Fujian; many have since gone overseas. Henan has the most today, with large numbers in Guangxi, Hebei, Sichuan and Shanxi.

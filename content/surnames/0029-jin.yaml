@@ -82,6 +82,10 @@ distribution:
       - { tier: main, provinces: [CN-ZJ, CN-HA], share: null }
       - { tier: secondary, provinces: [CN-SD, CN-LN, CN-AH, CN-JS, CN-HB, CN-SH], share: null }
 couplets:
+  - firstLine: 源自少昊
+    secondLine: 望出彭城
+    en: Sprung from Shaohao, the legendary ruler also called Jintian; renowned in Pengcheng, now Xuzhou.
+    provenance: traditional
   - firstLine: 七世忠勤陪汉殿
     secondLine: 一生著述隐仁山
     en: Seven loyal generations attended the Han court; one lifetime of writing was spent in retreat at Renshan.

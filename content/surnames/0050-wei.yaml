@@ -33,6 +33,10 @@ halls:
     note:
       zh: 堂名令人想到西汉丞相韦贤的封号扶阳侯。
       en: The name recalls the title of the Han chancellor Wei Xian, Marquis of Fuyang.
+  - name: 一经堂
+    note:
+      zh: 西汉韦贤、韦玄成父子都因通晓经书官至丞相，堂名出自当时的谚语“遗子黄金满籝，不如一经”。
+      en: The Hall of One Classic. Learning made both Wei Xian and his son Xuancheng chancellors of the Han, and people said that one classic was a better bequest than a basket of gold.
 migration:
   - zh: 韦氏由河南到江苏彭城，再经山东入关中，汉唐之间一直以长安城南为根基，分为东眷、西眷等支；南北朝时也有族人在南朝为官。今天的分布却大不相同：大多数韦姓人住在广西，2013年当地约有305万人，是广西第三大姓。
     en: The family moved from Henan to Pengcheng, then by way of Shandong to the country south of Chang’an, its base from the Han to the Tang. It divided into eastern and western branches, and some members served the southern dynasties. The map today is quite different. Most Wei live in Guangxi, where in 2013 about 3.05 million of them made it the third commonest surname.

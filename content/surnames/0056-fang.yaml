@@ -111,6 +111,10 @@ distribution:
       - { tier: main, provinces: [CN-AH, CN-ZJ, CN-HA], share: 0.37 }
       - { tier: secondary, provinces: [CN-GD, CN-HB, CN-LN, CN-FJ, CN-HN], share: 0.33 }
 couplets:
+  - firstLine: 尚书清节衣冠后
+    secondLine: 处士风流水石间
+    en: A minister’s integrity, in the heirs of a gentry house; a recluse’s grace, among streams and rocks. Written afresh each year for the gate of the Fang hall at Chiqiao in Qimen, Anhui.
+    provenance: traditional
   - firstLine: 桐城传义法
     secondLine: 正学守忠贞
     en: Tongcheng (Fang Bao) handed down the rules of prose; Zhengxue (Fang Xiaoru) held to his loyalty.

@@ -35,6 +35,10 @@ halls:
     note:
       zh: 雷义、雷焕、雷次宗都是豫章人，豫章即今江西一带。
       en: Lei Yi, Lei Huan and Lei Cizong all came from Yuzhang, roughly today’s Jiangxi.
+  - name: 溯源堂
+    note:
+      zh: 雷、方、邝三姓共用。1846年，三姓在广东开平水口合建“溯源家塾”。
+      en: The Hall of Tracing the Source is shared with the Fang and Kuang. The three families founded a joint hall at Shuikou in Kaiping in 1846.
 migration:
   - zh: 秦汉时，雷姓由河南东迁安徽、江西，在豫章形成大族，晋代以后又在关中兴起。南北朝到五代，族人散布到内蒙古、湖南、广东；明清时，畲族雷氏由广东、福建迁入浙江南部山区，清代也有雷姓移居海外。如今以四川、陕西、湖北、湖南为多。
     en: In Qin and Han times the Lei moved from Henan to Anhui and Jiangxi, becoming a great family of Yuzhang, and after the Jin they also rose in central Shaanxi. By the tenth century they had reached Inner Mongolia, Hunan and Guangdong. Lei families of the She people moved from Guangdong and Fujian into the hills of southern Zhejiang in the Ming and Qing, and emigration overseas began in the Qing. The name is now commonest in Sichuan, Shaanxi, Hubei and Hunan.
@@ -85,6 +89,10 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-SN, CN-SC, CN-HB, CN-HN, CN-GD, CN-GX], share: 0.56 }
 couplets:
+  - firstLine: 源同一脉
+    secondLine: 衍以三宗
+    en: One bloodline at the source; three lineages grown from it. From the gate of the hall that the Lei, Fang and Kuang built together at Kaiping in Guangdong.
+    provenance: traditional
   - firstLine: 交情胜胶漆
     secondLine: 剑气射星辰
     en: A friendship firmer than glue and lacquer; a gleam of swords that reached the stars.

@@ -33,6 +33,10 @@ halls:
     note:
       zh: “兴商”令人想到傅说辅佐武丁、使商朝复兴的故事。
       en: The Hall of Reviving the Shang alludes to Fu Yue’s service to King Wu Ding.
+  - name: 版筑堂
+    note:
+      zh: 取《孟子》“傅说举于版筑之间”之意，湖北房县傅家畈的傅氏便用这个堂号。
+      en: The Hall of Rammed Earth recalls Mencius’s words that Fu Yue was raised up from among the wall-builders. The Fu of Fujiafan in Fang County, Hubei, use it.
 migration:
   - zh: 汉代傅氏以西北的北地郡为中心，晋代傅咸一支迁到清河。魏晋南北朝时，族人南下浙江，西入四川，唐宋间又进入福建、广东。今天河南、山东、湖南的傅姓较多。
     en: Under the Han the family centred on Beidi Commandery in the north-west, and in the Jin the line of Fu Xian moved east to Qinghe. The centuries of division took branches to Zhejiang and Sichuan, and the Tang and Song to Fujian and Guangdong. Today the name is common in Henan, Shandong and Hunan.

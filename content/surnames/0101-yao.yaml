@@ -100,6 +100,10 @@ distribution:
       - { tier: main, provinces: [CN-ZJ, CN-AH, CN-GD, CN-JS], share: 0.26 }
       - { tier: secondary, provinces: [CN-HA, CN-SC, CN-HE, CN-HB, CN-HN, CN-SD], share: 0.33 }
 couplets:
+  - firstLine: 爵封梁国
+    secondLine: 文重桐城
+    en: The Tang chancellor Yao Chong was made Duke of Liang; Yao Nai’s prose gave weight to the Tongcheng school.
+    provenance: traditional
   - firstLine: 十事匡时称宰辅
     secondLine: 两朝修史继家风
     en: Ten reforms to right the age made a chancellor’s name; the histories of two dynasties carried on a family’s calling.

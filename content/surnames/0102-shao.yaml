@@ -33,6 +33,10 @@ halls:
     note:
       zh: 堂名令人想到邵雍的“安乐窝”。他亲自耕种，仅够衣食，却怡然自得。
       en: The Hall of Peace and Joy recalls the house where Shao Yong lived contentedly on what little he grew.
+  - name: 东陵堂
+    note:
+      zh: 纪念秦东陵侯邵平，福建同安的邵氏便用这个堂号。
+      en: Honours Shao Ping, Marquis of Dongling under the Qin. The Shao of Tong’an in Fujian use it.
 migration:
   - zh: 秦汉时，邵姓由河南、山东进入江苏、安徽，两晋南北朝又到湖南、江西、河北。唐代有人从中原迁往福建、广东，宋代以江苏、河北、浙江为多，清初开始有人渡海到台湾。如今多见于山东、江苏、安徽等省。
     en: In Qin and Han times the Shao moved from Henan and Shandong into Jiangsu and Anhui, and in the following centuries to Hunan, Jiangxi and Hebei. Some left the central plain for Fujian and Guangdong in the Tang. Song-era Shao lived mainly in Jiangsu, Hebei and Zhejiang, and the first crossed to Taiwan in the early Qing. The name is now common in Shandong, Jiangsu and Anhui.

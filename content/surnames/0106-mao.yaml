@@ -94,6 +94,10 @@ distribution:
       - { tier: main, provinces: [CN-ZJ, CN-SC, CN-HA], share: 0.28 }
       - { tier: secondary, provinces: [CN-HN, CN-GX, CN-CQ, CN-JX, CN-JS], share: 0.32 }
 couplets:
+  - firstLine: 注经世业
+    secondLine: 捧檄家声
+    en: Annotating the Book of Songs is the family’s calling; its good name comes from Mao Yi, who welcomed a summons to office only for his mother’s sake. From the gate of the Mao hall at Shaoshan.
+    provenance: traditional
   - firstLine: 脱颖安邦凭寸舌
     secondLine: 传诗继世有遗经
     en: One stood out and saved a state with his tongue; others passed on the Songs and left a classic to the ages.

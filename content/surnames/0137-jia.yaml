@@ -34,6 +34,11 @@ halls:
     note:
       zh: 堂名令人想到西汉贾山的《至言》，此文借秦朝的兴亡向汉文帝论治国之道。
       en: The name recalls the Utmost Words, in which Jia Shan used the fall of the Qin to advise Emperor Wen of Han.
+  - name: 治安堂
+    note:
+      zh: 取自西汉贾谊的政论《治安策》，为尊贾谊为先祖的族人所用。
+      en: The Hall of Order and Peace is named after Jia Yi’s memorial on governing the Han empire, and is used by families that claim descent from him.
+  - name: 维则堂
 migration:
   - zh: 先秦时贾氏由山西进入河南、山东，汉代西迁陕西、甘肃，唐宋时有族人到了江南，清代开始移居海外。贾姓的重心始终在北方，今天河南、河北、山西三省最多。
     en: The Jia moved from Shanxi into Henan and Shandong before the Qin, and west to Shaanxi and Gansu under the Han. Some reached the lower Yangtze in the Tang and Song, and emigration began in the Qing. It has always been mainly a northern name, and is now commonest in Henan, Hebei and Shanxi.
@@ -96,6 +101,10 @@ distribution:
       - { tier: main, provinces: [CN-HE, CN-HA, CN-SX], share: 0.45 }
       - { tier: secondary, provinces: [CN-SD, CN-GS, CN-HL, CN-SC, CN-SN], share: 0.25 }
 couplets:
+  - firstLine: 洛阳推隽
+    secondLine: 颍水腾华
+    en: Luoyang acclaimed the talent of Jia Zhi, who drafted edicts for the Tang; the Ying River shone with the fame of Jia Biao of the Eastern Han.
+    provenance: traditional
   - firstLine: 齐民传要术
     secondLine: 得句费推敲
     en: For the people, one handed down the essential skills; for a line, one laboured over “push” and “knock”.

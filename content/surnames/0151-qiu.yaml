@@ -81,6 +81,10 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-SC, CN-HN, CN-GD, CN-HB], share: null }
 couplets:
+  - firstLine: 读书千载业
+    secondLine: 孝悌一堂春
+    en: Study is work that lasts a thousand years; love for parents and brothers fills the hall with spring. From a Hakka Qiu hall at Jiaoling in Guangdong.
+    provenance: traditional
   - firstLine: 长春言止杀
     secondLine: 希范笔招归
     en: Changchun (Qiu Chuji) spoke to stop the killing; Xifan (Qiu Chi) wrote to call a man home.

@@ -34,6 +34,7 @@ halls:
     note:
       zh: 纪念大禹治水。相传他在外十三年，三过家门而不入。
       en: The Hall of Calming the Waters honours Yu, who is said to have fought the flood for thirteen years, passing his own door three times without going in.
+  - name: 正德堂
 migration:
   - zh: 秦以前夏氏主要在中原，并散布到陕西、山东、安徽。魏晋南北朝时大批南迁，在会稽（今浙江绍兴）形成望族，唐宋以后又遍及两湖和闽粤。今天夏姓以江苏、浙江、江西最多。
     en: Before the Qin the Xia lived mainly on the Central Plain, spreading to Shaanxi, Shandong and Anhui. Many moved south between the third and sixth centuries and became a leading family of Kuaiji, now Shaoxing. From the Tang and Song they reached Hubei, Hunan, Fujian and Guangdong. Jiangsu, Zhejiang and Jiangxi have the most today.
@@ -84,6 +85,10 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-JS, CN-ZJ, CN-JX], share: null }
 couplets:
+  - firstLine: 赋传平水
+    secondLine: 源溯涂山
+    en: Their legacy is the calming of the floods; their line goes back to Tushan. Both lines recall Yu the Great, who in legend tamed the waters and married a lady of Tushan.
+    provenance: traditional
   - firstLine: 开基怀禹绩
     secondLine: 治水念民劳
     en: For our beginnings we recall the works of Yu; in taming the waters Yuanji remembered the people’s toil.

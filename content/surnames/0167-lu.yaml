@@ -98,6 +98,10 @@ distribution:
       - { tier: main, provinces: [CN-GX, CN-GD], share: 0.356 }
       - { tier: secondary, provinces: [CN-HA, CN-ZJ, CN-HN, CN-AH, CN-HE, CN-GS], share: 0.29 }
 couplets:
+  - firstLine: 范阳名族
+    secondLine: 涿郡高楣
+    en: A famous clan of Fanyang; a lofty gateway of Zhuo Commandery. Both are old names for the family’s seat at Zhuozhou in Hebei.
+    provenance: traditional
   - firstLine: 升之工赋咏
     secondLine: 子干授经书
     en: Shengzhi (Lu Zhaolin) excelled in verse; Zigan (Lu Zhi) taught the classics.

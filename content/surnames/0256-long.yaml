@@ -87,6 +87,10 @@ distribution:
       - { tier: main, provinces: [CN-GZ, CN-HN, CN-SC], share: 0.58 }
       - { tier: secondary, provinces: [CN-HB, CN-GD, CN-GX, CN-YN, CN-CQ], share: 0.3 }
 couplets:
+  - firstLine: 敦厚培先德
+    secondLine: 廉公启后贤
+    en: Honesty and kindness build on our forebears’ virtue; integrity and fairness guide those to come. From Long Shu’s shrine at Yongzhou, echoing the praise that General Ma Yuan gave him.
+    provenance: traditional
   - firstLine: 虞廷传帝命
     secondLine: 汉郡仰清风
     en: At Shun’s court one carried the sovereign’s word; in a Han commandery another was revered for his integrity.
