@@ -13,12 +13,14 @@ englishMeaning: null
 spellings:
   - { text: Chao, languages: [mandarin], regions: [taiwan] }
   - { text: Chiu, languages: [cantonese], regions: [hongKong] }
-  - { text: Chio, languages: [cantonese], regions: [macau] }
-  - { text: Chew, languages: [cantonese], regions: [malaysia] }
-  - { text: Teo, languages: [hokkien, teochew], regions: [singapore] }
-  - { text: Triệu, languages: [vietnamese], regions: [vietnam] }
   - { text: Cho, languages: [korean], regions: [korea] }
   - { text: Jo, languages: [korean], regions: [korea] }
+  - { text: Triệu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chew, languages: [cantonese], regions: [malaysia, northAmerica] }
+  - { text: Teo, languages: [hokkien, teochew], regions: [singapore] }
+  - { text: Teoh, languages: [hokkien], regions: [malaysia] }
+  - { text: Tio, languages: [hokkien], regions: [singapore, indonesia] }
+  - { text: Chio, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 《百家姓》以赵开头，并非赵姓人最多，而是因为此书编于宋初，皇帝姓赵。
   en: Zhao opens the Hundred Family Surnames because the rhyme was written under the Song dynasty, and Zhao was the emperor’s name.

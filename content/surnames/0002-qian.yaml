@@ -16,6 +16,7 @@ spellings:
   - { text: Tsien, regions: [northAmerica] }
   - { text: Chee, languages: [hokkien], regions: [singapore] }
   - { text: Tiền, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chieng, languages: [fuzhounese], regions: [malaysia] }
 trivia:
   zh: 钱姓在《百家姓》里排第二，据说因为此书编于宋初的杭州，当地的国王正姓钱。
   en: Qian comes second in the Hundred Family Surnames, it is said, because the book was written in Hangzhou while a Qian was king there.

@@ -12,10 +12,11 @@ otherOriginTags: [adopted]
 englishMeaning: grandson; descendant
 spellings:
   - { text: Suen, languages: [cantonese], regions: [hongKong] }
+  - { text: Son, languages: [korean], regions: [korea] }
   - { text: Soon, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Sng, languages: [hokkien, teochew], regions: [singapore] }
   - { text: Tôn, languages: [vietnamese], regions: [vietnam] }
-  - { text: Son, languages: [korean], regions: [korea] }
+  - { text: Sohn, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传孙山考中了榜上最后一名，从此落榜就叫“名落孙山”。
   en: A scholar named Sun Shan is said to have come last on a pass list. Ever since, to fail an exam has been “to fall behind Sun Shan”.

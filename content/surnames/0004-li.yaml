@@ -11,10 +11,12 @@ originTag: office
 otherOriginTags: [adopted, nonHan]
 englishMeaning: plum
 spellings:
-  - { text: Lee, languages: [cantonese, hokkien, hakka, mandarin, korean], regions: [hongKong, taiwan, singapore, malaysia, korea] }
-  - { text: Lei, languages: [cantonese], regions: [macau] }
+  - { text: Lee, languages: [cantonese, hokkien, hakka, mandarin, korean, teochew, taishanese], regions: [hongKong, taiwan, singapore, malaysia, korea, northAmerica, philippines] }
   - { text: Lý, languages: [vietnamese], regions: [vietnam] }
   - { text: Yi, languages: [korean], regions: [korea] }
+  - { text: Lie, languages: [hokkien, hakka], regions: [indonesia] }
+  - { text: Lei, languages: [cantonese], regions: [macau] }
+  - { text: Dy, languages: [hokkien], regions: [philippines] }
   - { text: Rhee, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传李姓本作“理”，祖先逃难时靠树上的果子活命，才改成了“木”下加“子”的李。

@@ -15,10 +15,14 @@ spellings:
   - { text: Chou, languages: [mandarin], regions: [taiwan] }
   - { text: Chau, languages: [cantonese], regions: [hongKong] }
   - { text: Chew, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Chao, languages: [cantonese], regions: [macau] }
-  - { text: Chu, languages: [vietnamese], regions: [vietnam] }
   - { text: Châu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chu, languages: [vietnamese], regions: [vietnam] }
   - { text: Ju, languages: [korean], regions: [korea] }
+  - { text: Chiew, languages: [hakka], regions: [malaysia] }
+  - { text: Jew, languages: [taishanese], regions: [northAmerica] }
+  - { text: Joe, languages: [taishanese], regions: [northAmerica] }
+  - { text: Joo, languages: [korean], regions: [korea] }
+  - { text: Chao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 周瑜精通音乐，酒过三巡也听得出弹错的音，时人说“曲有误，周郎顾”。
   en: The general Zhou Yu could catch a wrong note even after three cups of wine. People said, “Play it wrong and young Zhou will turn his head.”

@@ -11,11 +11,16 @@ originTag: state
 otherOriginTags: [ancientClan]
 englishMeaning: null
 spellings:
-  - { text: Ng, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia] }
+  - { text: Ng, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia, singapore] }
   - { text: Goh, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Ngu, languages: [fuzhounese], regions: [malaysia] }
   - { text: Ngô, languages: [vietnamese], regions: [vietnam] }
   - { text: Oh, languages: [korean], regions: [korea] }
+  - { text: Go, languages: [hokkien], regions: [philippines, indonesia] }
+  - { text: Ngu, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Eng, languages: [taishanese], regions: [northAmerica] }
+  - { text: Gouw, languages: [hokkien], regions: [indonesia] }
+  - { text: Woo, regions: [hongKong, northAmerica] }
+  - { text: Ing, regions: [northAmerica] }
 trivia:
   zh: 吴姓始祖泰伯为把君位让给弟弟而远走江南，孔子称赞他有“至德”。
   en: Taibo, founder of the Wu, left home for the far south so that his younger brother could inherit. Confucius called it the highest virtue.

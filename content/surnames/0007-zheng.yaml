@@ -12,15 +12,18 @@ otherOriginTags: []
 englishMeaning: null
 spellings:
   - { text: Cheng, languages: [mandarin, cantonese], regions: [taiwan, hongKong, malaysia] }
+  - { text: Jung, languages: [korean], regions: [korea] }
+  - { text: Trịnh, languages: [vietnamese], regions: [vietnam] }
   - { text: Tay, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Teh, languages: [hokkien], regions: [malaysia] }
-  - { text: Tee, languages: [hokkien], regions: [malaysia] }
-  - { text: Cheang, languages: [cantonese], regions: [macau] }
-  - { text: Chang, languages: [hakka], regions: [malaysia] }
-  - { text: Trịnh, languages: [vietnamese], regions: [vietnam] }
-  - { text: Jung, languages: [korean], regions: [korea] }
-  - { text: Chung, languages: [korean], regions: [korea] }
   - { text: Jeong, languages: [korean], regions: [korea] }
+  - { text: Chung, languages: [korean], regions: [korea] }
+  - { text: Tee, languages: [hokkien], regions: [malaysia] }
+  - { text: Cheang, languages: [cantonese], regions: [macau, malaysia] }
+  - { text: Chang, languages: [hakka], regions: [malaysia] }
+  - { text: Tey, languages: [hokkien], regions: [malaysia] }
+  - { text: The, languages: [hokkien], regions: [indonesia] }
+  - { text: Ty, languages: [hokkien], regions: [philippines] }
 trivia:
   zh: 郑成功被赐姓朱，人称“国姓爷”。西方人叫他 Koxinga，就来自这三个字的闽南话读音。
   en: Zheng Chenggong is known in the West as Koxinga. It is Hokkien for “Lord of the Imperial Surname”, an honour given to him by a Ming emperor.

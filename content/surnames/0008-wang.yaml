@@ -11,11 +11,11 @@ originTag: title
 otherOriginTags: [nonHan, adopted]
 englishMeaning: king
 spellings:
-  - { text: Wong, languages: [cantonese, hakka], regions: [hongKong, macau, singapore, malaysia] }
-  - { text: Ong, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Wong, languages: [cantonese, hakka], regions: [hongKong, macau, singapore, malaysia, northAmerica] }
+  - { text: Ong, languages: [hokkien], regions: [singapore, malaysia, indonesia, philippines] }
   - { text: Heng, languages: [teochew], regions: [singapore, malaysia] }
-  - { text: Vong, languages: [cantonese], regions: [macau] }
   - { text: Vương, languages: [vietnamese], regions: [vietnam] }
+  - { text: Vong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 东晋初年，琅琊王氏的权势可与皇室司马氏相比，时人说“王与马，共天下”。
   en: The Wang of Langya so rivalled the Sima emperors of the Eastern Jin that people said, “The Wang and the Sima share the realm.”

@@ -12,10 +12,10 @@ otherOriginTags: []
 englishMeaning: to gallop (read píng)
 spellings:
   - { text: Fung, languages: [cantonese, hakka], regions: [hongKong, malaysia] }
+  - { text: Phùng, languages: [vietnamese], regions: [vietnam] }
   - { text: Fong, languages: [cantonese], regions: [macau, malaysia] }
   - { text: Foong, languages: [cantonese, hakka], regions: [malaysia] }
   - { text: Pang, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Phùng, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 一头熊逃出兽圈，众人惊散，汉元帝的婕妤冯媛却迎上前去，挡在熊与皇帝之间。
   en: When a bear broke loose at the Han court and the other ladies fled, the consort Feng Yuan stepped forward and stood between the animal and the emperor.

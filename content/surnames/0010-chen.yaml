@@ -12,11 +12,12 @@ otherOriginTags: [nonHan]
 englishMeaning: to display; to state; old
 spellings:
   - { text: Chan, languages: [cantonese], regions: [hongKong, macau, singapore, malaysia] }
-  - { text: Tan, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Chin, languages: [hakka], regions: [malaysia] }
-  - { text: Ting, languages: [fuzhounese], regions: [singapore, malaysia] }
+  - { text: Tan, languages: [hokkien, teochew, hainanese], regions: [singapore, malaysia, indonesia, philippines] }
   - { text: Trần, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chin, languages: [hakka, taishanese], regions: [malaysia, northAmerica] }
+  - { text: Ting, languages: [fuzhounese], regions: [singapore, malaysia] }
   - { text: Jin, languages: [korean], regions: [korea] }
+  - { text: Tjhin, languages: [hakka], regions: [indonesia] }
 trivia:
   zh: 《宋史》说江州陈氏七百口人同堂吃饭，连家里的一百多条狗，也要到齐了才肯进食。
   en: The History of Song tells of 700 Chen who dined as one household. Even their hundred dogs would not eat until the last one had arrived.

@@ -17,6 +17,8 @@ spellings:
   - { text: Chio, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Tưởng, languages: [vietnamese], regions: [vietnam] }
   - { text: Jang, languages: [korean], regions: [korea] }
+  - { text: Chiong, regions: [malaysia] }
+  - { text: Tseung, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 汉代蒋诩辞官回乡，在屋前竹林下开了三条小路，只与两位好友往来。“三径”从此指隐士的家园。
   en: Jiang Xu of the Han quit office, cut three paths through his bamboo and received only two friends. “Three paths” has meant a recluse’s home ever since.

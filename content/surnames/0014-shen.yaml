@@ -14,9 +14,11 @@ spellings:
   - { text: Sim, languages: [hokkien, teochew, hakka, korean], regions: [singapore, malaysia, korea] }
   - { text: Shum, languages: [cantonese], regions: [hongKong, malaysia] }
   - { text: Sum, languages: [cantonese], regions: [hongKong] }
-  - { text: Sam, languages: [cantonese], regions: [macau] }
   - { text: Shim, languages: [hakka, korean], regions: [malaysia, korea] }
   - { text: Thẩm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sham, languages: [cantonese], regions: [hongKong] }
+  - { text: Trầm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sam, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 《明史》说，富商沈秀，即传说中的沈万三，出资修了南京城的三分之一，又想犒劳军队，险些因此被杀。
   en: The History of Ming says that the tycoon known as Shen Wansan paid for a third of Nanjing’s walls, then offered to reward the army too, and nearly lost his head.

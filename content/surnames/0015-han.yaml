@@ -14,6 +14,7 @@ spellings:
   - { text: Hon, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia] }
   - { text: Hang, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Hàn, languages: [vietnamese], regions: [vietnam] }
+  - { text: Hahn, languages: [korean], regions: [korea] }
 trivia:
   zh: 韩信年轻时挨饿，一位漂洗丝絮的老妇人给他饭吃。他封王以后找到老人，以千金相报。
   en: A washerwoman once fed the hungry young Han Xin. When he became a king he sent for her and repaid the meals with a thousand pieces of gold.

@@ -12,11 +12,15 @@ otherOriginTags: [fief]
 englishMeaning: poplar
 spellings:
   - { text: Yeung, languages: [cantonese], regions: [hongKong] }
+  - { text: Dương, languages: [vietnamese], regions: [vietnam] }
   - { text: Yeo, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Yeoh, languages: [hokkien], regions: [malaysia, singapore] }
   - { text: Yong, languages: [hakka], regions: [malaysia, singapore] }
+  - { text: Young, languages: [cantonese], regions: [northAmerica] }
+  - { text: Yeong, languages: [cantonese, hakka], regions: [malaysia] }
+  - { text: Yu, languages: [hokkien], regions: [philippines] }
+  - { text: Njoo, languages: [hokkien], regions: [indonesia] }
   - { text: Ieong, languages: [cantonese], regions: [macau] }
-  - { text: Dương, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 有人夜里送金，说没人知道。东汉杨震答：“天知，神知，我知，子知。”
   en: Offered gold at night and told that no one would know, Yang Zhen of the Han replied, “Heaven knows, the spirits know, I know and you know.”

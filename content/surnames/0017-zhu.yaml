@@ -11,9 +11,12 @@ originTag: state
 otherOriginTags: [adopted, ancestorName, nonHan]
 englishMeaning: vermilion
 spellings:
-  - { text: Chu, languages: [mandarin, cantonese, vietnamese], regions: [taiwan, hongKong, macau, malaysia, vietnam] }
+  - { text: Chu, languages: [mandarin, cantonese, vietnamese, hokkien], regions: [taiwan, hongKong, macau, malaysia, vietnam, philippines] }
   - { text: Choo, languages: [hokkien, hakka], regions: [singapore, malaysia] }
   - { text: Joo, languages: [korean], regions: [korea] }
+  - { text: Gee, languages: [taishanese], regions: [northAmerica] }
+  - { text: Châu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Ju, languages: [korean], regions: [korea] }
 trivia:
   zh: 朱姓来自古邾国。国亡之后，子孙把“邾”字右边表示城邑的偏旁去掉，就成了“朱”。
   en: When the ancient state of Zhu fell, its people dropped the sign for “city” from its name. What remained was their surname, the word for vermilion.

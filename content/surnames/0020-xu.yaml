@@ -15,11 +15,18 @@ spellings:
   - { text: Hui, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Koh, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Khor, languages: [hokkien, teochew], regions: [malaysia] }
+  - { text: Heo, languages: [korean], regions: [korea] }
+  - { text: Hứa, languages: [vietnamese], regions: [vietnam] }
+  - { text: Co, languages: [hokkien], regions: [philippines] }
   - { text: Khaw, languages: [hokkien], regions: [malaysia] }
   - { text: Hee, languages: [hakka], regions: [singapore] }
+  - { text: Kho, languages: [hokkien], regions: [malaysia] }
+  - { text: Khouw, languages: [hokkien], regions: [indonesia] }
+  - { text: Hii, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Hooi, languages: [cantonese], regions: [malaysia] }
+  - { text: Huh, languages: [korean], regions: [korea] }
+  - { text: Hur, languages: [korean], regions: [korea] }
   - { text: Hoi, languages: [cantonese], regions: [macau] }
-  - { text: Hứa, languages: [vietnamese], regions: [vietnam] }
-  - { text: Heo, languages: [korean], regions: [korea] }
 trivia:
   zh: 群臣议立皇后，汉宣帝却下诏寻找贫贱时的一把旧剑。大臣会意，请立他的发妻许平君。
   en: When the court debated who should be empress, Emperor Xuan of Han asked for the old sword of his poor days. They took the hint and proposed his wife, Xu Pingjun.

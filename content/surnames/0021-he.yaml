@@ -11,10 +11,10 @@ originTag: adopted
 otherOriginTags: [state, nonHan]
 englishMeaning: what; why; how
 spellings:
-  - { text: Ho, languages: [cantonese, mandarin, hokkien, hakka], regions: [hongKong, taiwan, macau, malaysia] }
+  - { text: Ho, languages: [cantonese, mandarin, hokkien, hakka], regions: [hongKong, taiwan, macau, malaysia, singapore] }
+  - { text: Hà, languages: [vietnamese], regions: [vietnam] }
   - { text: Hoh, regions: [singapore, malaysia] }
   - { text: Hor, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Hà, languages: [vietnamese], regions: [vietnam] }
   - { text: Ha, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传何、韩本是一家：韩国亡后，子孙逃到江淮，当地口音把“韩”念成了“何”。

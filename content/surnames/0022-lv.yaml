@@ -12,12 +12,15 @@ otherOriginTags: [fief, adopted, nonHan]
 englishMeaning: pitch pipe
 spellings:
   - { text: Lu, languages: [mandarin], regions: [taiwan, mainland] }
+  - { text: Lyu, languages: [mandarin], regions: [mainland] }
   - { text: Lui, languages: [cantonese], regions: [hongKong, malaysia] }
-  - { text: Loi, languages: [cantonese], regions: [macau] }
   - { text: Loo, languages: [hokkien], regions: [malaysia] }
   - { text: Lữ, languages: [vietnamese], regions: [vietnam] }
   - { text: Lã, languages: [vietnamese], regions: [vietnam] }
   - { text: Yeo, languages: [korean], regions: [korea] }
+  - { text: Ler, languages: [teochew] }
+  - { text: Lee, languages: [hokkien, hakka], regions: [malaysia] }
+  - { text: Loi, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 吕不韦把《吕氏春秋》公布在咸阳，悬赏千金，请人增删一个字。这就是“一字千金”的由来。
   en: Lü Buwei displayed his book in the Qin capital and offered a fortune to anyone who could add or cut one word. Hence the idiom “one word, a thousand in gold”.

@@ -17,6 +17,7 @@ spellings:
   - { text: See, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Si, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
   - { text: Thi, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sii, languages: [fuzhounese], regions: [malaysia] }
 trivia:
   zh: 《汉书》著录的《易经》分施、孟、梁丘三家，排在最前的“施”就是经学家施雠。
   en: The Book of Han lists the Book of Changes in the versions of three schools. The first of them is named after the scholar Shi Chou.

@@ -13,13 +13,18 @@ englishMeaning: to stretch; to open; sheet
 spellings:
   - { text: Chang, languages: [mandarin, korean], regions: [taiwan, malaysia, korea] }
   - { text: Cheung, languages: [cantonese], regions: [hongKong] }
-  - { text: Cheong, languages: [cantonese], regions: [macau, singapore, malaysia] }
-  - { text: Teo, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Teoh, languages: [hokkien], regions: [malaysia, singapore] }
-  - { text: Chong, languages: [hakka], regions: [malaysia] }
-  - { text: Tiong, languages: [fuzhounese], regions: [malaysia] }
   - { text: Trương, languages: [vietnamese], regions: [vietnam] }
+  - { text: Teo, languages: [hokkien, teochew], regions: [singapore, malaysia] }
+  - { text: Chong, languages: [hakka], regions: [malaysia, singapore] }
   - { text: Jang, languages: [korean], regions: [korea] }
+  - { text: Cheong, languages: [cantonese], regions: [macau, singapore, malaysia] }
+  - { text: Teoh, languages: [hokkien], regions: [malaysia, singapore] }
+  - { text: Tiong, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Tiu, languages: [hokkien], regions: [philippines] }
+  - { text: Thio, languages: [hokkien], regions: [indonesia] }
+  - { text: Tio, languages: [hokkien], regions: [indonesia] }
+  - { text: Tjong, languages: [hakka], regions: [indonesia] }
+  - { text: Diong, languages: [fuzhounese], regions: [malaysia] }
 trivia:
   zh: “张”由“弓”和“长”组成，相传张姓始祖挥正是弓箭的发明者。
   en: The character for Zhang joins “bow” and “long”, and legend makes the family’s founder the inventor of the bow and arrow.

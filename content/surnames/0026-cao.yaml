@@ -14,9 +14,10 @@ spellings:
   - { text: Tsao, languages: [mandarin], regions: [taiwan] }
   - { text: Tso, languages: [cantonese], regions: [hongKong] }
   - { text: Cho, languages: [cantonese, hakka, korean], regions: [hongKong, malaysia, korea] }
-  - { text: Chou, languages: [cantonese], regions: [macau] }
   - { text: Chow, regions: [singapore, malaysia] }
   - { text: Tào, languages: [vietnamese], regions: [vietnam] }
+  - { text: Jo, languages: [korean], regions: [korea] }
+  - { text: Chou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 北宋名将曹彬周岁“抓周”，左手抓干戈，右手抓礼器，随后又拿起一方印，别的一概不看。
   en: At the first-birthday game that foretells a child’s future, the Song general Cao Bin seized weapons in one hand, ritual vessels in the other, and then a seal.

@@ -13,12 +13,13 @@ englishMeaning: strict; stern; tight
 spellings:
   - { text: Yen, languages: [mandarin], regions: [taiwan] }
   - { text: Yim, languages: [cantonese], regions: [hongKong] }
-  - { text: Im, languages: [cantonese], regions: [macau] }
   - { text: Giam, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Ngiam, languages: [teochew, hakka], regions: [singapore, malaysia] }
   - { text: Nghiêm, languages: [vietnamese], regions: [vietnam] }
   - { text: Eom, languages: [korean], regions: [korea] }
   - { text: Uhm, languages: [korean], regions: [korea] }
+  - { text: Um, languages: [korean], regions: [korea] }
+  - { text: Im, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 大隐士严子陵生前其实姓庄，是史官为避汉明帝的名讳，在他身后替他改了姓。
   en: The great hermit Yan Guang lived and died as a Zhuang. Historians renamed him afterwards to avoid an emperor’s name.

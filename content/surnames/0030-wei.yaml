@@ -16,6 +16,8 @@ spellings:
   - { text: Ngui, languages: [hakka, teochew], regions: [singapore, malaysia] }
   - { text: Ngụy, languages: [vietnamese], regions: [vietnam] }
   - { text: Wi, languages: [korean], regions: [korea] }
+  - { text: Goei, languages: [hokkien], regions: [indonesia] }
+  - { text: Wee, languages: [hakka] }
 trivia:
   zh: 唐太宗把敢于直谏的魏征比作一面镜子。魏征去世后，他叹息自己失去了一面镜子。
   en: Emperor Taizong of Tang relied on Wei Zheng to show him his faults. When the outspoken minister died, the emperor mourned that he had lost a mirror.

@@ -11,12 +11,13 @@ originTag: ancientClan
 otherOriginTags: [residence, adopted, nonHan]
 englishMeaning: ginger
 spellings:
+  - { text: Kang, languages: [korean], regions: [korea] }
   - { text: Chiang, languages: [mandarin], regions: [taiwan] }
   - { text: Keung, languages: [cantonese], regions: [hongKong] }
-  - { text: Kang, languages: [korean], regions: [korea] }
-  - { text: Keong, languages: [cantonese, hakka], regions: [macau] }
   - { text: Kiang, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Khương, languages: [vietnamese], regions: [vietnam] }
+  - { text: Gang, languages: [korean], regions: [korea] }
+  - { text: Keong, languages: [cantonese, hakka], regions: [macau] }
 trivia:
   zh: 姜家女儿曾是理想新娘的代称，《诗经》就问：“岂其取妻，必齐之姜？”
   en: A daughter of the Jiang was once the byword for a perfect match. “Must the wife one takes be a Jiang of Qi?” asks the ancient Book of Songs.

@@ -15,9 +15,15 @@ spellings:
   - { text: Tse, languages: [cantonese], regions: [hongKong] }
   - { text: Chia, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Cheah, languages: [hokkien, hakka], regions: [malaysia, singapore] }
-  - { text: Seah, languages: [hokkien], regions: [malaysia] }
-  - { text: Che, languages: [cantonese], regions: [macau] }
   - { text: Tạ, languages: [vietnamese], regions: [vietnam] }
+  - { text: Seah, languages: [hokkien], regions: [malaysia, singapore] }
+  - { text: Sia, languages: [hokkien], regions: [malaysia, philippines] }
+  - { text: Tjia, languages: [hokkien], regions: [indonesia] }
+  - { text: Der, languages: [taishanese], regions: [northAmerica] }
+  - { text: Dea, languages: [taishanese], regions: [northAmerica] }
+  - { text: Shieh, languages: [mandarin], regions: [taiwan] }
+  - { text: Zia, languages: [shanghainese] }
+  - { text: Che, languages: [cantonese], regions: [macau] }
 trivia:
   zh: “东山再起”说的是东晋谢安：他在会稽东山隐居多年，出山后做到了宰相。
   en: The Chinese idiom for a comeback, “to rise again from East Mountain”, recalls Xie An, who left years of retirement there and became chancellor.

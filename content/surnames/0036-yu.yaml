@@ -12,8 +12,6 @@ otherOriginTags: []
 englishMeaning: to explain; analogy
 spellings:
   - { text: U, languages: [cantonese], regions: [macau] }
-  - { text: Joo, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Ju, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 相传北宋巧匠喻皓在开封故意把塔造歪，因为他算准了当地的风会慢慢把塔吹正。
   en: The Song master builder Yu Hao is said to have built a Kaifeng pagoda leaning on purpose, reckoning that the wind would slowly push it upright.

@@ -13,10 +13,11 @@ englishMeaning: to revive; perilla
 spellings:
   - { text: So, languages: [cantonese, korean], regions: [hongKong, korea] }
   - { text: Soh, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Tô, languages: [vietnamese], regions: [vietnam] }
   - { text: Soo, languages: [hakka], regions: [malaysia] }
   - { text: Saw, languages: [hokkien], regions: [malaysia] }
+  - { text: Souw, languages: [hokkien], regions: [indonesia] }
   - { text: Sou, languages: [cantonese], regions: [macau] }
-  - { text: Tô, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: “唐宋八大家”里有三位是一家人：父亲苏洵，儿子苏轼、苏辙。
   en: Three of the Eight Masters of Tang and Song prose came from one household. They were Su Xun and his sons Su Shi and Su Zhe.

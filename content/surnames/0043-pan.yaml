@@ -12,10 +12,12 @@ otherOriginTags: [ancestorName, nonHan, adopted]
 englishMeaning: null
 spellings:
   - { text: Poon, languages: [cantonese], regions: [hongKong] }
+  - { text: Phan, languages: [vietnamese, hakka], regions: [vietnam] }
   - { text: Pun, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Phua, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Phan, languages: [vietnamese, hakka], regions: [vietnam] }
   - { text: Ban, languages: [korean], regions: [korea] }
+  - { text: Phang, regions: [malaysia] }
+  - { text: Phoa, languages: [hokkien], regions: [indonesia] }
 trivia:
   zh: “貌比潘安”说的是西晋潘岳。他年轻时乘车上街，妇女们围着向他投果子，常常满载而归。
   en: “As handsome as Pan An” recalls the poet Pan Yue. When he drove out as a young man, women ringed his carriage and tossed in fruit until it was full.

@@ -12,10 +12,11 @@ otherOriginTags: []
 englishMeaning: blunt; rash
 spellings:
   - { text: Lo, languages: [cantonese], regions: [hongKong] }
-  - { text: Lou, languages: [cantonese], regions: [macau] }
   - { text: Loo, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Lỗ, languages: [vietnamese], regions: [vietnam] }
   - { text: Noh, languages: [korean], regions: [korea] }
+  - { text: Roh, languages: [korean], regions: [korea] }
+  - { text: Lou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 钱被戏称为“孔方兄”，出自西晋鲁褒的《钱神论》：“亲之如兄，字曰孔方。”
   en: Money’s Chinese nickname, “Brother Square-Hole”, after the hole in old coins, comes from The Money God, a satire by Lu Bao of the Jin dynasty.

@@ -11,8 +11,9 @@ originTag: fief
 otherOriginTags: [title, nonHan, office, adopted]
 englishMeaning: horse
 spellings:
-  - { text: Mah, languages: [cantonese], regions: [malaysia] }
+  - { text: Mah, languages: [cantonese, taishanese], regions: [malaysia, singapore, northAmerica] }
   - { text: Beh, languages: [hokkien, teochew], regions: [singapore, malaysia] }
+  - { text: Mar, languages: [taishanese], regions: [northAmerica] }
   - { text: Mã, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 马姓的祖先原本姓赵：赵国名将赵奢封“马服君”，子孙从封号里取了一个“马”字。

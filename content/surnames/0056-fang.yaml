@@ -11,11 +11,12 @@ originTag: ancestorName
 otherOriginTags: [ancientClan, adopted]
 englishMeaning: square; direction; upright
 spellings:
-  - { text: Fong, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia] }
+  - { text: Fong, languages: [cantonese, hakka, taishanese], regions: [hongKong, macau, malaysia, northAmerica] }
+  - { text: Bang, languages: [korean], regions: [korea] }
+  - { text: Phương, languages: [vietnamese], regions: [vietnam] }
   - { text: Png, languages: [hokkien], regions: [singapore] }
   - { text: Pung, languages: [teochew], regions: [singapore, malaysia] }
-  - { text: Phương, languages: [vietnamese], regions: [vietnam] }
-  - { text: Bang, languages: [korean], regions: [korea] }
+  - { text: Huong, languages: [fuzhounese], regions: [malaysia] }
 trivia:
   zh: 方姓先祖方叔的名字写在《诗经》里：他为周宣王南征，诗中说“其车三千”。
   en: The Fang can find their ancestor in the Book of Songs, where the general Fang Shu marches south for King Xuan with three thousand chariots.

@@ -11,11 +11,12 @@ originTag: ancestorName
 otherOriginTags: [adopted, ancientClan, state]
 englishMeaning: to assent
 spellings:
-  - { text: U, languages: [cantonese], regions: [macau] }
-  - { text: Joo, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Yii, languages: [fuzhounese], regions: [malaysia] }
   - { text: Yoo, languages: [korean], regions: [korea] }
+  - { text: Yue, languages: [cantonese], regions: [hongKong] }
+  - { text: Yii, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Joo, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Du, languages: [vietnamese], regions: [vietnam] }
+  - { text: U, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 《史记》说，传说中的上古名医俞跗治病不靠汤药，能割开皮肉、洗涤肠胃。
   en: The Shiji tells of Yu Fu, a physician of legend who did without potions and could open the body and wash the stomach and bowels.

@@ -13,11 +13,12 @@ englishMeaning: to appoint; duty (read rèn)
 spellings:
   - { text: Jen, languages: [mandarin], regions: [taiwan] }
   - { text: Yam, languages: [cantonese], regions: [hongKong, malaysia] }
-  - { text: Iam, languages: [cantonese], regions: [macau] }
-  - { text: Jim, languages: [hokkien], regions: [singapore] }
-  - { text: Nhậm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Lim, languages: [korean], regions: [korea] }
   - { text: Im, languages: [korean], regions: [korea] }
   - { text: Yim, languages: [hakka, korean], regions: [malaysia, korea] }
+  - { text: Jim, languages: [hokkien], regions: [singapore] }
+  - { text: Nhậm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Iam, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 周文王的母亲太任是任姓女子。相传她怀孕时不看恶色、不听邪声，是讲“胎教”时最常举的先例。
   en: Tairen, mother of King Wen of Zhou, was of the Ren clan. Said to have shunned ugly sights and sounds while pregnant, she is China’s model of prenatal education.

@@ -102,9 +102,9 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-SC, CN-HE], share: 0.23 }
 couplets:
-  - firstLine: 司马门将相临门
-    secondLine: 尚书第子孙及第
-    en: To this marshal’s gate come generals and chancellors; from this minister’s house, sons and grandsons go on to pass the examinations. (From the gate of the Yuan family temple at Changmei in Jieyang, Guangdong.)
+  - firstLine: 尚书第子孙及第
+    secondLine: 司马门将相临门
+    en: From this minister’s house, sons and grandsons go on to pass the examinations; to this war minister’s gate come generals and chancellors. (From the Yuan family temple at Changmei in Jieyang, Guangdong, whose founding ancestor is said to have been a Song Minister of War.)
     provenance: traditional
   - firstLine: 邵公卧雪
     secondLine: 彦伯扬风

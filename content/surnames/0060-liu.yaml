@@ -11,13 +11,14 @@ originTag: fief
 otherOriginTags: []
 englishMeaning: willow
 spellings:
-  - { text: Lau, languages: [cantonese], regions: [hongKong] }
-  - { text: Lao, languages: [cantonese], regions: [macau] }
-  - { text: Lew, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Ryu, languages: [korean], regions: [korea] }
   - { text: Yoo, languages: [korean], regions: [korea] }
+  - { text: Lau, languages: [cantonese], regions: [hongKong] }
+  - { text: Lew, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Yu, languages: [korean], regions: [korea] }
   - { text: Liễu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Liew, regions: [malaysia] }
+  - { text: Lao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 唐穆宗问怎样才能写好字，柳公权答“心正则笔正”。皇帝听出，这是在劝谏自己。
   en: Asked by a wayward emperor how to write well, Liu Gongquan replied, “When the heart is upright, so is the brush.” The emperor understood the rebuke.

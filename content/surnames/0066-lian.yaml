@@ -14,6 +14,7 @@ spellings:
   - { text: Lien, languages: [mandarin], regions: [taiwan] }
   - { text: Lim, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Yeom, languages: [korean], regions: [korea] }
+  - { text: Yum, languages: [korean], regions: [korea] }
 trivia:
   zh: 廉希宪正读《孟子》，忽必烈召见，他揣着书就去了，从此得了个外号“廉孟子”。
   en: Summoned by Kublai while reading the Mencius, Lian Xixian hurried in with the book still tucked in his robe. He was “Mencius Lian” ever after.

@@ -12,10 +12,11 @@ otherOriginTags: [fief]
 englishMeaning: small hill
 spellings:
   - { text: Shum, languages: [cantonese], regions: [hongKong] }
+  - { text: Sham, languages: [cantonese], regions: [hongKong] }
   - { text: Sum, languages: [cantonese], regions: [hongKong] }
-  - { text: Sam, languages: [cantonese], regions: [macau] }
   - { text: Tsen, languages: [mandarin], regions: [taiwan] }
   - { text: Sầm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sam, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 成语“得陇望蜀”出自汉光武帝写给大将岑彭的信：“人苦不知足，既平陇，复望蜀。”
   en: “Having taken Gansu, one covets Sichuan”, the proverb for never being satisfied, comes from Emperor Guangwu’s letter to his general Cen Peng.

@@ -13,9 +13,11 @@ englishMeaning: a kind of wormwood
 spellings:
   - { text: Hsueh, languages: [mandarin], regions: [taiwan] }
   - { text: Sit, languages: [cantonese], regions: [hongKong, macau, malaysia] }
+  - { text: See, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Sih, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Seol, languages: [korean], regions: [korea] }
   - { text: Tiết, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sul, languages: [korean], regions: [korea] }
 trivia:
   zh: 唐代女诗人薛涛嫌成都的纸太大，改制成写短诗的小笺，人称“薛涛笺”。
   en: The Tang poet Xue Tao found Chengdu’s paper too large for her short poems and had it made narrower. Such notepaper still bears her name.

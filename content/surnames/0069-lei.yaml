@@ -12,9 +12,11 @@ otherOriginTags: [ancientClan, ancestorName, nonHan, adopted]
 englishMeaning: thunder
 spellings:
   - { text: Lui, languages: [cantonese, hokkien, hakka], regions: [hongKong, singapore, malaysia] }
-  - { text: Looi, regions: [malaysia] }
-  - { text: Loi, regions: [macau, malaysia] }
+  - { text: Louie, languages: [taishanese], regions: [northAmerica] }
+  - { text: Looi, languages: [cantonese, hakka], regions: [malaysia] }
+  - { text: Loi, languages: [cantonese], regions: [macau, malaysia] }
   - { text: Lôi, languages: [vietnamese], regions: [vietnam] }
+  - { text: Loui, languages: [cantonese], regions: [northAmerica] }
 trivia:
   zh: 东汉雷义为把功名让给好友陈重，不惜装疯。乡人说：“胶漆自谓坚，不如雷与陈。”
   en: Lei Yi feigned madness rather than take an honour he wanted for his friend Chen Zhong. Even glue and lacquer, people said, hold less fast than Lei and Chen.

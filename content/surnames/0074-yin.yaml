@@ -12,8 +12,9 @@ otherOriginTags: []
 englishMeaning: abundant; earnest
 spellings:
   - { text: Yan, languages: [cantonese], regions: [hongKong] }
-  - { text: Ian, languages: [cantonese], regions: [macau] }
   - { text: Ân, languages: [vietnamese], regions: [vietnam] }
+  - { text: Eun, languages: [korean], regions: [korea] }
+  - { text: Ian, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 东晋殷浩被罢官后口无怨言，只是整天用手指在空中写四个字：“咄咄怪事”。
   en: Dismissed and banished, the Jin statesman Yin Hao never complained. He just traced the same words in the air all day, “Tut, tut, how very strange”, now an idiom.

@@ -17,6 +17,7 @@ spellings:
   - { text: Lor, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: La, languages: [vietnamese], regions: [vietnam] }
   - { text: Na, languages: [korean], regions: [korea] }
+  - { text: Ra, languages: [korean], regions: [korea] }
 trivia:
   zh: 《晋书》说罗含少年时梦见一只彩鸟飞进嘴里，从此文思大进。
   en: The Book of Jin says that the young Luo Han dreamt a brilliantly coloured bird flew into his mouth, and from that day wrote better and better.

@@ -11,8 +11,8 @@ originTag: state
 otherOriginTags: [nonHan, ancestorName, adopted]
 englishMeaning: peace; safe
 spellings:
-  - { text: On, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Ahn, languages: [korean], regions: [korea] }
+  - { text: On, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Ann, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: 唐将李抱玉本姓安，因耻与安禄山同姓而获赐姓李，后来全族都改了姓。

@@ -11,10 +11,11 @@ originTag: fief
 otherOriginTags: []
 englishMeaning: impetuous
 spellings:
+  - { text: Byun, languages: [korean], regions: [korea] }
   - { text: Pien, languages: [mandarin], regions: [taiwan] }
   - { text: Pin, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Byun, languages: [korean], regions: [korea] }
   - { text: Biện, languages: [vietnamese], regions: [vietnam] }
+  - { text: Byeon, languages: [korean], regions: [korea] }
 trivia:
   zh: 和氏璧的“和氏”其实姓卞。相传楚人卞和两次献玉都被当成骗子，第三位楚王才信了他。
   en: China’s most famous jade, the disc of Master He, is named for Bian He. Legend says that two kings punished him as a fraud before a third believed him.

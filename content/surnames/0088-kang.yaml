@@ -14,6 +14,7 @@ spellings:
   - { text: Hong, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Khang, languages: [teochew, vietnamese], regions: [singapore, malaysia, vietnam] }
   - { text: Gang, languages: [korean], regions: [korea] }
+  - { text: Khong, languages: [hakka] }
 trivia:
   zh: 唐代史书里的“康国”远在中亚，就是今天乌兹别克斯坦的撒马尔罕。
   en: The “Land of Kang” in the Tang histories lay far off in Central Asia. It is Samarkand, in today’s Uzbekistan.

@@ -11,7 +11,8 @@ originTag: ancestorName
 otherOriginTags: [nonHan]
 englishMeaning: squad of five; five (on cheques)
 spellings:
-  - { text: Ng, languages: [cantonese], regions: [hongKong, macau, singapore, malaysia] }
+  - { text: Ng, languages: [cantonese, taishanese], regions: [hongKong, macau, singapore, malaysia, northAmerica] }
+  - { text: Eng, languages: [taishanese], regions: [northAmerica] }
   - { text: Ngoh, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Ngũ, languages: [vietnamese], regions: [vietnam] }
 trivia:

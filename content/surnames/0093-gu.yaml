@@ -12,7 +12,7 @@ otherOriginTags: [fief, title]
 englishMeaning: to look after; to look back
 spellings:
   - { text: Ku, languages: [mandarin, cantonese], regions: [taiwan, hongKong, macau] }
-  - { text: Koo, regions: [hongKong] }
+  - { text: Koo, languages: [shanghainese, cantonese], regions: [hongKong] }
   - { text: Cố, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 顾恺之吃甘蔗总从梢头吃到根部，越吃越甜，他说这叫“渐入佳境”。

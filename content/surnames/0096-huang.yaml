@@ -11,15 +11,19 @@ originTag: state
 otherOriginTags: [nonHan]
 englishMeaning: yellow
 spellings:
-  - { text: Wong, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia] }
+  - { text: Wong, languages: [cantonese, hakka, taishanese, fuzhounese], regions: [hongKong, macau, malaysia, singapore, northAmerica] }
   - { text: Ng, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Ooi, languages: [hokkien], regions: [malaysia] }
-  - { text: Wee, languages: [hokkien], regions: [malaysia] }
-  - { text: Uy, languages: [hokkien], regions: [philippines] }
-  - { text: Vong, languages: [cantonese], regions: [macau] }
   - { text: Hoàng, languages: [vietnamese], regions: [vietnam] }
   - { text: Huỳnh, languages: [vietnamese], regions: [vietnam] }
   - { text: Hwang, languages: [korean], regions: [korea] }
+  - { text: Ooi, languages: [hokkien], regions: [malaysia] }
+  - { text: Wee, languages: [hokkien, hainanese], regions: [malaysia, singapore] }
+  - { text: Uy, languages: [hokkien], regions: [philippines] }
+  - { text: Oei, languages: [hokkien], regions: [indonesia, singapore] }
+  - { text: Oey, languages: [hokkien], regions: [indonesia] }
+  - { text: Bong, languages: [hakka], regions: [malaysia] }
+  - { text: Eng, languages: [teochew], regions: [malaysia] }
+  - { text: Vong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 泉州开元寺原是唐代黄守恭的桑园，相传园中桑树开出白莲，他便把地捐了出来。
   en: Quanzhou’s Kaiyuan Temple stands on Huang Shougong’s mulberry orchard. Legend says he gave up the land when the trees burst into white lotus flowers.

@@ -16,8 +16,12 @@ spellings:
   - { text: Shiu, languages: [cantonese], regions: [hongKong] }
   - { text: Seow, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Siew, languages: [cantonese, hakka], regions: [malaysia] }
-  - { text: Sio, languages: [cantonese], regions: [macau] }
   - { text: Tiêu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Siow, languages: [hokkien] }
+  - { text: Siaw, languages: [hakka], regions: [malaysia] }
+  - { text: Siau, languages: [hokkien], regions: [malaysia] }
+  - { text: Siauw, languages: [hokkien], regions: [indonesia] }
+  - { text: Sio, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 《辽史》说，契丹的后族被比作汉朝的相国萧何，从此以萧为姓，所以辽国的皇后几乎都姓萧。
   en: Nearly every empress of the Khitan Liao was a Xiao. Their clans took the name, the dynasty’s history says, on being likened to the Han chancellor Xiao He.
@@ -101,10 +105,6 @@ distribution:
     provinceGroups:
       - { tier: top, provinces: [CN-HN], share: null }
 couplets:
-  - firstLine: 相国家声远
-    secondLine: 河南世泽长
-    en: The name of Chancellor Xiao He has travelled far; from Henan, one of the family’s old seats, its blessings have long endured. (From a Xiao family temple in Wuping, Fujian.)
-    provenance: traditional
   - firstLine: 相国九章定律
     secondLine: 昭明卅卷选文
     en: The Chancellor fixed the law in nine chapters; Prince Zhaoming chose the best writing for thirty scrolls.

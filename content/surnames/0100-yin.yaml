@@ -11,10 +11,11 @@ originTag: fief
 otherOriginTags: [office, nonHan]
 englishMeaning: governor; to govern
 spellings:
-  - { text: Wan, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Yoon, languages: [korean], regions: [korea] }
+  - { text: Wan, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Yun, languages: [korean], regions: [korea] }
   - { text: Doãn, languages: [vietnamese], regions: [vietnam] }
+  - { text: Youn, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传老子出关时，守关的尹喜请他留下著作，这才有了五千言的《道德经》。
   en: Tradition says that we owe the Daodejing to Yin Xi, keeper of the pass, who asked Laozi to write something down before he vanished.

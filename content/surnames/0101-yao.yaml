@@ -14,8 +14,9 @@ spellings:
   - { text: Yiu, languages: [cantonese], regions: [hongKong] }
   - { text: Yeo, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Yow, languages: [hakka], regions: [malaysia] }
-  - { text: Io, languages: [cantonese], regions: [macau] }
   - { text: Diêu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Io, languages: [cantonese], regions: [macau] }
+  - { text: Iu, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 二十四史中的《梁书》和《陈书》，都由唐初史家姚思廉撰成。
   en: Two of China’s twenty-four official histories, those of the Liang and Chen dynasties, bear the name of one early Tang historian, Yao Silian.

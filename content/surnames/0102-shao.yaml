@@ -14,8 +14,9 @@ spellings:
   - { text: Siu, languages: [cantonese], regions: [hongKong] }
   - { text: Shiu, languages: [cantonese], regions: [hongKong] }
   - { text: Shaw, regions: [hongKong, singapore, malaysia] }
-  - { text: Sio, languages: [cantonese], regions: [macau] }
   - { text: Thiệu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Seow, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Sio, languages: [cantonese], regions: [macau] }
 trivia:
   zh: “安乐窝”本是北宋邵雍给自己洛阳住处起的名字，他也自号安乐先生。
   en: The everyday Chinese phrase for a cosy home, “nest of peace and joy”, began as the philosopher Shao Yong’s name for his house in Luoyang.

@@ -96,7 +96,7 @@ distribution:
 couplets:
   - firstLine: 注经世业
     secondLine: 捧檄家声
-    en: Annotating the Book of Songs is the family’s calling; its good name comes from Mao Yi, who welcomed a summons to office only for his mother’s sake. From the gate of the Mao hall at Shaoshan.
+    en: Annotating the Book of Songs, as Mao Heng and Mao Chang did, is the family’s calling; its good name comes from Mao Yi, who welcomed a summons to office only for his mother’s sake. From the gate of the Mao hall at Shaoshan.
     provenance: traditional
   - firstLine: 脱颖安邦凭寸舌
     secondLine: 传诗继世有遗经

@@ -12,10 +12,10 @@ otherOriginTags: [ancestorName]
 englishMeaning: to accomplish; to become
 spellings:
   - { text: Shing, languages: [cantonese], regions: [hongKong] }
-  - { text: Sing, languages: [cantonese], regions: [hongKong] }
-  - { text: Seng, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
   - { text: Sung, languages: [korean], regions: [korea] }
   - { text: Seong, languages: [korean], regions: [korea] }
+  - { text: Sing, languages: [cantonese], regions: [hongKong] }
+  - { text: Seng, languages: [cantonese, hokkien], regions: [macau, singapore, malaysia] }
   - { text: Thành, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 相传弹奏“高山流水”的伯牙，琴艺是跟一位叫成连的老师学的。

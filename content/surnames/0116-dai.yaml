@@ -12,9 +12,10 @@ otherOriginTags: [state, adopted, nonHan]
 englishMeaning: to wear; to respect
 spellings:
   - { text: Tai, languages: [mandarin, cantonese, hakka], regions: [taiwan, hongKong, macau, malaysia] }
-  - { text: Te, languages: [hokkien], regions: [singapore] }
+  - { text: Te, languages: [hokkien], regions: [singapore, philippines] }
   - { text: Đái, languages: [vietnamese], regions: [vietnam] }
   - { text: Đới, languages: [vietnamese], regions: [vietnam] }
+  - { text: Thai, regions: [malaysia] }
 trivia:
   zh: 《三字经》里的“大小戴，注礼记”，说的是西汉两位姓戴的学者戴德和戴圣。
   en: “Big Dai and Little Dai”, whom children meet in the Three Character Classic, were Dai De and Dai Sheng, Han scholars who handed down the Book of Rites.

@@ -12,8 +12,8 @@ otherOriginTags: []
 englishMeaning: null
 spellings:
   - { text: Sung, languages: [mandarin, cantonese], regions: [taiwan, hongKong, malaysia] }
-  - { text: Soong, languages: [mandarin, hakka], regions: [taiwan] }
   - { text: Tống, languages: [vietnamese], regions: [vietnam] }
+  - { text: Soong, languages: [mandarin, hakka], regions: [taiwan] }
 trivia:
   zh: 北宋宋庠、宋祁同榜中进士。弟弟本是第一，太后说弟不可先于兄，状元便给了哥哥。
   en: Song Qi came top in the imperial examination, but the empress dowager would not rank a younger brother above an elder, and gave first place to his brother.

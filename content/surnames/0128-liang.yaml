@@ -12,12 +12,13 @@ otherOriginTags: [fief, nonHan]
 englishMeaning: roof beam; bridge
 spellings:
   - { text: Leung, languages: [cantonese], regions: [hongKong] }
-  - { text: Leong, languages: [cantonese, hakka], regions: [macau, malaysia] }
-  - { text: Neo, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Neoh, languages: [hokkien], regions: [malaysia] }
-  - { text: Liong, languages: [hakka], regions: [malaysia] }
+  - { text: Leong, languages: [cantonese, hakka], regions: [macau, malaysia, singapore, northAmerica] }
   - { text: Lương, languages: [vietnamese], regions: [vietnam] }
   - { text: Yang, languages: [korean], regions: [korea] }
+  - { text: Neo, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Neoh, languages: [hokkien], regions: [malaysia] }
+  - { text: Liong, languages: [hakka, hokkien], regions: [malaysia, indonesia, philippines] }
+  - { text: Nio, languages: [hokkien], regions: [singapore] }
 trivia:
   zh: 宋代三分之一的梁姓住在山东，如今却有一半以上住在广东、广西。
   en: Under the Song a third of all Liang lived in Shandong, in the north. Today more than half live in Guangdong and Guangxi, in the far south.

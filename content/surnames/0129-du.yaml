@@ -12,10 +12,11 @@ otherOriginTags: [residence, nonHan]
 englishMeaning: to prevent; birchleaf pear
 spellings:
   - { text: Tu, languages: [mandarin], regions: [taiwan, malaysia] }
+  - { text: Đỗ, languages: [vietnamese], regions: [vietnam] }
   - { text: To, languages: [cantonese], regions: [hongKong] }
   - { text: Toh, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Too, regions: [singapore, malaysia] }
   - { text: Tou, languages: [cantonese], regions: [macau] }
-  - { text: Đỗ, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 晋武帝问名将杜预有什么癖好，他回答：“臣有《左传》癖。”
   en: Asked by the emperor whether he had any addiction, the Jin general Du Yu confessed to one. It was a history book, the Zuo Zhuan.

@@ -13,6 +13,7 @@ englishMeaning: strong; powerful
 spellings:
   - { text: Chiang, languages: [mandarin], regions: [taiwan] }
   - { text: Keung, languages: [cantonese], regions: [hongKong] }
+  - { text: Kang, languages: [korean], regions: [korea] }
 trivia:
   zh: 刘秀称帝前夕，从关中送来预言他当得天下的《赤伏符》的，是他在长安求学时的室友强华。
   en: Just before Liu Xiu founded the Eastern Han, a prophecy naming him arrived from the west. The bearer was Qiang Hua, his old student room-mate.

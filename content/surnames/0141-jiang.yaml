@@ -12,8 +12,8 @@ otherOriginTags: [adopted]
 englishMeaning: river
 spellings:
   - { text: Chiang, languages: [mandarin], regions: [taiwan] }
-  - { text: Kong, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia] }
-  - { text: Kang, languages: [hokkien, teochew], regions: [singapore, malaysia] }
+  - { text: Kong, languages: [cantonese, hakka], regions: [hongKong, macau, malaysia, indonesia] }
+  - { text: Kang, languages: [hokkien, teochew], regions: [singapore, malaysia, indonesia] }
   - { text: Giang, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 相传江淹梦中交还一支五色笔，从此再无佳句，这就是“江郎才尽”。

@@ -12,7 +12,7 @@ otherOriginTags: [fief]
 englishMeaning: colour; face
 spellings:
   - { text: Yen, languages: [mandarin], regions: [taiwan] }
-  - { text: Gan, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Gan, languages: [hokkien], regions: [singapore, malaysia, philippines] }
   - { text: Ngan, languages: [cantonese], regions: [hongKong, macau, singapore, malaysia] }
   - { text: Nhan, languages: [vietnamese], regions: [vietnam] }
 trivia:

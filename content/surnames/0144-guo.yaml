@@ -14,11 +14,19 @@ spellings:
   - { text: Kuo, languages: [mandarin], regions: [taiwan] }
   - { text: Kwok, languages: [cantonese], regions: [hongKong, malaysia] }
   - { text: Quek, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Kuok, languages: [cantonese], regions: [macau] }
-  - { text: Koay, languages: [hokkien], regions: [malaysia, singapore] }
-  - { text: Kok, languages: [hakka], regions: [malaysia] }
   - { text: Quách, languages: [vietnamese], regions: [vietnam] }
   - { text: Kwak, languages: [korean], regions: [korea] }
+  - { text: Kok, languages: [hakka], regions: [malaysia] }
+  - { text: Koay, languages: [hokkien], regions: [malaysia, singapore] }
+  - { text: Kuok, languages: [cantonese, fuzhounese], regions: [macau, malaysia] }
+  - { text: Kwek, languages: [hokkien, teochew], regions: [singapore, indonesia] }
+  - { text: Kuek, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Kueh, languages: [hokkien], regions: [singapore] }
+  - { text: Kwee, languages: [hokkien], regions: [indonesia] }
+  - { text: Kwik, languages: [hokkien], regions: [indonesia] }
+  - { text: Que, languages: [hokkien], regions: [philippines, indonesia] }
+  - { text: Kwock, languages: [cantonese], regions: [northAmerica] }
+  - { text: Gwak, languages: [korean], regions: [korea] }
 trivia:
   zh: 郭子仪有八子七婿，孙辈几十人。孩子们来问安，他认不全，只好一一点头。
   en: The Tang general Guo Ziyi had so many grandchildren that he could not tell them apart. When they came to pay their respects, he simply nodded.

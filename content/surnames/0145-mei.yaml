@@ -13,9 +13,10 @@ englishMeaning: plum; plum blossom
 spellings:
   - { text: Mui, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Moy, languages: [taishanese], regions: [northAmerica] }
+  - { text: Mai, languages: [vietnamese], regions: [vietnam] }
   - { text: Boey, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Moi, languages: [hakka], regions: [malaysia] }
-  - { text: Mai, languages: [vietnamese], regions: [vietnam] }
+  - { text: Moey, languages: [cantonese], regions: [malaysia] }
 trivia:
   zh: 康熙帝召见民间数学家梅文鼎，叹息“惜乎老矣”，临别赐他“绩学参微”四个大字。
   en: On meeting the mathematician Mei Wending, the Kangxi Emperor sighed, “What a pity he is old!” and sent him home with an inscription praising his learning.

@@ -11,12 +11,14 @@ originTag: residence
 otherOriginTags: [ancestorName, adopted, nonHan]
 englishMeaning: forest; woods
 spellings:
-  - { text: Lim, languages: [hokkien, teochew, hakka, korean], regions: [singapore, malaysia, korea] }
+  - { text: Lim, languages: [hokkien, teochew, hakka, korean, hainanese], regions: [singapore, malaysia, korea, indonesia, philippines] }
   - { text: Lam, languages: [cantonese], regions: [hongKong, macau, singapore, malaysia] }
-  - { text: Ling, languages: [fuzhounese], regions: [malaysia] }
-  - { text: Lum, languages: [cantonese], regions: [malaysia] }
   - { text: Lâm, languages: [vietnamese], regions: [vietnam] }
   - { text: Im, languages: [korean], regions: [korea] }
+  - { text: Ling, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Liem, languages: [hokkien], regions: [indonesia] }
+  - { text: Lum, languages: [cantonese], regions: [malaysia, northAmerica] }
+  - { text: Lem, languages: [taishanese], regions: [northAmerica] }
 trivia:
   zh: 海神妈祖相传是宋代莆田的林家女儿，因出生到满月都不啼哭，取名林默。
   en: The sea goddess Mazu is said to have been born a Lin in Song-dynasty Fujian. She never cried in her first month, so she was named Mo, “Silent”.

@@ -13,7 +13,12 @@ englishMeaning: bell; clock; wine cup
 spellings:
   - { text: Chung, languages: [mandarin, cantonese, hakka, vietnamese], regions: [taiwan, hongKong, malaysia, vietnam] }
   - { text: Chong, languages: [hakka, cantonese], regions: [malaysia, macau] }
+  - { text: Choong, languages: [cantonese, hakka], regions: [malaysia, singapore] }
   - { text: Cheng, languages: [teochew], regions: [singapore, malaysia] }
+  - { text: Chiong, languages: [hokkien], regions: [philippines] }
+  - { text: Cheong, regions: [malaysia, singapore] }
+  - { text: Tjoeng, languages: [hakka], regions: [indonesia] }
+  - { text: Tjung, languages: [hakka], regions: [indonesia] }
 trivia:
   zh: “知音”说的是钟子期：只有他听得出伯牙琴声里的高山流水，他死后伯牙再不弹琴。
   en: A soulmate in Chinese is “one who knows the music”, after Zhong Ziqi, who heard mountains and rivers in Boya’s playing. After Ziqi died, Boya never played again.

@@ -13,12 +13,15 @@ englishMeaning: slowly; gently
 spellings:
   - { text: Hsu, languages: [mandarin], regions: [taiwan] }
   - { text: Tsui, languages: [cantonese], regions: [hongKong] }
-  - { text: Chui, languages: [cantonese], regions: [hongKong] }
-  - { text: Choi, languages: [cantonese], regions: [macau] }
-  - { text: Chee, languages: [hokkien], regions: [singapore] }
-  - { text: Cher, languages: [teochew], regions: [singapore, malaysia] }
-  - { text: Từ, languages: [vietnamese], regions: [vietnam] }
   - { text: Seo, languages: [korean], regions: [korea] }
+  - { text: Chui, languages: [cantonese], regions: [hongKong] }
+  - { text: Chee, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Suh, languages: [korean], regions: [korea] }
+  - { text: Từ, languages: [vietnamese], regions: [vietnam] }
+  - { text: Cher, languages: [teochew], regions: [singapore, malaysia] }
+  - { text: Zee, languages: [shanghainese], regions: [northAmerica] }
+  - { text: Shyu, languages: [mandarin], regions: [taiwan] }
+  - { text: Choi, languages: [cantonese], regions: [macau] }
 trivia:
   zh: “下榻”一词出自东汉徐稚：太守陈蕃专为他备了一张榻，他一走就挂起来。
   en: The polite Chinese word for lodging, “to lower the couch”, recalls Xu Zhi of the Han. A governor kept a couch for him alone, and hung it up when he left.

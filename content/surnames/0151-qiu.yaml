@@ -15,8 +15,13 @@ spellings:
   - { text: Yau, languages: [cantonese], regions: [hongKong] }
   - { text: Khoo, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Hew, languages: [hakka], regions: [malaysia] }
-  - { text: Iao, languages: [cantonese], regions: [macau] }
   - { text: Khưu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Khew, languages: [hakka] }
+  - { text: Khu, languages: [hokkien], regions: [malaysia, philippines] }
+  - { text: Cu, languages: [hokkien], regions: [philippines] }
+  - { text: Chiou, languages: [mandarin], regions: [taiwan] }
+  - { text: Khâu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Iao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 邱姓的“耳朵”多是雍正皇帝给添上的：孔子名丘，为了避讳，丘姓奉旨改写成邱。
   en: Confucius’s given name was Qiu, so the Yongzheng Emperor had every family of that name add an “ear” to the character out of respect, turning 丘 into 邱.

@@ -12,10 +12,11 @@ otherOriginTags: [nonHan, adopted]
 englishMeaning: high; tall
 spellings:
   - { text: Kao, languages: [mandarin], regions: [taiwan] }
-  - { text: Ko, languages: [cantonese, hokkien, korean], regions: [hongKong, malaysia, korea] }
-  - { text: Koh, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Kou, languages: [cantonese], regions: [macau] }
+  - { text: Ko, languages: [cantonese, hokkien, korean], regions: [hongKong, malaysia, korea, philippines] }
   - { text: Cao, languages: [vietnamese], regions: [vietnam] }
+  - { text: Koh, languages: [hokkien, korean], regions: [singapore, malaysia, korea] }
+  - { text: Go, languages: [korean], regions: [korea] }
+  - { text: Kou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 兰陵王姓高，名长恭。他率五百骑兵杀到洛阳城下，摘下头盔，守军才认出是援兵。
   en: Gao Changgong, Prince of Lanling, cut through to besieged Luoyang with 500 riders. The defenders knew him for a friend only when he took off his helmet.

@@ -13,7 +13,7 @@ englishMeaning: summer
 spellings:
   - { text: Hsia, languages: [mandarin], regions: [taiwan] }
   - { text: Ha, languages: [cantonese, hakka, korean], regions: [hongKong, macau, malaysia, korea] }
-  - { text: Har, regions: [malaysia] }
+  - { text: Har, languages: [cantonese], regions: [malaysia] }
   - { text: Hay, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Hạ, languages: [vietnamese], regions: [vietnam] }
 trivia:

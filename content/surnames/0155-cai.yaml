@@ -14,11 +14,14 @@ spellings:
   - { text: Tsai, languages: [mandarin], regions: [taiwan] }
   - { text: Chua, languages: [hokkien, teochew], regions: [singapore, malaysia, philippines] }
   - { text: Choi, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Tsoi, languages: [cantonese], regions: [hongKong] }
-  - { text: Chuah, languages: [hokkien], regions: [malaysia] }
+  - { text: Choy, languages: [cantonese], regions: [hongKong, northAmerica] }
   - { text: Chai, languages: [hakka], regions: [malaysia] }
   - { text: Thái, languages: [vietnamese], regions: [vietnam] }
+  - { text: Tsoi, languages: [cantonese], regions: [hongKong] }
+  - { text: Chuah, languages: [hokkien], regions: [malaysia] }
   - { text: Chae, languages: [korean], regions: [korea] }
+  - { text: Tjoa, languages: [hokkien], regions: [indonesia] }
+  - { text: Tsay, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 东汉蔡伦用树皮、麻头、破布和渔网造纸，天下人都叫它“蔡侯纸”。
   en: Cai Lun of the Eastern Han made paper from bark, hemp ends, rags and fishing nets. The whole empire came to call it “Marquis Cai’s paper”.

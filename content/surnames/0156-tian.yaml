@@ -12,11 +12,13 @@ otherOriginTags: [state, fief]
 englishMeaning: field; farmland
 spellings:
   - { text: Tien, languages: [mandarin], regions: [taiwan, malaysia] }
+  - { text: Jeon, languages: [korean], regions: [korea] }
   - { text: Tin, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Chan, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Then, languages: [hakka], regions: [malaysia] }
   - { text: Điền, languages: [vietnamese], regions: [vietnam] }
-  - { text: Jeon, languages: [korean], regions: [korea] }
+  - { text: Jun, languages: [korean], regions: [korea] }
+  - { text: Thien, languages: [hakka] }
 trivia:
   zh: 田忌赛马，用下等马对别人的上等马，先输一场，再连赢两场，得了齐王的千金。
   en: Tian Ji raced his worst horse against the king’s best and lost, then won the other two heats with his better horses and took the prize of a thousand gold.

@@ -12,11 +12,12 @@ otherOriginTags: [state, nonHan]
 englishMeaning: northern and western peoples; foreign; reckless
 spellings:
   - { text: Wu, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Woo, languages: [cantonese], regions: [hongKong] }
-  - { text: Oh, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Aw, languages: [hokkien] }
-  - { text: Foo, languages: [hakka], regions: [malaysia] }
+  - { text: Woo, languages: [cantonese], regions: [hongKong, northAmerica] }
   - { text: Hồ, languages: [vietnamese], regions: [vietnam] }
+  - { text: Oh, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Foo, languages: [hakka], regions: [malaysia] }
+  - { text: Aw, languages: [hokkien], regions: [singapore] }
+  - { text: Hoo, regions: [malaysia] }
 trivia:
   zh: 胡、陈两姓相传同出胡公满：一家取了他的谥号，一家取了他的国名。
   en: The Hu and the Chen claim the same ancestor, Duke Hu of Chen. One family took his posthumous title, the other the name of his state.

@@ -19,6 +19,7 @@ spellings:
   - { text: Koa, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: O, languages: [cantonese], regions: [macau, hongKong] }
   - { text: Kha, languages: [vietnamese], regions: [vietnam] }
+  - { text: Cua, languages: [hokkien], regions: [philippines] }
 trivia:
   zh: 两位柯姓学者各自重写过一朝的历史：柯维骐著《宋史新编》，柯劭忞著《新元史》。
   en: Two scholars named Ke each rewrote the history of a whole dynasty. Ke Weiqi took on the Song, and Ke Shaomin the Yuan.

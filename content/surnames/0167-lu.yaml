@@ -14,10 +14,14 @@ spellings:
   - { text: Lo, languages: [cantonese], regions: [hongKong] }
   - { text: Loh, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Loo, languages: [hakka], regions: [malaysia, hongKong] }
-  - { text: Lou, languages: [cantonese], regions: [macau] }
+  - { text: Noh, languages: [korean], regions: [korea] }
+  - { text: Roh, languages: [korean], regions: [korea] }
   - { text: No, languages: [korean], regions: [korea] }
   - { text: Ro, languages: [korean], regions: [korea] }
   - { text: Lư, languages: [vietnamese], regions: [vietnam] }
+  - { text: Low, regions: [malaysia] }
+  - { text: Lô, languages: [vietnamese], regions: [vietnam] }
+  - { text: Lou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 刘备和公孙瓒年轻时是同学，他们的老师是东汉大儒卢植。
   en: The warlords Liu Bei and Gongsun Zan were classmates in their youth. Their teacher was the great Eastern Han scholar Lu Zhi.

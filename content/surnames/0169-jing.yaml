@@ -9,7 +9,9 @@ popRank: null
 originTag: adopted
 otherOriginTags: [fief]
 englishMeaning: classic text; to pass through
-spellings: []
+spellings:
+  - { text: Ching, languages: [mandarin], regions: [taiwan] }
+  - { text: King, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 经亨颐在白马湖畔办起春晖中学，朱自清、丰子恺都曾在那里教书。
   en: Jing Hengyi founded the Chunhui school beside White Horse Lake, where the essayist Zhu Ziqing and the artist Feng Zikai both taught.

@@ -15,6 +15,7 @@ spellings:
   - { text: Pang, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Piong, languages: [hakka], regions: [malaysia] }
   - { text: Phòng, languages: [vietnamese], regions: [vietnam] }
+  - { text: Bang, languages: [korean], regions: [korea] }
 trivia:
   zh: 唐太宗的两位宰相，房玄龄善于出主意，杜如晦善于拿主意，合称“房谋杜断”。
   en: “Fang plans, Du decides” became proverbial for a perfect partnership, after Emperor Taizong’s chancellors Fang Xuanling and Du Ruhui.

@@ -12,7 +12,6 @@ otherOriginTags: [nonHan]
 englishMeaning: to untie; to solve
 spellings:
   - { text: Hsieh, languages: [mandarin], regions: [taiwan] }
-  - { text: Hai, languages: [hokkien], regions: [singapore, malaysia] }
 trivia:
   zh: “解”有三个读音：解开读 jiě，押解读 jiè，作姓则读 xiè。
   en: 'The character 解 has three readings: jiě when it means to untie, jiè when it means to escort under guard, and xiè when it is a surname.'

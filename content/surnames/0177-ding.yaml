@@ -11,10 +11,12 @@ originTag: title
 otherOriginTags: [ancestorName, state, adopted, nonHan]
 englishMeaning: adult man; fourth in a series
 spellings:
-  - { text: Ting, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Teng, languages: [hokkien, cantonese], regions: [singapore, malaysia, macau] }
+  - { text: Ting, languages: [mandarin, cantonese], regions: [taiwan, hongKong, philippines] }
   - { text: Đinh, languages: [vietnamese], regions: [vietnam] }
+  - { text: Teng, languages: [hokkien, cantonese], regions: [singapore, malaysia, macau] }
   - { text: Jeong, languages: [korean], regions: [korea] }
+  - { text: Jung, languages: [korean], regions: [korea] }
+  - { text: Chung, languages: [korean], regions: [korea] }
 trivia:
   zh: 三国时丁固梦见肚子上长出松树，说“松”字拆开是“十八公”。相传十八年后，他果然位至三公。
   en: Ding Gu dreamed that a pine grew from his belly. Its character splits into “eighteen” and “lord”, and eighteen years later, the story goes, he was a chief minister.

@@ -13,7 +13,8 @@ englishMeaning: to declare; to announce
 spellings:
   - { text: Hsuan, languages: [mandarin], regions: [taiwan] }
   - { text: Suen, languages: [cantonese], regions: [hongKong] }
-  - { text: Sun, languages: [cantonese], regions: [macau] }
+  - { text: Sun, languages: [cantonese, korean], regions: [macau, korea] }
+  - { text: Seon, languages: [korean], regions: [korea] }
 trivia:
   zh: 东汉朝会上有三个官职各设专席，号称“三独坐”。宣秉两年之内就做过其中两个。
   en: At the Eastern Han court three officials had seats to themselves and were called “the three who sit alone”. Xuan Bing held two of the posts in two years.

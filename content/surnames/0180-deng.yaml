@@ -13,8 +13,11 @@ englishMeaning: null
 spellings:
   - { text: Tang, languages: [cantonese], regions: [hongKong, macau, malaysia] }
   - { text: Teng, languages: [mandarin, hokkien], regions: [taiwan, singapore, malaysia] }
-  - { text: Ten, languages: [hakka], regions: [malaysia] }
   - { text: Đặng, languages: [vietnamese], regions: [vietnam] }
+  - { text: Ten, languages: [hakka], regions: [malaysia] }
+  - { text: Ong, languages: [taishanese], regions: [northAmerica] }
+  - { text: Then, languages: [hakka] }
+  - { text: Thien, languages: [hakka], regions: [malaysia] }
 trivia:
   zh: 东汉邓绥做了皇后，禁止各地进献珍奇宝物，每年只要他们供应纸和墨。
   en: On becoming empress of the Eastern Han, Deng Sui banned tribute of rare and costly things. All she asked for each year was paper and ink.
@@ -107,7 +110,7 @@ distribution:
 couplets:
   - firstLine: 南阳承世泽
     secondLine: 东汉启勋名
-    en: Blessings inherited from Nanyang; fame first won by Deng Yu, who helped to found the Eastern Han. (From the gate of the Tang Ancestral Hall at Ping Shan, Hong Kong.)
+    en: Blessings inherited from Nanyang; fame first won by Deng Yu, who helped to found the Eastern Han. (From the gate of the ancestral hall at Ping Shan in Hong Kong, where the name is spelt Tang.)
     provenance: traditional
   - firstLine: 仲华杖策
     secondLine: 士载裹毡

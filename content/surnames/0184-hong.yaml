@@ -12,9 +12,9 @@ otherOriginTags: [ancientClan, state]
 englishMeaning: flood; vast
 spellings:
   - { text: Hung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
-  - { text: Ang, languages: [hokkien, teochew], regions: [singapore, malaysia] }
-  - { text: Fung, languages: [hakka] }
+  - { text: Ang, languages: [hokkien, teochew], regions: [singapore, malaysia, philippines, indonesia] }
   - { text: Hồng, languages: [vietnamese], regions: [vietnam] }
+  - { text: Fung, languages: [hakka], regions: [malaysia] }
 trivia:
   zh: 南宋洪迈读书极勤，曾把整部《资治通鉴》亲手抄了三遍。
   en: The Song scholar Hong Mai copied out the Comprehensive Mirror, a vast chronicle of Chinese history, three times by hand.

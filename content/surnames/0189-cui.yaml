@@ -11,11 +11,13 @@ originTag: fief
 otherOriginTags: [nonHan]
 englishMeaning: lofty (of mountains)
 spellings:
+  - { text: Choi, languages: [korean, cantonese], regions: [korea, macau] }
   - { text: Tsui, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
   - { text: Chui, languages: [cantonese, hokkien], regions: [hongKong, singapore, malaysia] }
-  - { text: Choi, languages: [korean, cantonese], regions: [korea, macau] }
   - { text: Chwee, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Thôi, languages: [vietnamese], regions: [vietnam] }
+  - { text: Choe, languages: [korean], regions: [korea] }
+  - { text: Chooi, languages: [cantonese, hakka] }
 trivia:
   zh: 唐太宗命人给天下大族排座次，初稿的第一名不是皇家李氏，而是崔氏。
   en: When Emperor Taizong of Tang had the empire’s great families ranked, the first draft put not his own house at the top, but the Cui.

@@ -14,8 +14,9 @@ spellings:
   - { text: Chi, languages: [mandarin], regions: [taiwan] }
   - { text: Gil, languages: [korean], regions: [korea] }
   - { text: Kut, languages: [cantonese], regions: [hongKong] }
-  - { text: Kat, languages: [cantonese], regions: [macau] }
   - { text: Cát, languages: [vietnamese], regions: [vietnam] }
+  - { text: Kil, languages: [korean], regions: [korea] }
+  - { text: Kat, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 南朝少年吉翂十五岁时请求替蒙冤的父亲受死，父亲因此获赦。
   en: At fifteen, Ji Fen of the Liang dynasty asked to die in place of his falsely accused father, and so won his father’s pardon.

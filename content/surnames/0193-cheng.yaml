@@ -15,6 +15,7 @@ spellings:
   - { text: Thia, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Trình, languages: [vietnamese], regions: [vietnam] }
   - { text: Jeong, languages: [korean], regions: [korea] }
+  - { text: Tiang, languages: [fuzhounese], regions: [malaysia] }
 trivia:
   zh: 两个学生去见程颐，见他闭目静坐，便站着等候。等他醒来，门外的雪已积了一尺深。
   en: Two students found the philosopher Cheng Yi dozing and stood waiting rather than wake him. By the time he stirred, the snow outside was a foot deep.

@@ -13,7 +13,7 @@ englishMeaning: land; dry ground
 spellings:
   - { text: Luk, languages: [cantonese, hakka], regions: [hongKong, malaysia] }
   - { text: Lok, languages: [cantonese], regions: [macau, singapore, malaysia] }
-  - { text: Loke, regions: [malaysia, singapore] }
+  - { text: Loke, languages: [cantonese], regions: [malaysia, singapore] }
   - { text: Lek, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Lục, languages: [vietnamese], regions: [vietnam] }
   - { text: Yuk, languages: [korean], regions: [korea] }

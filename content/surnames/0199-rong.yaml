@@ -13,6 +13,7 @@ englishMeaning: glory; honour; to flourish
 spellings:
   - { text: Jung, languages: [mandarin], regions: [taiwan] }
   - { text: Wing, languages: [cantonese], regions: [hongKong] }
+  - { text: Yung, regions: [hongKong] }
   - { text: Veng, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 相传孔子在泰山遇见九十岁的荣启期，老人身披鹿皮、腰系绳索，却弹着琴唱得正欢。

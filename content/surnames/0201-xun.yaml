@@ -11,6 +11,7 @@ otherOriginTags: [fief]
 englishMeaning: a herb named in ancient texts
 spellings:
   - { text: Sun, languages: [korean], regions: [korea] }
+  - { text: Hsun, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 晋代少女荀灌十三岁时趁夜率众突围，搬来救兵，解了父亲被困之城。
   en: At thirteen, a Jin-dynasty girl named Xun Guan broke through a siege by night and brought back the troops that saved her father’s city.

@@ -14,6 +14,9 @@ spellings:
   - { text: Yan, languages: [cantonese], regions: [hongKong] }
   - { text: Chen, languages: [mandarin], regions: [taiwan] }
   - { text: Gin, languages: [taishanese], regions: [northAmerica] }
+  - { text: Yen, regions: [hongKong, northAmerica] }
+  - { text: Kyun, languages: [korean], regions: [korea] }
+  - { text: Gyeon, languages: [korean], regions: [korea] }
   - { text: Ian, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 东汉朝廷腊日给博士们分羊，甄宇专挑瘦的，从此连皇帝都叫他“瘦羊博士”。

@@ -12,8 +12,8 @@ otherOriginTags: [fief, nonHan, adopted]
 englishMeaning: section; paragraph
 spellings:
   - { text: Tuan, languages: [mandarin], regions: [taiwan] }
-  - { text: Tuen, languages: [cantonese], regions: [hongKong] }
   - { text: Đoàn, languages: [vietnamese], regions: [vietnam] }
+  - { text: Tuen, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 大理段氏确有其事：段思平937年建立大理国，王朝延续了三百多年。
   en: The Duan kings of Dali, familiar from martial-arts fiction, were real. Duan Siping founded their Yunnan kingdom in 937, and it lasted over 300 years.

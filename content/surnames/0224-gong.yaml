@@ -9,7 +9,9 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: archer’s bow; to bend
-spellings: []
+spellings:
+  - { text: Kung, languages: [mandarin], regions: [taiwan] }
+  - { text: Gung, languages: [korean], regions: [korea] }
 trivia:
   zh: 前秦猛将张蚝其实本姓弓，因为被张平收为养子，才改姓了张。
   en: Zhang Hao, one of the fiercest generals of the Former Qin, was born a Gong. He owed his better-known surname to his adoptive father.

@@ -9,8 +9,7 @@ popRank: null
 originTag: nonHan
 otherOriginTags: [ancientClan, state]
 englishMeaning: lofty
-spellings:
-  - { text: Kui, languages: [mandarin], regions: [mainland, taiwan] }
+spellings: []
 trivia:
   zh: 成语“得陇望蜀”出自刘秀的一封信，其中的“陇”正是隗嚣割据的地盘。
   en: The idiom “take Long and covet Shu”, meaning never to be satisfied, comes from a Han emperor’s letter. Long was the domain of the warlord Wei Xiao.

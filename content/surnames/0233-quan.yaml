@@ -11,10 +11,11 @@ originTag: office
 otherOriginTags: [adopted]
 englishMeaning: whole; complete
 spellings:
-  - { text: Chuan, languages: [mandarin], regions: [taiwan] }
-  - { text: Chuen, languages: [cantonese], regions: [hongKong] }
   - { text: Jeon, languages: [korean], regions: [korea] }
+  - { text: Chuan, languages: [mandarin], regions: [taiwan] }
   - { text: Chun, languages: [cantonese, korean], regions: [macau, korea] }
+  - { text: Chuen, languages: [cantonese], regions: [hongKong] }
+  - { text: Jun, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传全姓与钱有关：古人把钱币叫作“泉”，管钱的官员后代姓泉，后来改写成全。
   en: The name is said to begin with money. Coins were once called quan, “springs”, and the heirs of the Zhou money office took that word as their surname.

@@ -9,7 +9,8 @@ popRank: null
 originTag: fief
 otherOriginTags: []
 englishMeaning: null
-spellings: []
+spellings:
+  - { text: Hsi, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: “东床快婿”是郗家挑出来的：郗鉴选中了坦腹东床、只顾吃东西的王羲之。
   en: Seeking a son-in-law, Xi Jian chose the one young man who lay eating, belly bare, while the rest posed. It was Wang Xizhi, China’s greatest calligrapher.

@@ -11,6 +11,7 @@ otherOriginTags: []
 englishMeaning: autumn
 spellings:
   - { text: Chu, languages: [korean], regions: [korea] }
+  - { text: Choo, languages: [korean], regions: [korea] }
 trivia:
   zh: 秋瑾能骑马击剑，自号“鉴湖女侠”，写下过“休言女子非英物”的名句。
   en: The revolutionary Qiu Jin rode, fenced and called herself the Swordswoman of Mirror Lake. “Never say that women are not the stuff of heroes,” she wrote.

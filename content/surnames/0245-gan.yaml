@@ -11,9 +11,10 @@ originTag: fief
 otherOriginTags: [state]
 englishMeaning: sweet; willing
 spellings:
-  - { text: Kam, languages: [cantonese, hokkien], regions: [hongKong, macau, singapore, malaysia] }
+  - { text: Kam, languages: [cantonese, hokkien, korean], regions: [hongKong, macau, singapore, malaysia, korea] }
   - { text: Kan, languages: [mandarin], regions: [taiwan] }
   - { text: Cam, languages: [vietnamese], regions: [vietnam] }
+  - { text: Gam, languages: [korean], regions: [korea] }
 trivia:
   zh: 公元97年，甘英奉命出使罗马，已走到海边，听船夫说渡海可能要两年，才止步不前。
   en: Sent to find Rome in AD 97, Gan Ying reached the sea beyond Parthia, and gave up only when sailors told him the crossing could take two years.

@@ -11,11 +11,11 @@ originTag: title
 otherOriginTags: [adopted, ancestorName, state]
 englishMeaning: martial; military
 spellings:
-  - { text: Mo, languages: [cantonese], regions: [hongKong] }
-  - { text: Mou, languages: [cantonese], regions: [macau] }
-  - { text: Boo, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Vũ, languages: [vietnamese], regions: [vietnam] }
   - { text: Võ, languages: [vietnamese], regions: [vietnam] }
+  - { text: Mo, languages: [cantonese], regions: [hongKong] }
+  - { text: Boo, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Mou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 中国历史上唯一的女皇帝姓武：690年，武则天登基，改国号为周。
   en: The only woman to rule China as emperor in her own name was a Wu. Wu Zetian took the throne in 690 and proclaimed a dynasty of her own.

@@ -11,13 +11,16 @@ originTag: fief
 otherOriginTags: [state, adopted, nonHan]
 englishMeaning: battle-axe (archaic)
 spellings:
-  - { text: Lau, languages: [cantonese, hokkien], regions: [hongKong, singapore, malaysia] }
+  - { text: Lau, languages: [cantonese, hokkien, fuzhounese], regions: [hongKong, singapore, malaysia] }
   - { text: Low, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Liew, languages: [hakka], regions: [malaysia] }
-  - { text: Lao, languages: [cantonese], regions: [macau] }
   - { text: Lưu, languages: [vietnamese], regions: [vietnam] }
   - { text: Yoo, languages: [korean], regions: [korea] }
+  - { text: Lao, languages: [cantonese, hokkien], regions: [macau, philippines] }
+  - { text: Lew, languages: [taishanese], regions: [northAmerica] }
   - { text: Yu, languages: [korean], regions: [korea] }
+  - { text: Lauw, languages: [hokkien], regions: [indonesia] }
+  - { text: Liou, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 相传刘姓始祖刘累有一门特别的本领：替夏朝的君王养龙。
   en: Legend gives Liu Lei, the first of the Liu, an unusual post. He kept dragons for a king of the Xia dynasty.

@@ -13,6 +13,7 @@ englishMeaning: scenery; view
 spellings:
   - { text: Ching, languages: [mandarin], regions: [taiwan] }
   - { text: King, languages: [cantonese], regions: [hongKong] }
+  - { text: Kyung, languages: [korean], regions: [korea] }
 trivia:
   zh: 商鞅初到秦国，是通过景监引见才见到秦孝公，这才有了后来的变法。
   en: Shang Yang, whose reforms set Qin on the road to empire, gained his first audience with its ruler through the courtier Jing Jian.

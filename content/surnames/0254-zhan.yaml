@@ -15,8 +15,9 @@ spellings:
   - { text: Chiam, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Jim, languages: [cantonese], regions: [hongKong] }
   - { text: Tsim, languages: [cantonese], regions: [hongKong] }
-  - { text: Chim, languages: [cantonese], regions: [macau] }
   - { text: Chiêm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chieng, languages: [fuzhounese], regions: [malaysia] }
+  - { text: Chim, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 詹天佑主持修建京张铁路，《清史稿》称这项工程“丝毫不假外人”。
   en: Zhan Tianyou built the Beijing–Zhangjiakou railway, in the words of the Draft History of Qing, “without the slightest reliance on foreigners”.

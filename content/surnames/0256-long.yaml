@@ -14,6 +14,8 @@ spellings:
   - { text: Lung, languages: [mandarin, cantonese], regions: [taiwan, hongKong] }
   - { text: Loong, languages: [cantonese, hakka], regions: [hongKong] }
   - { text: Leng, languages: [hokkien, teochew], regions: [singapore, malaysia] }
+  - { text: Yong, languages: [korean], regions: [korea] }
+  - { text: Leong, regions: [malaysia] }
 trivia:
   zh: 龙姓传说中的一位祖先是养龙的：董父摸透了龙的口味，群龙都来投奔他。
   en: One legendary ancestor of the Long kept dragons. Dongfu learned so well what they liked to eat that they flocked to him.
@@ -89,7 +91,7 @@ distribution:
 couplets:
   - firstLine: 敦厚培先德
     secondLine: 廉公启后贤
-    en: Honesty and kindness build on our forebears’ virtue; integrity and fairness guide those to come. From Long Shu’s shrine at Yongzhou, echoing the praise that General Ma Yuan gave him.
+    en: Honesty and kindness build on our forebears’ virtue; integrity and fairness guide those to come. From the gate of Long Shu’s former shrine at Yongzhou, echoing the praise that General Ma Yuan gave him.
     provenance: traditional
   - firstLine: 虞廷传帝命
     secondLine: 汉郡仰清风

@@ -13,9 +13,11 @@ englishMeaning: leaf
 spellings:
   - { text: Yeh, languages: [mandarin], regions: [taiwan] }
   - { text: Yip, languages: [cantonese], regions: [hongKong, malaysia] }
+  - { text: Yap, languages: [hokkien, hakka, teochew], regions: [singapore, malaysia, philippines, indonesia] }
   - { text: Ip, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Yap, languages: [hokkien, hakka], regions: [singapore, malaysia, philippines] }
   - { text: Diệp, languages: [vietnamese], regions: [vietnam] }
+  - { text: Yeap, languages: [hokkien], regions: [malaysia] }
+  - { text: Yapp, languages: [hakka], regions: [malaysia] }
 trivia:
   zh: “叶公好龙”只是寓言。真实的叶公是平定楚国内乱的名臣，也是叶姓的始祖。
   en: In the fable, Lord Ye adored dragons until a real one called. The real Lord Ye was a statesman who saved Chu from a coup, and the founder of the Ye family.

@@ -11,7 +11,7 @@ originTag: state
 otherOriginTags: [ancientClan, ancestorName, fief, nonHan]
 englishMeaning: multitude; dark
 spellings:
-  - { text: Lai, languages: [cantonese, hakka], regions: [hongKong, macau] }
+  - { text: Lai, languages: [cantonese, hakka], regions: [hongKong, macau, singapore, malaysia] }
   - { text: Lê, languages: [vietnamese], regions: [vietnam] }
   - { text: Loi, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Loy, regions: [malaysia] }

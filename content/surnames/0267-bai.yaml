@@ -12,10 +12,11 @@ otherOriginTags: [ancestorName, nonHan]
 englishMeaning: white; pure
 spellings:
   - { text: Pai, languages: [mandarin], regions: [taiwan] }
+  - { text: Baek, languages: [korean], regions: [korea] }
   - { text: Pak, languages: [cantonese, hakka], regions: [hongKong, macau] }
   - { text: Peh, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Baek, languages: [korean], regions: [korea] }
   - { text: Bạch, languages: [vietnamese], regions: [vietnam] }
+  - { text: Paik, languages: [korean], regions: [korea] }
 trivia:
   zh: 白居易在世时，诗就卖到了新罗：那里的宰相按篇出价收购，还分得出哪些是伪作。
   en: In Bai Juyi’s own lifetime, merchants sold his poems to the chief minister of Silla in Korea, who paid by the piece and could spot the fakes.

@@ -11,9 +11,8 @@ originTag: state
 otherOriginTags: [ancientClan, nonHan]
 englishMeaning: to rely on
 spellings:
-  - { text: Lai, languages: [cantonese, hakka], regions: [hongKong, macau, singapore, malaysia] }
   - { text: Lye, regions: [malaysia] }
-  - { text: Lay, regions: [hongKong, malaysia] }
+  - { text: Lay, languages: [hakka], regions: [malaysia] }
   - { text: Nai, languages: [teochew], regions: [singapore, malaysia] }
   - { text: Lại, languages: [vietnamese], regions: [vietnam] }
 trivia:

@@ -14,10 +14,12 @@ spellings:
   - { text: Cho, languages: [mandarin], regions: [taiwan] }
   - { text: Toh, languages: [hokkien, teochew], regions: [singapore, malaysia] }
   - { text: Cheuk, languages: [cantonese], regions: [hongKong] }
-  - { text: Cheok, languages: [cantonese], regions: [macau] }
   - { text: Chok, languages: [hakka], regions: [malaysia] }
   - { text: Tak, languages: [korean], regions: [korea] }
   - { text: Trác, languages: [vietnamese], regions: [vietnam] }
+  - { text: Chock, languages: [cantonese], regions: [northAmerica, malaysia] }
+  - { text: Tok, languages: [hokkien], regions: [malaysia] }
+  - { text: Cheok, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 秦灭赵后强迁富户，别人行贿求近，卓氏却自请远迁临邛，靠那里的铁山再成巨富。
   en: Deported by Qin, other families paid bribes to stay near home. The Zhuo asked to go farther, to Linqiong, and made a new fortune from its iron.

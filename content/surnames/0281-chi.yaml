@@ -12,9 +12,9 @@ otherOriginTags: [ancestorName]
 englishMeaning: pond; moat
 spellings:
   - { text: Chih, languages: [mandarin], regions: [taiwan] }
+  - { text: Ji, languages: [korean], regions: [korea] }
   - { text: Tee, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Tie, languages: [fuzhounese], regions: [malaysia] }
-  - { text: Ji, languages: [korean], regions: [korea] }
 trivia:
   zh: “城门失火，殃及池鱼”有个别解：《广韵》说遭殃的不是鱼，而是一个叫池仲鱼的人。
   en: “When the city gate burns, the pond fish suffer”, says the proverb. An old dictionary claims that the “pond fish”, chi yu, was a man named Chi Zhongyu.

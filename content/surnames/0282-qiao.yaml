@@ -12,9 +12,9 @@ otherOriginTags: [adopted, nonHan]
 englishMeaning: tall
 spellings:
   - { text: Chiao, languages: [mandarin], regions: [taiwan] }
+  - { text: Kiều, languages: [vietnamese], regions: [vietnam] }
   - { text: Kiu, languages: [cantonese], regions: [hongKong] }
   - { text: Kio, languages: [cantonese], regions: [macau] }
-  - { text: Kiều, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 嫁给孙策和周瑜的大乔、小乔，在《三国志》里其实写作“大桥”“小桥”。
   en: The two Qiao sisters, famous beauties of the Three Kingdoms, appear in the official history with the surname’s older character, which means “bridge”.

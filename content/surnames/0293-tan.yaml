@@ -14,6 +14,9 @@ spellings:
   - { text: Tam, languages: [cantonese], regions: [hongKong, macau] }
   - { text: Tham, languages: [cantonese, hakka, hokkien], regions: [singapore, malaysia] }
   - { text: Đàm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Tom, languages: [taishanese], regions: [northAmerica] }
+  - { text: Hom, languages: [taishanese], regions: [northAmerica] }
+  - { text: Hum, languages: [taishanese], regions: [northAmerica] }
 trivia:
   zh: 明代抗倭名臣谭纶与戚继光齐名，《明史》合称“谭、戚”，谭字还排在前面。
   en: Tan Lun fought coastal pirates alongside the famous Qi Jiguang. The History of Ming pairs them as “Tan and Qi”, with Tan’s name first.
@@ -36,8 +39,8 @@ halls:
   - name: 弘农堂
   - name: 光裕堂
     note:
-      zh: 清乾隆年间，广东谭氏在广州重修奉祀入粤始祖谭虔的祠堂，立此堂号。
-      en: The Tan of Guangdong adopted this name in the Qianlong reign, when they restored the Guangzhou shrine of Tan Qian, their first ancestor in the province.
+      zh: 相传谭虔是广东一支谭氏的入粤始祖。清乾隆年间，奉祀他的广州祠堂重修，立此堂号。
+      en: Adopted in the Qianlong reign on the restoration of the Guangzhou shrine to Tan Qian, by tradition the first of his line to settle in Guangdong.
 migration:
   - zh: 谭氏起于山东，汉代已到河南、山西，唐代重心转到南方。唐末五代，谭进颇一家从江西泰和迁入湖南；到宋代，全国过半的谭姓人住在湖南。清代起，闽粤的族人移居新加坡等地，山东的族人则北上东北。今天仍以湖南最多，广东、四川次之。
     en: From Shandong the Tan reached Henan and Shanxi under the Han, and in the Tang their weight shifted south. Around the end of that dynasty Tan Jinpo’s family moved from Taihe in Jiangxi to Hunan, which by the Song held more than half of all Tan. From the Qing, southern families emigrated to Singapore and its neighbours, while Shandong families went to the north-east. Hunan still leads, followed by Guangdong and Sichuan.

@@ -11,10 +11,11 @@ originTag: state
 otherOriginTags: [fief]
 englishMeaning: to state; to extend
 spellings:
-  - { text: Sun, languages: [cantonese], regions: [hongKong] }
-  - { text: San, languages: [cantonese], regions: [hongKong] }
   - { text: Shin, languages: [korean], regions: [korea] }
   - { text: Thân, languages: [vietnamese], regions: [vietnam] }
+  - { text: Sun, languages: [cantonese], regions: [hongKong] }
+  - { text: San, languages: [cantonese], regions: [hongKong] }
+  - { text: Sin, languages: [korean], regions: [korea] }
 trivia:
   zh: 楚都失陷后，申包胥靠着秦国宫廷的墙哭了七天，滴水不进，终于求来救兵。
   en: When the capital of Chu fell, Shen Baoxu leaned on the wall of the Qin court and wept for seven days, refusing even water, until Qin sent an army.

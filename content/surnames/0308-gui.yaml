@@ -16,6 +16,7 @@ spellings:
   - { text: Kwee, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Quế, languages: [vietnamese], regions: [vietnam] }
   - { text: Kye, languages: [korean], regions: [korea] }
+  - { text: Gye, languages: [korean], regions: [korea] }
 trivia:
   zh: 相传四兄弟为避祸分居四地，各用一个同音字作姓：炅、昋、炔，还有桂。
   en: Four brothers in danger are said to have parted and written their surname in four different ways, all pronounced Gui. This is one of the four.

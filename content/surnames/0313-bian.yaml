@@ -11,8 +11,9 @@ originTag: ancestorName
 otherOriginTags: [state]
 englishMeaning: side; edge; border
 spellings:
-  - { text: Pien, languages: [mandarin], regions: [taiwan] }
   - { text: Byun, languages: [korean], regions: [korea] }
+  - { text: Pien, languages: [mandarin], regions: [taiwan] }
+  - { text: Byeon, languages: [korean], regions: [korea] }
 trivia:
   zh: 成语“大腹便便”来自东汉学者边韶：他白天打盹，被学生编了顺口溜取笑。
   en: The Chinese idiom for a pot belly comes from a rhyme that pupils made up about the Han scholar Bian Shao when they caught him napping.

@@ -12,9 +12,11 @@ otherOriginTags: [ancestorName]
 englishMeaning: village; manor; solemn
 spellings:
   - { text: Chuang, languages: [mandarin], regions: [taiwan, malaysia] }
-  - { text: Chong, languages: [cantonese], regions: [hongKong, macau] }
+  - { text: Chong, languages: [cantonese], regions: [hongKong, macau, singapore] }
   - { text: Chng, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Trang, languages: [vietnamese], regions: [vietnam] }
+  - { text: Ching, languages: [hokkien], regions: [philippines, malaysia] }
+  - { text: Choong, regions: [malaysia] }
 trivia:
   zh: 楚将庄蹻远征到滇池，归路被秦军切断，索性换上当地服装，留下来做了滇王。
   en: The Chu general Zhuang Qiao marched to Lake Dian in Yunnan. When Qin cut off his way home, he put on local dress and stayed as king.

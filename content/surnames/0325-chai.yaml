@@ -10,8 +10,7 @@ population: { count: 860000, year: 2013, topProvince: CN-HA, source: fuxi-2013 }
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: firewood
-spellings:
-  - { text: Cha, languages: [hokkien], regions: [singapore, malaysia] }
+spellings: []
 trivia:
   zh: 柴姓与柴火无关，它来自孔子一位弟子的名字：高柴。
   en: Chai means firewood, but the family were not woodcutters. They are named after Gao Chai, a disciple of Confucius.

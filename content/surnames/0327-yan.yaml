@@ -13,8 +13,9 @@ englishMeaning: gate of a lane
 spellings:
   - { text: Yen, languages: [mandarin], regions: [taiwan] }
   - { text: Yim, languages: [cantonese], regions: [hongKong] }
-  - { text: Im, languages: [cantonese], regions: [macau] }
   - { text: Giam, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Diêm, languages: [vietnamese], regions: [vietnam] }
+  - { text: Im, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 阎立本是唐代的大画家，却告诫儿子别学画：他曾被当众唤作“画师”，深以为耻。
   en: The great Tang painter Yan Liben told his son never to learn painting. Though a court official, he had been summoned in public as “the painter”.
@@ -96,9 +97,9 @@ distribution:
     provinceGroups:
       - { tier: main, provinces: [CN-HA, CN-SD, CN-HE], share: 0.57 }
 couplets:
-  - firstLine: 清平裁士
-    secondLine: 礼让化民
-    en: Yan Zhongyu of the Ming judged talent honestly and fairly; Yan Xian, magistrate of Mianzhu, reformed his people through courtesy.
+  - firstLine: 右相丹青驰誉
+    secondLine: 洪都棨戟遥临
+    en: Yan Liben, Chancellor of the Right, won fame with his paints; Governor Yan’s halberds came from afar to Hongdu (Nanchang).
     provenance: traditional
   - firstLine: 源自周代
     secondLine: 望出太原

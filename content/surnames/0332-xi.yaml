@@ -9,7 +9,9 @@ popRank: null
 originTag: state
 otherOriginTags: [nonHan, adopted]
 englishMeaning: to practise; to study; habit
-spellings: []
+spellings:
+  - { text: Hsi, languages: [mandarin], regions: [taiwan] }
+  - { text: Chap, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 高僧道安自报家门“弥天释道安”，习凿齿应声对道“四海习凿齿”，一时传为佳对。
   en: “Shi Dao’an, who fills the heavens,” said a great monk, introducing himself. “Xi Zaochi, of the four seas,” replied the historian, in a much-admired match.

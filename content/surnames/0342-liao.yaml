@@ -15,8 +15,9 @@ spellings:
   - { text: Liew, languages: [hakka], regions: [malaysia] }
   - { text: Leow, languages: [hokkien], regions: [singapore, malaysia] }
   - { text: Liau, languages: [hokkien, hakka], regions: [malaysia] }
-  - { text: Lio, languages: [cantonese], regions: [macau] }
   - { text: Liêu, languages: [vietnamese], regions: [vietnam] }
+  - { text: Liow, languages: [hokkien], regions: [malaysia] }
+  - { text: Lio, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 福建和台湾有一支廖家“生廖死张”：在世时姓廖，去世后牌位上改写姓张。
   en: One Liao lineage of Fujian and Taiwan is “Liao in life, Zhang in death”. Its members use one surname while they live and another on their memorial tablets.

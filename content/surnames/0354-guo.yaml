@@ -12,6 +12,8 @@ otherOriginTags: []
 englishMeaning: country; nation
 spellings:
   - { text: Kuo, languages: [mandarin], regions: [taiwan] }
+  - { text: Kook, languages: [korean], regions: [korea] }
+  - { text: Guk, languages: [korean], regions: [korea] }
 trivia:
   zh: 汉末报战功，惯例是杀敌一个报十个。国渊偏偏照实数上报，曹操问明缘故，十分高兴。
   en: Victory reports in the late Han routinely multiplied the enemy dead by ten. Guo Yuan sent in the true figure, and Cao Cao was delighted when he heard why.

@@ -12,9 +12,11 @@ otherOriginTags: [adopted]
 englishMeaning: writing; culture; language
 spellings:
   - { text: Man, languages: [cantonese], regions: [hongKong, macau] }
-  - { text: Boon, languages: [hokkien], regions: [singapore, malaysia] }
-  - { text: Văn, languages: [vietnamese], regions: [vietnam] }
   - { text: Moon, languages: [korean], regions: [korea] }
+  - { text: Văn, languages: [vietnamese], regions: [vietnam] }
+  - { text: Boon, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Mun, languages: [korean], regions: [korea] }
+  - { text: Voon, languages: [hakka] }
 trivia:
   zh: 西汉蜀郡太守文翁在当地办学。《汉书》说，天下郡国设立官学，就是从他开始的。
   en: Wen Weng, a Han governor of Sichuan, opened a school there. The Book of Han says that local government schools across the empire began with him.

@@ -12,10 +12,10 @@ otherOriginTags: [adopted]
 englishMeaning: pungent; laborious
 spellings:
   - { text: Hsin, languages: [mandarin], regions: [taiwan] }
+  - { text: Shin, languages: [korean], regions: [korea] }
   - { text: San, languages: [cantonese], regions: [hongKong] }
   - { text: Sun, languages: [cantonese], regions: [hongKong] }
   - { text: Sing, languages: [teochew], regions: [singapore, malaysia] }
-  - { text: Shin, languages: [korean], regions: [korea] }
   - { text: Tân, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 辛弃疾号“稼轩”，因为他相信“人生在勤，当以力田为先”。

@@ -14,6 +14,8 @@ spellings:
   - { text: Chien, languages: [mandarin], regions: [taiwan] }
   - { text: Kan, languages: [cantonese, hokkien], regions: [hongKong, macau, singapore] }
   - { text: Kang, languages: [teochew], regions: [singapore, malaysia] }
+  - { text: Giản, languages: [vietnamese], regions: [vietnam] }
+  - { text: Gan, languages: [korean], regions: [korea] }
 trivia:
   zh: 刘备的老友简雍据说本姓耿，只因家乡人把“耿”念得像“简”，就成了简姓。
   en: Liu Bei’s old friend Jian Yong is said to have been born a Geng. In his home accent Geng sounded like Jian, and the new name stuck.

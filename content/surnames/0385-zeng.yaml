@@ -13,10 +13,13 @@ englishMeaning: once (read céng); great- (of grandparents)
 spellings:
   - { text: Tseng, languages: [mandarin], regions: [taiwan] }
   - { text: Tsang, languages: [cantonese], regions: [hongKong] }
-  - { text: Chan, languages: [hokkien], regions: [singapore, malaysia] }
+  - { text: Chan, languages: [hokkien, teochew], regions: [singapore, malaysia, philippines] }
   - { text: Chang, languages: [cantonese], regions: [macau, malaysia] }
   - { text: Chen, languages: [hakka], regions: [malaysia] }
   - { text: Tăng, languages: [vietnamese], regions: [vietnam] }
+  - { text: Tjan, languages: [hokkien], regions: [indonesia] }
+  - { text: Tsen, languages: [hakka], regions: [malaysia] }
+  - { text: Tzeng, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 曾姓来自古国名“鄫”。国亡之后，太子巫去掉了表示城邑的偏旁，只留下一个“曾”字。
   en: Zeng was once a state, written 鄫. When it fell, its crown prince dropped the part of the character that means “city” and kept the rest, 曾, as his surname.

@@ -12,6 +12,8 @@ otherOriginTags: []
 englishMeaning: to bow; to rear; leather ball
 spellings:
   - { text: Chu, languages: [mandarin], regions: [taiwan] }
+  - { text: Kook, languages: [korean], regions: [korea] }
+  - { text: Guk, languages: [korean], regions: [korea] }
 trivia:
   zh: 荆轲刺秦的故事里有位姓鞠的：太傅鞠武向燕太子丹推荐田光，田光又引出了荆轲。
   en: The plot to kill the future First Emperor passed through a Ju. The tutor Ju Wu sent Prince Dan to Tian Guang, who in turn proposed the assassin Jing Ke.

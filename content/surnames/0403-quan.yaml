@@ -11,8 +11,9 @@ originTag: state
 otherOriginTags: [fief]
 englishMeaning: power; authority; right
 spellings:
-  - { text: Chuan, languages: [mandarin], regions: [taiwan] }
   - { text: Kwon, languages: [korean], regions: [korea] }
+  - { text: Chuan, languages: [mandarin], regions: [taiwan] }
+  - { text: Gwon, languages: [korean], regions: [korea] }
 trivia:
   zh: 权皋看出上司安禄山要造反，便装死脱身，连母亲都信以为真；随后他接上母亲，连夜南逃。
   en: Seeing that his chief An Lushan meant to rebel, Quan Gao faked his own death. Even his mother believed it, until he met her on the road and hurried her south.

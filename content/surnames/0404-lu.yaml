@@ -22,7 +22,6 @@ commanderies:
   - { name: 河内, province: CN-HA }
 halls:
   - name: 广平堂
-  - name: 孝子堂
 migration:
   - zh: 见于记载的逯姓多在华北：十六国时有广平人，唐代有河阳人，宋代有大名人，元代有修武人，明代又见于聊城、广宗、安平。如今山东的逯姓最多。
     en: Recorded bearers come mostly from the North China Plain, from Guangping in the fourth century, Heyang in the Tang, Daming in the Song, Xiuwu in the Yuan, and Liaocheng, Guangzong and Anping in the Ming. Shandong has the most today.

@@ -12,6 +12,7 @@ otherOriginTags: []
 englishMeaning: high official; one’s superior
 spellings:
   - { text: Shang-kuan, languages: [mandarin], regions: [taiwan] }
+  - { text: Sheung Kwun, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 汉昭帝的上官皇后六岁就被立为皇后，后来又做了皇太后和太皇太后。
   en: Lady Shangguan of the Western Han was made empress at the age of six, and went on to be empress dowager and then grand empress dowager.

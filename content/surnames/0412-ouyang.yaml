@@ -11,10 +11,15 @@ originTag: fief
 otherOriginTags: []
 englishMeaning: null
 spellings:
-  - { text: Ou-yang, languages: [mandarin], regions: [taiwan] }
   - { text: Au Yeung, languages: [cantonese], regions: [hongKong] }
-  - { text: Ao Ieong, languages: [cantonese], regions: [macau] }
+  - { text: Ou-yang, languages: [mandarin], regions: [taiwan] }
   - { text: Âu Dương, languages: [vietnamese], regions: [vietnam] }
+  - { text: Au Yong, languages: [cantonese], regions: [singapore, malaysia] }
+  - { text: Au Yeong, languages: [cantonese], regions: [singapore, malaysia] }
+  - { text: Owyong, regions: [singapore, malaysia] }
+  - { text: Owyang, languages: [cantonese], regions: [northAmerica] }
+  - { text: Auwjong, regions: [indonesia] }
+  - { text: Ao Ieong, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 欧阳修四岁丧父，家里穷，母亲就用荻秆在地上画字教他。
   en: Ouyang Xiu lost his father at four. The family was so poor that his mother taught the future great essayist to write with a reed on the ground.

@@ -13,6 +13,7 @@ englishMeaning: null
 spellings:
   - { text: Chu-ko, languages: [mandarin], regions: [taiwan] }
   - { text: Jegal, languages: [korean], regions: [korea] }
+  - { text: Chukot, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 三国时，诸葛亮在蜀，哥哥诸葛瑾在吴，族弟诸葛诞在魏，一家人在三国都身居高位。
   en: The Zhuge held high office in all of the rival Three Kingdoms. Liang served Shu, his brother Jin served Wu, and their cousin Dan served Wei.

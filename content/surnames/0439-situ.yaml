@@ -12,10 +12,12 @@ otherOriginTags: [adopted]
 englishMeaning: minister of land and people
 spellings:
   - { text: Szeto, languages: [cantonese], regions: [hongKong, singapore, northAmerica] }
-  - { text: Seto, languages: [cantonese], regions: [northAmerica] }
-  - { text: Si Tou, languages: [cantonese], regions: [macau] }
+  - { text: Seto, languages: [cantonese, taishanese], regions: [northAmerica] }
   - { text: Soohoo, languages: [taishanese], regions: [northAmerica] }
   - { text: Ssu-tu, languages: [mandarin], regions: [taiwan] }
+  - { text: Sitoh, languages: [cantonese], regions: [singapore] }
+  - { text: Seetoh, languages: [cantonese], regions: [singapore] }
+  - { text: Si Tou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 广东开平赤坎有座司徒氏图书馆，由海外族人捐建，1925年开放，楼顶的大钟来自波士顿。
   en: The Situ of Chikan in Guangdong have their own library. Funded by kin overseas, it opened in 1925 and is crowned by a clock from Boston.

@@ -25,7 +25,6 @@ commanderies:
   - { name: 虢郡, province: CN-HA }
 halls:
   - name: 平阳堂
-  - name: 廉洁堂
 migration:
   - zh: 据《元和姓纂》，学者晋灼的先人住在平阳，即今山西临汾一带，后代迁居陕西的冯翊。明代陕西长安、山西洪洞都有晋氏出仕。如今晋姓以河南最多。
     en: According to the Tang register Yuanhe Xingzuan, the forebears of the scholar Jin Zhuo lived in Pingyang, around Linfen in Shanxi, and his descendants moved to Pingyi in Shaanxi. Families at Chang’an in Shaanxi and Hongtong in Shanxi produced officials in the Ming. Today Henan has the most bearers.

@@ -9,7 +9,8 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: you (classical)
-spellings: []
+spellings:
+  - { text: Nhữ, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: “汝”在文言里是“你”的意思，古书常写成“女”，所以《左传》里的汝齐，看上去姓“女”。
   en: Ru is the classical word for “you”. Early books wrote it with the character for “woman”, so the first gentlemen of this name appear to be surnamed Woman.

@@ -12,6 +12,7 @@ otherOriginTags: [ancientClan, nonHan]
 englishMeaning: to smear; to paint
 spellings:
   - { text: To, languages: [cantonese], regions: [hongKong] }
+  - { text: Twu, languages: [mandarin], regions: [taiwan] }
   - { text: Tou, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 相传涂姓是涂山氏的后代，而涂山氏正是大禹妻子的娘家。

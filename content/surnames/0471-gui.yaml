@@ -9,7 +9,8 @@ popRank: null
 originTag: ancientClan
 otherOriginTags: []
 englishMeaning: to return
-spellings: []
+spellings:
+  - { text: Kuei, languages: [mandarin], regions: [taiwan] }
 trivia:
   zh: 明代散文家归有光八次会试落第，门下却常有学生数百人，六十岁才考中进士。
   en: The Ming essayist Gui Youguang failed the capital examination eight times, even as hundreds came to study with him. He passed at sixty.

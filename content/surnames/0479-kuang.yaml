@@ -21,11 +21,7 @@ origins:
   - zh: 况氏族谱则相传，周初舜的后人受封于今山东境内的况地，子孙以封地为氏。
     en: Family genealogies hold that a descendant of the sage-king Shun was granted a place called Kuang, in Shandong, early in the Zhou, and that his heirs took the name of the fief.
 commanderies: []
-halls:
-  - name: 青天堂
-    note:
-      zh: 安徽烈山况氏的堂号。相传这一支与明代清官况钟有渊源，百姓称况钟为“青天”。
-      en: Used by the Kuang of Lieshan in Anhui, who by tradition are related to the Ming prefect Kuang Zhong. People called him “Blue Sky”, their name for an upright official.
+halls: []
 migration:
   - zh: 况姓早期见于安徽，后来在江西兴盛，明代的况姓人物多出自高安、上高、靖安。此后族人随移民西迁湖南、湖北、四川、重庆和云贵。
     en: First recorded in Anhui, the family later flourished in Jiangxi, where Gao’an, Shanggao and Jing’an produced most of its Ming notables. Migrants carried the name west to Hunan, Hubei, Sichuan, Chongqing, Yunnan and Guizhou.

@@ -11,6 +11,7 @@ otherOriginTags: []
 englishMeaning: zither; stringed instrument
 spellings:
   - { text: Geum, languages: [korean], regions: [korea] }
+  - { text: Keum, languages: [korean], regions: [korea] }
   - { text: Cầm, languages: [vietnamese], regions: [vietnam] }
 trivia:
   zh: 相传仙人琴高入水去取龙子，到了与弟子约定的日子，果然骑着一条红鲤鱼回来。

@@ -75,7 +75,7 @@ figures:
     era: modern
     note:
       zh: 湖南桃源人，同盟会早期成员，后任国民政府司法院副院长。
-      en: Early member of Sun Yat-sen’s Revolutionary Alliance, from Taoyuan in Hunan; later vice-president of the Republic’s Judicial Yuan.
+      en: Early member of Sun Yat-sen’s Revolutionary Alliance, from Taoyuan in Hunan, also known as Tan Zhen; later vice-president of the Republic’s Judicial Yuan.
   - name: { zh: 覃异之, en: Qin Yizhi }
     era: modern
     note:

@@ -24,7 +24,6 @@ commanderies:
   - { name: 雁门, province: CN-SX }
 halls:
   - name: 陕城堂
-  - name: 平阳堂
 migration:
   - zh: 战国时曲氏由山西散入河北、河南、陕西，后来在雁门、陕郡成为望族。唐末五代，曲颢、曲承美据有交州，即今越南北部。明初又有山西族人迁往山东等地。今天辽宁、黑龙江的曲姓很多，2013年的统计则以山东居首。
     en: The family spread from Shanxi into Hebei, Henan and Shaanxi in the Warring States period, and later rose to prominence in Yanmen and Shan commanderies. As the Tang collapsed, Qu Hao and Qu Chengmei, known in Vietnamese as Khúc, governed what is now northern Vietnam. Early Ming resettlement took others from Shanxi to Shandong. Liaoning and Heilongjiang have many today, though a count of 2013 put Shandong first.

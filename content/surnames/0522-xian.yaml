@@ -12,6 +12,7 @@ otherOriginTags: [adopted]
 englishMeaning: null
 spellings:
   - { text: Sin, languages: [cantonese], regions: [hongKong, macau] }
+  - { text: Sinn, languages: [cantonese], regions: [hongKong] }
 trivia:
   zh: 岭南首领冼夫人历经梁、陈、隋三朝，她告诫子孙：“我事三代主，唯用一好心。”
   en: Lady Xian led the peoples of the far south through three dynasties. “I have served three ruling houses,” she told her heirs, “with nothing but one good heart.”

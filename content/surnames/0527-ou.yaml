@@ -12,6 +12,7 @@ otherOriginTags: [adopted]
 englishMeaning: district; area
 spellings:
   - { text: Au, languages: [cantonese], regions: [hongKong] }
+  - { text: Ow, languages: [cantonese], regions: [hongKong] }
   - { text: Ao, languages: [cantonese], regions: [macau] }
 trivia:
   zh: 家谱传说，汉景帝夸富商欧安才德兼备，“何欠之有”，于是“欧”去掉“欠”，成了区姓。

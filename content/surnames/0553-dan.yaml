@@ -44,8 +44,8 @@ figures:
   - name: { zh: 但明伦, en: Dan Minglun }
     era: qing
     note:
-      zh: 道光年间任盐运使，鸦片战争时负责扬州的防务。
-      en: Salt commissioner who was charged with the defence of Yangzhou in the First Opium War.
+      zh: 道光年间任盐运使，鸦片战争时负责扬州防务，采纳商人的建议，出钱使英军不攻城。
+      en: Salt commissioner charged with the defence of Yangzhou in the First Opium War. On a merchant’s advice he paid the British to spare the city.
   - name: { zh: 但懋辛, en: Dan Maoxin }
     era: modern
     note:

@@ -9,7 +9,8 @@ popRank: null
 originTag: fief
 otherOriginTags: []
 englishMeaning: to bear; to carry on; to receive
-spellings: []
+spellings:
+  - { text: Seung, languages: [korean], regions: [korea] }
 trivia:
   zh: 东汉的承宫八岁替人放猪，路过学堂听得入迷，便留下来拾柴求学，终成大儒。
   en: Cheng Gong was herding pigs at eight when he passed a school and stopped to listen. He stayed, gathering firewood for the pupils, and became a great scholar.

@@ -9,7 +9,9 @@ popRank: null
 originTag: ancestorName
 otherOriginTags: []
 englishMeaning: to celebrate
-spellings: []
+spellings:
+  - { text: Kyung, languages: [korean], regions: [korea] }
+  - { text: Gyeong, languages: [korean], regions: [korea] }
 trivia:
   zh: 刺秦王的荆轲祖上是齐国人。《史记》说，他在卫国被称作“庆卿”，到了燕国才叫“荆卿”。
   en: Jing Ke, who tried to assassinate the future First Emperor, was known at home as Master Qing. The Shiji says that he became Master Jing only in Yan.
