@@ -35,6 +35,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: getIconFile(DEFAULT_APP_ICON, 'light'),
   locales: createLocales(),
+  experiments: { reactCompiler: true },
   extra: { links: readLinks(process.env) },
   ios: {
     bundleIdentifier: APP_ID,

@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
 
 function createPhoneProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelTransform = preset.transform['\\.[jt]sx?$'];
+  const [transformer, { caller }] = babelTransform;
   return {
     ...preset,
     displayName: platform,
@@ -27,7 +29,12 @@ function createPhoneProject(platform) {
     moduleNameMapper: { ...moduleNameMapper, ...preset.moduleNameMapper },
     transform: {
       '\\.(bin|css|dat)$': '<rootDir>/dev/testing/assetTransformer.js',
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      // Metro applies the React Compiler to the app's source, so the tests do too.
+      '^(?!.*node_modules).*/src/.+(?<!\\.test)\\.tsx?$': [
+        transformer,
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': babelTransform,
       ...preset.transform,
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -10,6 +10,7 @@ module.exports = {
   scheme: releaseConfig.scheme,
   version: releaseConfig.version,
   userInterfaceStyle: releaseConfig.userInterfaceStyle,
+  experiments: releaseConfig.experiments,
   ios: { bundleIdentifier: releaseConfig.ios.bundleIdentifier },
   android: { package: releaseConfig.android.package },
   platforms: ['ios', 'android', 'web'],

@@ -16,12 +16,12 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
-  leading = <BackButton />,
+  leading,
   actions,
 }: ScreenHeaderProps): ReactElement {
   return (
     <HeaderBar>
-      {leading}
+      {leading === undefined ? <BackButton /> : leading}
       <View className="flex-1">
         <AppText role="heading" variant="barTitle" numberOfLines={1}>
           {title}

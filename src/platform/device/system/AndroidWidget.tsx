@@ -1,3 +1,6 @@
+// The widget library calls this component outside React, where compiled hooks throw.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget, type HexColor } from 'react-native-android-widget';
 
