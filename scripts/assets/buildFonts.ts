@@ -2,12 +2,11 @@ import fs from 'node:fs';
 
 import subsetFont from 'subset-font';
 
+import { CJK_RANGES, getFontFamily, type FontSubset } from '@/design-system/theme/fontSubsets';
 import type { FontFace } from '@/design-system/tokens/typography';
 import type { Script } from '@/i18n/languages';
 
 import { getNotoFontFile, readFont } from './fontFiles';
-
-type FontSubset = 'latin' | Script;
 
 export interface FontText {
   /** Each character that the app can display in a script. */
@@ -36,7 +35,7 @@ const FAMILY_SUFFIXES: Record<FontSubset, string> = {
   traditional: 'TC',
 };
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
-const CJK_PATTERN = /[\u2E80-\u9FFF\uFF00-\uFFEF]/;
+const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`);
 
 function getSourceFontFile(face: FontFace, subset: FontSubset): string {
   const { style, weight } = FACES[face];
@@ -76,7 +75,7 @@ export async function buildFonts({ content, controls }: FontText): Promise<Fonts
         .join('');
       const options = { targetFormat: 'sfnt', noLayoutClosure: subset !== 'latin' } as const;
       files.set(
-        `${face}-${subset}`,
+        getFontFamily(face, subset),
         await subsetFont(fs.readFileSync(getSourceFontFile(face, subset)), text, options),
       );
     }

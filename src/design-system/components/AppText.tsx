@@ -2,7 +2,8 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 // eslint-disable-next-line no-restricted-imports -- This is the only wrapper of Text.
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { getFontFamily, splitFontRuns, type FontRun } from '../theme/fontRuns';
+import { splitFontRuns, type FontRun } from '../theme/fontRuns';
+import { getFontFamily } from '../theme/fontSubsets';
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName } from '../tokens/colors';
 import { scaleTextVariant, type FontFace, type TextVariant } from '../tokens/typography';
@@ -50,7 +51,7 @@ export function AppText({
       subset === baseSubset ? (
         text
       ) : (
-        <Text key={index} style={{ fontFamily: getFontFamily(face, subset) }}>
+        <Text key={index} cssInterop={false} style={{ fontFamily: getFontFamily(face, subset) }}>
           {text}
         </Text>
       );
@@ -62,9 +63,15 @@ export function AppText({
       );
   }
 
-  // textScale already includes the system font scale, so the platform must not apply it again.
   return (
-    <Text allowFontScaling={false} style={[baseStyle, style]} {...textProps}>
+    <Text
+      // textScale already includes the system font scale, so the platform must not apply it again.
+      allowFontScaling={false}
+      // NativeWind wraps each Text in a component that resolves styles, even without a className.
+      {...(!('className' in textProps) && { cssInterop: false })}
+      style={[baseStyle, style]}
+      {...textProps}
+    >
       {content}
     </Text>
   );

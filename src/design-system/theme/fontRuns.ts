@@ -1,20 +1,15 @@
 import type { Script } from '@/i18n/languages';
 import { SIMPLIFIED_FONT_ONLY_CHARACTERS } from '@generated/fonts';
 
-import type { FontFace } from '../tokens/typography';
-
-/** The font files that hold a run's glyphs: Noto Latin, Noto SC or Noto TC. */
-export type FontSubset = 'latin' | Script;
+import { CJK_RANGES, type FontSubset } from './fontSubsets';
 
 export interface FontRun {
   text: string;
   subset: FontSubset;
 }
 
-// Han, bopomofo, CJK punctuation and full-width forms.
-const CJK = '\\u2E80-\\u9FFF\\uFF00-\\uFFEF';
 // Quotation marks, dashes and zhuyin tone marks take the CJK font only beside CJK characters.
-const CJK_RUN_PATTERN = new RegExp(`([“‘˙]*[${CJK}][${CJK}“”‘’…—·ˊˇˋ˙]*)`);
+const CJK_RUN_PATTERN = new RegExp(`([“‘˙]*[${CJK_RANGES}][${CJK_RANGES}“”‘’…—·ˊˇˋ˙]*)`);
 const SIMPLIFIED_ONLY_RUN_PATTERN = new RegExp(`([${SIMPLIFIED_FONT_ONLY_CHARACTERS}]+)`, 'u');
 
 /** `pattern` has one capturing group, so `split` returns its matches at the odd indexes. */
@@ -30,8 +25,4 @@ export function splitFontRuns(text: string, script: Script): FontRun[] {
   return splitRun({ text, subset: 'latin' }, CJK_RUN_PATTERN, script).flatMap((run) =>
     run.subset === 'traditional' ? splitRun(run, SIMPLIFIED_ONLY_RUN_PATTERN, 'simplified') : run,
   );
-}
-
-export function getFontFamily(face: FontFace, subset: FontSubset): string {
-  return `${face}-${subset}`;
 }

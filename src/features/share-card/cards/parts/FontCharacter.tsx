@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 
-import { getFontFamily, splitFontRuns } from '@/design-system/theme/fontRuns';
+import { splitFontRuns } from '@/design-system/theme/fontRuns';
+import { getFontFamily } from '@/design-system/theme/fontSubsets';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 
 import type { Square } from '../../domain/geometry';
