@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { SheetProvider } from '@/design-system/components/SheetProvider';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { CloudSyncProvider } from '@/features/data-hub/CloudSyncProvider';
 import { ReminderScheduler } from '@/features/settings/ReminderScheduler';
@@ -40,9 +40,9 @@ export function AppNavigation(): ReactElement {
       <NavigationContainer theme={theme} linking={linking} onReady={hideSplashScreen}>
         <SpeechProvider>
           <CloudSyncProvider>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <RootNavigator />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </CloudSyncProvider>
           <ReminderScheduler />
           <SystemIntegration />
