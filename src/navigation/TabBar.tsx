@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,9 +17,16 @@ const TAB_ICONS = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('common');
+
+  function selectTab({ key, name }: Route<string>): void {
+    // `useScrollToTop` listens to this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
   return (
     <BottomBar role="tablist" className="flex-row">
-      {(state.routeNames as (keyof TabParamList)[]).map((name, index) => {
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParamList;
         const isActive = index === state.index;
         return (
           <BottomBarButton
@@ -28,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             isActive={isActive}
             icon={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
             label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(route)}
           />
         );
       })}
