@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from '../theme/ThemeContext';
-import type { Accent } from '../tokens/colors';
+import type { Accent, ColorName } from '../tokens/colors';
 
 export interface RowContentProps {
   icon?: IconName;
@@ -19,8 +19,9 @@ export function RowContent({
   tint = 'gold',
   label,
   description,
+  labelColor,
   children,
-}: RowContentProps & { children?: ReactNode }): ReactElement {
+}: RowContentProps & { labelColor?: ColorName; children?: ReactNode }): ReactElement {
   const { colors } = useTheme();
   return (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
@@ -33,7 +34,7 @@ export function RowContent({
         </View>
       )}
       <View className="flex-1">
-        <AppText>{label}</AppText>
+        <AppText color={labelColor}>{label}</AppText>
         {description !== undefined && (
           <AppText variant="caption" color="foregroundSubtle">
             {description}

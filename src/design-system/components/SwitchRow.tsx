@@ -15,7 +15,7 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <RowContent {...content}>
+    <RowContent {...content} labelColor={disabled ? 'foregroundSubtle' : 'foreground'}>
       <Switch
         // Switch does not convert aria-label to the native prop.
         accessibilityLabel={content.label}
@@ -24,7 +24,10 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
         disabled={disabled}
         onValueChange={onChange}
         hitSlop={SWITCH_HIT_SLOP}
-        trackColor={{ false: colors.outlineStrong, true: colors.accent }}
+        trackColor={{
+          false: colors.outlineStrong,
+          true: disabled ? colors.outlineStrong : colors.accent,
+        }}
         thumbColor={colors.onFeature}
         ios_backgroundColor={colors.outlineStrong}
         // react-native-web reads the thumb colour of the on state from this untyped prop.
