@@ -60,7 +60,8 @@ export async function renderApp({
 
   return {
     services,
-    user: userEvent.setup(),
+    // By default timers advance outside act(), and their renders race with the test.
+    user: userEvent.setup({ advanceTimers: advanceTime }),
     readStoredData: async () => (await loadUserData(services.storage)).data,
     /** Quits the app and starts it again on the same storage. */
     relaunchApp: async (options: LaunchOptions = {}) => {
