@@ -9,6 +9,7 @@ export function CharacterCounter({ count, max }: { count: number; max: number })
       variant="barCaption"
       face={isOverLimit ? 'sansBold' : 'sans'}
       color={isOverLimit ? 'negative' : 'foregroundSubtle'}
+      className="shrink-0"
     >
       {`${count} / ${max}`}
     </AppText>

@@ -31,7 +31,9 @@ export function ConfirmSheet({
 
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
-      <AppText color="foregroundMuted">{message}</AppText>
+      <AppText color="foregroundMuted" className="px-1">
+        {message}
+      </AppText>
       <View className="gap-2">
         <Button variant="destructive" label={confirmLabel} onPress={confirmAction} />
         <Button variant="secondary" label={t('cancel')} onPress={onClose} />

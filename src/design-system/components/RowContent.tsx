@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useTheme } from '../theme/ThemeContext';
 import type { Accent, ColorName } from '../tokens/colors';
 
@@ -23,9 +24,10 @@ export function RowContent({
   children,
 }: RowContentProps & { labelColor?: ColorName; children?: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-2.5">
-      {icon && (
+      {icon && !isCompact && (
         <View
           className="h-8 w-8 items-center justify-center rounded-sm"
           style={{ backgroundColor: colors[`${tint}Soft`] }}
