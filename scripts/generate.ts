@@ -7,7 +7,15 @@ import { OUTPUT_DIRECTORY } from './assets/outputFiles';
 import { listFiles } from './listFiles';
 
 const FINGERPRINT_FILE = path.join(OUTPUT_DIRECTORY, 'fingerprint.txt');
-const INPUT_DIRECTORIES = ['content', 'scripts', 'src/catalog', 'src/features/handwriting/domain'];
+/** The authored data, the generators, and the app code that the generators call. */
+const INPUT_DIRECTORIES = [
+  'content',
+  'scripts',
+  'src/catalog',
+  'src/design-system/drawing',
+  'src/features/handwriting/domain',
+  'src/features/naming/domain',
+];
 
 /** Hashes the inputs and the names of the outputs, so that a stale or missing output is detected. */
 function computeFingerprint(): string {

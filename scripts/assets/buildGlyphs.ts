@@ -18,15 +18,22 @@ function reorderStrokes<Stroke>(strokes: Stroke[], strokeNumbers: number[] | und
   return strokeNumbers.map((strokeNumber) => strokes[strokeNumber - 1]!);
 }
 
+/** Returns `undefined` when hanzi-writer-data lacks `character`. */
+export function readStrokeGlyph(character: string): StrokeGlyph | undefined {
+  const file = `node_modules/hanzi-writer-data/${character}.json`;
+  if (!fs.existsSync(file)) return undefined;
+  return JSON.parse(fs.readFileSync(file, 'utf8')) as StrokeGlyph;
+}
+
 /** Returns the glyph of each surname character that hanzi-writer-data has, in both scripts. */
 export function buildGlyphs({ entries, strokeCorrections }: Content): Map<string, StrokeGlyph> {
   const glyphs = new Map<string, StrokeGlyph>();
   for (const character of new Set(
     entries.flatMap(({ hanzi, traditional }) => [...hanzi, ...traditional]),
   )) {
-    const file = `node_modules/hanzi-writer-data/${character}.json`;
-    if (!fs.existsSync(file)) continue;
-    const { strokes, medians } = JSON.parse(fs.readFileSync(file, 'utf8')) as StrokeGlyph;
+    const glyph = readStrokeGlyph(character);
+    if (!glyph) continue;
+    const { strokes, medians } = glyph;
     const strokeNumbers = strokeCorrections.strokeOrders[character];
     glyphs.set(character, {
       strokes: reorderStrokes(strokes, strokeNumbers).map((path) =>

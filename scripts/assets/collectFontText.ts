@@ -12,9 +12,7 @@ function collectCharacters(value: unknown, excludedKeys: readonly string[] = [])
 
 /** Returns the distinct characters of the app's source, which includes each interface text. */
 export function readSourceCharacters(): string {
-  const files = listFiles('src').filter(
-    (file) => /\.tsx?$/.test(file) && !/\.(test|bench)\./.test(file),
-  );
+  const files = listFiles('src').filter((file) => /\.tsx?$/.test(file) && !file.includes('.test.'));
   return [...new Set(files.map((file) => fs.readFileSync(file, 'utf8')).join(''))].sort().join('');
 }
 

@@ -19,7 +19,8 @@ const convertWithOpenCc = Converter({ from: 'cn', to: 'tw' });
 const TRADITIONAL_QUOTES: Record<string, string> = { '“': '「', '”': '」', '‘': '『', '’': '』' };
 
 /** Matches English that compares the two scripts, whose quoted characters must stay as authored. */
-const SCRIPT_COMPARISON_PATTERN = /simplifi(ed|cation)|traditional (script|form|character)|both scripts/i;
+const SCRIPT_COMPARISON_PATTERN =
+  /simplifi(ed|cation)|traditional (script|form|character)|both scripts/i;
 
 function listSurnamePhrases(
   { hanzi, traditional }: Entry,

@@ -11,7 +11,7 @@ import {
   SOURCE_LICENCES,
   SPELLING_LANGUAGES,
   SPELLING_REGIONS,
-} from '../../src/catalog/vocabulary';
+} from '@/catalog/vocabulary';
 
 const hanziSchema = z.string().regex(/^\p{Script=Han}+$/u, 'Expected Han characters only');
 const pinyinSchema = z

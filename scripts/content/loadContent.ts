@@ -44,12 +44,18 @@ export interface Content {
 export function readYamlFile<Value>(file: string, schema: z.ZodType<Value>): Value {
   const document = parseDocument(fs.readFileSync(file, 'utf8'));
   if (document.errors.length > 0) {
-    throw new ContentError(document.errors.map(({ message }) => ({ file, field: 'YAML syntax', message })));
+    throw new ContentError(
+      document.errors.map(({ message }) => ({ file, field: 'YAML syntax', message })),
+    );
   }
   const result = schema.safeParse(document.toJS());
   if (result.success) return result.data;
   throw new ContentError(
-    result.error.issues.map((issue) => ({ file, field: issue.path.join('.'), message: issue.message })),
+    result.error.issues.map((issue) => ({
+      file,
+      field: issue.path.join('.'),
+      message: issue.message,
+    })),
   );
 }
 
@@ -66,16 +72,28 @@ export function loadContent(directory: string): Content {
   const resolvePath = (name: string): string => path.join(directory, name);
   return {
     directory,
-    entries: listYamlFiles(resolvePath('surnames')).map((file) => ({ ...readYamlFile(file, entrySchema), file })),
+    entries: listYamlFiles(resolvePath('surnames')).map((file) => ({
+      ...readYamlFile(file, entrySchema),
+      file,
+    })),
     sources: new Map(
-      listYamlFiles(resolvePath('sources')).map((file) => [path.basename(file, '.yaml'), readYamlFile(file, sourceSchema)]),
+      listYamlFiles(resolvePath('sources')).map((file) => [
+        path.basename(file, '.yaml'),
+        readYamlFile(file, sourceSchema),
+      ]),
     ),
     classic: readYamlFile(resolvePath('classic.yaml'), classicSchema),
     solarTerms: readYamlFile(resolvePath('solar-terms.yaml'), solarTermsSchema),
     occasions: readYamlFile(resolvePath('occasions.yaml'), occasionsSchema),
-    strokeCorrections: readYamlFile(resolvePath('stroke-corrections.yaml'), strokeCorrectionsSchema),
+    strokeCorrections: readYamlFile(
+      resolvePath('stroke-corrections.yaml'),
+      strokeCorrectionsSchema,
+    ),
     traditionalOverrides: readYamlFile(resolvePath('traditional-overrides.yaml'), stringMapSchema),
     clanNameReadings: readYamlFile(resolvePath('clan-name-readings.yaml'), stringMapSchema),
-    systemFontCharacters: readYamlFile(resolvePath('system-font-characters.yaml'), z.array(z.string())),
+    systemFontCharacters: readYamlFile(
+      resolvePath('system-font-characters.yaml'),
+      z.array(z.string()),
+    ),
   };
 }

@@ -16,7 +16,11 @@ export const occasionsSchema = z.array(
   z.strictObject({
     date: z.union([
       z.strictObject({ solarTerm: z.string(), dayOffset: z.int().default(0) }),
-      z.strictObject({ lunarMonth: monthSchema, lunarDay: z.int().min(1).max(29), dayOffset: z.int().default(0) }),
+      z.strictObject({
+        lunarMonth: monthSchema,
+        lunarDay: z.int().min(1).max(29),
+        dayOffset: z.int().default(0),
+      }),
       z.strictObject({ month: monthSchema, day: z.int().min(1).max(31) }),
     ]),
     name: authoredTextSchema,

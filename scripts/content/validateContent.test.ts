@@ -11,6 +11,9 @@ import { validateFontCoverage } from '../assets/validateFontCoverage';
 
 const content = loadContent('content');
 const [zhao, qian] = content.entries;
+const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'xingyuan-'));
+
+afterAll(() => fs.rmSync(temporaryDirectory, { recursive: true }));
 
 function validateWithEntryChanges(changes) {
   return validateContent({ ...content, entries: content.entries.with(1, { ...qian, ...changes }) });
@@ -29,9 +32,14 @@ test('the committed content is valid', () => {
 test.each([
   ['a figure of another surname', { figures: zhao.figures }, 'figures.0.name.zh'],
   ['an unknown source', { sources: [...qian.sources, 'unknown'] }, 'sources'],
+  ['an unknown countedWithId', { countedWithId: 999 }, 'countedWithId'],
   ['a paragraph of another entry', { culturalNote: zhao.culturalNote }, 'culturalNote.zh'],
   ['too few figures for the top 100', { figures: [] }, 'figures'],
-  ['a share from an unlisted source', createDistribution([topGroup], 'unlisted'), 'distribution.0.source'],
+  [
+    'a share from an unlisted source',
+    createDistribution([topGroup], 'unlisted'),
+    'distribution.0.source',
+  ],
   [
     'a top share above the main share',
     createDistribution([topGroup, { tier: 'main', provinces: ['CN-JS', 'CN-ZJ'], share: 0.5 }]),
@@ -56,11 +64,13 @@ test('a missing entry is reported', () => {
 test('a classic line without four characters is reported', () => {
   const classic = content.classic.with(0, { ...content.classic[0], text: '赵钱孙' });
 
-  expect(validateContent({ ...content, classic })).toMatchObject([{ file: 'content/classic.yaml', field: '0.text' }]);
+  expect(validateContent({ ...content, classic })).toMatchObject([
+    { file: 'content/classic.yaml', field: '0.text' },
+  ]);
 });
 
 test('a text without English is reported by file and field', () => {
-  const file = path.join(fs.mkdtempSync(path.join(os.tmpdir(), 'xingyuan-')), 'entry.yaml');
+  const file = path.join(temporaryDirectory, 'entry.yaml');
   fs.writeFileSync(file, stringify({ ...qian, file: undefined, trivia: { zh: qian.trivia.zh } }));
 
   expect(() => readYamlFile(file, entrySchema)).toThrow(`${file}: trivia.en: `);
@@ -69,5 +79,7 @@ test('a text without English is reported by file and field', () => {
 test('a character outside the fonts is reported by file and field', () => {
   const entries = [{ ...qian, trivia: { zh: '𠀀', en: 'A rare character' } }];
 
-  expect(validateFontCoverage({ ...content, entries }, [], ['𠀀'])).toMatchObject([{ file: qian.file, field: 'trivia.zh' }]);
+  expect(validateFontCoverage({ ...content, entries }, [], ['𠀀'])).toMatchObject([
+    { file: qian.file, field: 'trivia.zh' },
+  ]);
 });

@@ -13,13 +13,27 @@ const CLASSIC_LINE_LENGTH = 4;
 function* validateCounts({ directory, entries, classic }: Content): Generator<ContentIssue> {
   const counts: [name: string, field: string, actual: number, expected: number][] = [
     ['surnames', 'entry count', entries.length, SURNAME_COUNT],
-    ['surnames', 'compound count', entries.filter(({ hanzi }) => hanzi.length > 1).length, COMPOUND_SURNAME_COUNT],
+    [
+      'surnames',
+      'compound count',
+      entries.filter(({ hanzi }) => hanzi.length > 1).length,
+      COMPOUND_SURNAME_COUNT,
+    ],
     ['classic.yaml', 'line count', classic.length, CLASSIC_LINE_COUNT],
-    ['classic.yaml', 'surname count', new Set(classic.flatMap((line) => line.surnameIds)).size, CLASSIC_SURNAME_COUNT],
+    [
+      'classic.yaml',
+      'surname count',
+      new Set(classic.flatMap((line) => line.surnameIds)).size,
+      CLASSIC_SURNAME_COUNT,
+    ],
   ];
   for (const [name, field, actual, expected] of counts) {
     if (actual !== expected) {
-      yield { file: path.join(directory, name), field, message: `Expected ${expected}, found ${actual}` };
+      yield {
+        file: path.join(directory, name),
+        field,
+        message: `Expected ${expected}, found ${actual}`,
+      };
     }
   }
 }
@@ -27,7 +41,16 @@ function* validateCounts({ directory, entries, classic }: Content): Generator<Co
 function* validateIds({ entries }: Content): Generator<ContentIssue> {
   const index = entries.findIndex(({ id }, entryIndex) => id !== entryIndex + 1);
   const entry = entries[index];
-  if (entry) yield { file: entry.file, field: 'id', message: `Expected ${index + 1}, found ${entry.id}` };
+  if (entry)
+    yield { file: entry.file, field: 'id', message: `Expected ${index + 1}, found ${entry.id}` };
+}
+
+function* validateCountedWithIds({ entries }: Content): Generator<ContentIssue> {
+  for (const { file, countedWithId } of entries) {
+    if (countedWithId !== undefined && !entries[countedWithId - 1]?.popRank) {
+      yield { file, field: 'countedWithId', message: `No ranked entry has id ${countedWithId}` };
+    }
+  }
 }
 
 function* validateClassic({ directory, entries, classic }: Content): Generator<ContentIssue> {
@@ -35,9 +58,17 @@ function* validateClassic({ directory, entries, classic }: Content): Generator<C
   for (const [index, { text, surnameIds }] of classic.entries()) {
     const surnameText = surnameIds.map((id) => entries[id - 1]?.hanzi).join('');
     if ([...text].length !== CLASSIC_LINE_LENGTH) {
-      yield { file, field: `${index}.text`, message: `Expected ${CLASSIC_LINE_LENGTH} characters in "${text}"` };
+      yield {
+        file,
+        field: `${index}.text`,
+        message: `Expected ${CLASSIC_LINE_LENGTH} characters in "${text}"`,
+      };
     } else if (surnameIds.length > 0 && surnameText !== text) {
-      yield { file, field: `${index}.surnameIds`, message: `The surnames spell "${surnameText}", not "${text}"` };
+      yield {
+        file,
+        field: `${index}.surnameIds`,
+        message: `The surnames spell "${surnameText}", not "${text}"`,
+      };
     }
   }
 }
@@ -54,18 +85,32 @@ function* validateUniqueParagraphs({ entries }: Content): Generator<ContentIssue
     for (const [field, paragraph] of paragraphs) {
       for (const [language, text] of Object.entries(paragraph)) {
         const otherFile = fileByText.get(text);
-        if (otherFile) yield { file, field: `${field}.${language}`, message: `Repeats a paragraph of ${otherFile}` };
+        if (otherFile)
+          yield {
+            file,
+            field: `${field}.${language}`,
+            message: `Repeats a paragraph of ${otherFile}`,
+          };
         fileByText.set(text, file);
       }
     }
   }
 }
 
-function* validateOccasions({ directory, occasions, entries, sources }: Content): Generator<ContentIssue> {
+function* validateOccasions({
+  directory,
+  occasions,
+  entries,
+  sources,
+}: Content): Generator<ContentIssue> {
   const file = path.join(directory, 'occasions.yaml');
   for (const [index, occasion] of occasions.entries()) {
     if (entries.filter(({ hanzi }) => hanzi === occasion.surname).length !== 1) {
-      yield { file, field: `${index}.surname`, message: `"${occasion.surname}" must match exactly one entry` };
+      yield {
+        file,
+        field: `${index}.surname`,
+        message: `"${occasion.surname}" must match exactly one entry`,
+      };
     }
     for (const sourceId of occasion.sources.filter((id) => !sources.has(id))) {
       yield { file, field: `${index}.sources`, message: `Unknown source id "${sourceId}"` };
@@ -90,7 +135,10 @@ export function validateContent(content: Content): ContentIssue[] {
   return [
     ...validateCounts(content),
     ...validateIds(content),
-    ...content.entries.flatMap((entry) => validateEntry(entry, sourceIds).map((error) => ({ ...error, file: entry.file }))),
+    ...validateCountedWithIds(content),
+    ...content.entries.flatMap((entry) =>
+      validateEntry(entry, sourceIds).map((error) => ({ ...error, file: entry.file })),
+    ),
     ...validateClassic(content),
     ...validateUniqueParagraphs(content),
     ...validateOccasions(content),

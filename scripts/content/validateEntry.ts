@@ -1,3 +1,5 @@
+import { countCharacters } from '@/user-data/records';
+
 import type { Entry } from './entrySchema';
 
 export interface FieldError {
@@ -9,10 +11,6 @@ type Distribution = Entry['distribution'][number];
 
 const TOP_100_MIN_ORIGIN_LENGTH = 200;
 const TOP_100_MIN_FIGURE_COUNT = 6;
-
-function countCharacters(text: string): number {
-  return [...text].length;
-}
 
 function* validateIdentity(entry: Entry): Generator<FieldError> {
   const characterCount = countCharacters(entry.hanzi);
@@ -119,7 +117,10 @@ function* validateDepth(entry: Entry): Generator<FieldError> {
   }
 }
 
-function* validateOverrides({ traditionalOverrides = {}, ...fields }: Entry): Generator<FieldError> {
+function* validateOverrides({
+  traditionalOverrides = {},
+  ...fields
+}: Entry): Generator<FieldError> {
   const entryText = JSON.stringify(fields);
   for (const [simplified, traditional] of Object.entries(traditionalOverrides)) {
     const field = `traditionalOverrides.${simplified}`;

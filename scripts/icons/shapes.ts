@@ -1,10 +1,8 @@
-import fs from 'node:fs';
-
 import type { Glyph } from 'fontkit';
 
 import { GLYPH_SIZE, GLYPH_TRANSFORM } from '@/catalog/glyphGeometry';
-import type { StrokeGlyph } from '@/catalog/types';
 
+import { readStrokeGlyph } from '../assets/buildGlyphs';
 import { getNotoFontFile, readFont } from '../assets/fontFiles';
 
 /** The side of the square in which each artwork is drawn. */
@@ -39,8 +37,7 @@ export function drawSerifCharacter(character: string, size: number, color: strin
 
 /** The outline is stroked as well as filled, so that thin strokes stay visible at icon size. */
 export function drawBrushCharacter(character: string, size: number, color: string): string {
-  const file = `node_modules/hanzi-writer-data/${character}.json`;
-  const { strokes } = JSON.parse(fs.readFileSync(file, 'utf8')) as StrokeGlyph;
+  const { strokes } = readStrokeGlyph(character)!;
   const paint = `fill="${color}" stroke="${color}" stroke-width="14" stroke-linejoin="round"`;
   return scaleAboutCenter(
     `<path d="${strokes.join('')}" transform="${GLYPH_TRANSFORM}" ${paint}/>`,
