@@ -1,22 +1,18 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToClock } from './subscribeToClock';
 
 const MINUTE_MS = 60_000;
-
-function subscribeToClock(onChange: () => void): () => void {
-  const intervalId = setInterval(onChange, MINUTE_MS);
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => {
-    clearInterval(intervalId);
-    subscription.remove();
-  };
-}
 
 function getCurrentMinute(): number {
   return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 }
 
+function subscribeToMinuteChange(listener: () => void): () => void {
+  return subscribeToClock(() => getCurrentMinute() + MINUTE_MS, listener);
+}
+
 /** Returns the timestamp at which this minute began, updated each minute and on foreground. */
 export function useCurrentMinute(): number {
-  return useSyncExternalStore(subscribeToClock, getCurrentMinute);
+  return useSyncExternalStore(subscribeToMinuteChange, getCurrentMinute);
 }

@@ -1,30 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { formatLocalDate, type LocalDate } from './localDate';
+import { subscribeToClock } from './subscribeToClock';
 
-function subscribeToDateChange(onChange: () => void): () => void {
-  let timeoutId: ReturnType<typeof setTimeout>;
-
-  function scheduleMidnightUpdate(): void {
-    const now = Date.now();
-    clearTimeout(timeoutId);
-    timeoutId = setTimeout(updateDate, startOfDay(addDays(now, 1)).getTime() - now);
-  }
-
-  function updateDate(): void {
-    onChange();
-    scheduleMidnightUpdate();
-  }
-
-  scheduleMidnightUpdate();
-  const subscription = AppState.addEventListener('change', updateDate);
-  return () => {
-    clearTimeout(timeoutId);
-    subscription.remove();
-  };
+function subscribeToDateChange(listener: () => void): () => void {
+  return subscribeToClock((now) => startOfDay(addDays(now, 1)).getTime(), listener);
 }
 
 function getToday(): LocalDate {
