@@ -1,20 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { backupServices } from './backupServices';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
+jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(),
+  File: jest.fn(),
+  Paths: { cache: 'file:///cache' },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const { pickFile, shareFile } = backupServices.textFiles;
 const FILE_SIZE = 100;
+let directory;
 let file;
+
+function joinUri(segments) {
+  return segments.map((segment) => segment.uri ?? segment).join('/');
+}
 
 beforeEach(() => {
   file = { size: FILE_SIZE, text: jest.fn(async () => '李'), write: jest.fn(), delete: jest.fn() };
-  File.mockImplementation((...segments) => Object.assign(file, { uri: segments.join('/') }));
+  directory = { exists: false, create: jest.fn(), delete: jest.fn() };
+  File.mockImplementation((...segments) => ({ ...file, uri: joinUri(segments) }));
+  Directory.mockImplementation((...segments) => ({ ...directory, uri: joinUri(segments) }));
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/a.txt' }] });
 });
 
@@ -26,7 +37,17 @@ test('shareFile writes the text to the cache and shares that file', async () => 
   await shareFile('backup.txt', '李');
 
   expect(file.write).toHaveBeenCalledWith('李');
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup.txt', { mimeType: 'text/plain' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/backup/backup.txt', {
+    mimeType: 'text/plain',
+  });
+});
+
+test('shareFile deletes the file of an earlier export', async () => {
+  directory.exists = true;
+
+  await shareFile('backup.txt', '李');
+
+  expect(directory.delete).toHaveBeenCalled();
 });
 
 test('pickFile reads a file of exactly the maximum size', async () => {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { BackupServices, PickedTextFile } from '../BackupServices';
@@ -26,8 +26,11 @@ async function pickFile(maxByteCount: number): Promise<PickedTextFile> {
 }
 
 async function shareFile(fileName: string, text: string): Promise<void> {
-  // The file stays in the cache: on Android, the receiving app may read it after shareAsync resolves.
-  const file = new File(Paths.cache, fileName);
+  // A file stays until the next call: on Android, the receiver may read it after shareAsync resolves.
+  const outputDirectory = new Directory(Paths.cache, 'backup');
+  if (outputDirectory.exists) outputDirectory.delete();
+  outputDirectory.create();
+  const file = new File(outputDirectory, fileName);
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/plain' });
 }
