@@ -1,4 +1,4 @@
-import { createContext, useCallback } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/platform/ServicesContext';
@@ -30,10 +30,7 @@ export function useSetting<Key extends SettingKey>(key: Key): Settings[Key] {
 
 export function useSetSetting(): <Key extends SettingKey>(key: Key, value: Settings[Key]) => void {
   const updateData = useUpdateUserData();
-  return useCallback(
-    (key, value) => void updateData((data, now) => setSetting(data, key, value, now)),
-    [updateData],
-  );
+  return (key, value) => void updateData((data, now) => setSetting(data, key, value, now));
 }
 
 /** Returns the `value` and `onChange` props of a control that edits the setting `key`. */
@@ -51,11 +48,8 @@ export function useDeleteWithUndo(): (
 ) => void {
   const { createId } = useServices();
   const updateData = useUpdateUserData();
-  return useCallback(
-    (kind, selectKeys) =>
-      void updateData((data, now) =>
-        deleteWithUndo(data, { id: createId(), kind, keys: selectKeys(data) }, now),
-      ),
-    [createId, updateData],
-  );
+  return (kind, selectKeys) =>
+    void updateData((data, now) =>
+      deleteWithUndo(data, { id: createId(), kind, keys: selectKeys(data) }, now),
+    );
 }

@@ -26,7 +26,6 @@ export function deleteWithUndo(
   }
   if (result === data) return data;
 
-  if (result === data) return data;
   const undoEntries = new Map(data.undoEntries).set(id, {
     id,
     kind,

@@ -87,15 +87,22 @@ test('an unreadable row is never overwritten or removed', async () => {
   expect(storage.rows.get(rowKey)).toBe('[{"id":"note-1","bo');
 });
 
-test('the valid records of a partly invalid row load', async () => {
-  const storage = await createStorageWithNotes([1]);
-  const rowKey = findNoteRowKey(storage);
-  storage.rows.set(rowKey, JSON.stringify([{ id: 7 }, ...JSON.parse(storage.rows.get(rowKey))]));
+describe('a row with one invalid record', () => {
+  let loadResult;
+  beforeEach(async () => {
+    const storage = await createStorageWithNotes([1]);
+    const rowKey = findNoteRowKey(storage);
+    storage.rows.set(rowKey, JSON.stringify([{ id: 7 }, ...JSON.parse(storage.rows.get(rowKey))]));
+    loadResult = await loadUserData(storage);
+  });
 
-  const { data, hasUnreadableData } = await loadUserData(storage);
+  test('loads its valid records', () => {
+    expect([...loadResult.data.notes.keys()]).toEqual(['note-1']);
+  });
 
-  expect([...data.notes.keys()]).toEqual(['note-1']);
-  expect(hasUnreadableData).toBe(true);
+  test('is reported as unreadable', () => {
+    expect(loadResult.hasUnreadableData).toBe(true);
+  });
 });
 
 test('a setting outside its range falls back to the default', async () => {

@@ -1,7 +1,5 @@
 import * as z from 'zod/mini';
 
-import type { Collection } from '../records';
-
 /*
  * Each collection is split into shards, and each shard is one storage row. A save writes the
  * changed shards under new keys and then replaces the manifest, which lists the current rows. That
@@ -22,8 +20,8 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export interface RowAddress {
   version: number;
-  /** A string, because a row of an earlier version may name a collection that no longer exists. */
-  collection: Collection | (string & {});
+  /** A row of an earlier version may name a collection that no longer exists. */
+  collection: string;
   shardIndex: number;
   revision: number;
 }
