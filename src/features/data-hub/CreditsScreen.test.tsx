@@ -12,11 +12,19 @@ test('the credits show the version of the app', async () => {
   expect(screen.getByText('Version 2.3.4')).toBeVisible();
 });
 
-test('the credits name the licences of the English and stroke data', async () => {
+test.each([
+  ['English data', /CC-CEDICTEnglish meanings[^.]+\.CC BY-SA 4\.0/],
+  ['stroke data', /Arphic Public License© 1999 Arphic Technology/],
+])('the %s is credited with its licence', async (_name, expectedPattern) => {
   await renderApp({ path: 'credits' });
 
-  expect(screen.getByText('CC BY-SA 4.0')).toBeVisible();
-  expect(screen.getByText('Arphic Public License')).toBeVisible();
+  expect(screen.root).toHaveTextContent(expectedPattern);
+});
+
+test('a collapsed group shows its most cited sources', async () => {
+  await renderApp({ path: 'credits' });
+
+  expect(screen.getByText(SOURCES.tongzhi.title.en)).toBeVisible();
 });
 
 test('the expanded groups list each source', async () => {
@@ -37,4 +45,12 @@ test('a licence row opens the full text', async () => {
   await user.press(await screen.findByLabelText('SIL Open Font License (OFL)'));
 
   expect(screen.getByText(/PERMISSION & CONDITIONS/)).toBeVisible();
+});
+
+test('the licence of a library includes its copyright notice', async () => {
+  const { user } = await renderApp({ path: 'credits' });
+
+  await user.press(await screen.findByLabelText('ISC License'));
+
+  expect(screen.getByText(/Copyright .* Mike Bostock/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { getContentLanguage, useReadingPreferences } from '@/user-data/readingPr
 
 const COLLAPSED_SOURCE_COUNT = 5;
 
-/** The cited works that have `licence`. */
+/** The works that have `licence`, most cited first. */
 export function SourceGroup({ licence }: { licence: SourceLicence }): ReactElement | null {
   const { t } = useTranslation(['dataHub', 'vocabulary']);
   const { uiLanguage, script } = useReadingPreferences();
@@ -39,7 +39,7 @@ export function SourceGroup({ licence }: { licence: SourceLicence }): ReactEleme
         <Button
           variant="text"
           label={t('credits.showAll', { count: sources.length })}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => startTransition(() => setIsExpanded(true))}
         />
       )}
     </RowGroup>
