@@ -2,6 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { formatBackup } from '@/features/data-hub/domain/formatBackup';
 import { parseBackup } from '@/features/data-hub/domain/parseBackup';
+import { MANIFEST_KEY } from '@/user-data/persistence/storageLayout';
 import { recordRead } from '@/user-data/reads';
 import { readBackupFixture } from '@dev/fixtures/readBackupFixture';
 import { addProfileRecords, USER_PROFILES } from '@dev/fixtures/userProfiles';
@@ -27,6 +28,8 @@ function addReads(data, now) {
     ['陈', 0.2],
     ['欧阳', 0.5],
     ['陈', 1],
+    ['赵', 1.4],
+    ['司马', 1.7],
     ['林', 12.3],
     ['黄', 20.1],
     ['曾', 70.6],
@@ -57,6 +60,37 @@ function scrollToCredits(page, t) {
   return page.getByRole('button', { name: t('dataHub:credits.title') }).scrollIntoViewIfNeeded();
 }
 
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function simulateFullStorage(page) {
+  return page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Simulated full storage');
+    };
+  });
+}
+
+/** Also sets the device language to that of `t`, which applies when the settings cannot be read. */
+async function reloadApp(page, t) {
+  await page.addInitScript(
+    (language) => Object.defineProperty(navigator, 'languages', { value: [language] }),
+    t('common:appName', { returnDetails: true }).usedLng,
+  );
+  await page.reload();
+  await page.getByRole('button').first().waitFor();
+}
+
+function createManifestScene(manifestText) {
+  return {
+    prepareScene: async (page, t) => {
+      await page.evaluate((row) => localStorage.setItem(...row), [MANIFEST_KEY, manifestText]);
+      await reloadApp(page, t);
+    },
+  };
+}
+
 defineScenes({
   'data-hub': DATA_HUB,
   'data-hub-empty': { path: 'data', prepareScene: scrollToCredits },
@@ -72,8 +106,7 @@ defineScenes({
   },
   'data-hub-clear': {
     ...DATA_HUB,
-    prepareScene: (page, t) =>
-      page.getByRole('button', { name: t('dataHub:clear.progress.label') }).click(),
+    prepareScene: (page, t) => pressButton(page, t('dataHub:clear.progress.label')),
   },
   'import-summary': createImportScene(BACKUP),
   'import-list-limit': {
@@ -87,11 +120,7 @@ defineScenes({
   'import-unsaved': {
     ...DATA_HUB,
     prepareScene: async (page, t) => {
-      await page.evaluate(() => {
-        Storage.prototype.setItem = () => {
-          throw new Error('Simulated full storage');
-        };
-      });
+      await simulateFullStorage(page);
       await importText(page, t, BACKUP);
     },
   },
@@ -102,5 +131,28 @@ defineScenes({
     path: 'credits',
     prepareScene: (page, t) =>
       page.getByText(t('dataHub:credits.factsOnlyFootnote')).scrollIntoViewIfNeeded(),
+  },
+  'credits-licence': { path: 'credits', prepareScene: (page) => pressButton(page, 'MIT License') },
+  'storage-unreadable': createManifestScene('{'),
+  'storage-newer': createManifestScene(
+    '{"version":99,"revision":1,"rowKeys":[],"unreadableKeys":[]}',
+  ),
+  'storage-read-error': {
+    prepareScene: async (page, t) => {
+      await page.addInitScript(() => {
+        Storage.prototype.getItem = () => {
+          throw new Error('Simulated read failure');
+        };
+      });
+      await reloadApp(page, t);
+    },
+  },
+  'storage-write-error': {
+    ...DATA_HUB,
+    prepareScene: async (page, t) => {
+      await simulateFullStorage(page);
+      await pressButton(page, t('dataHub:clear.notes.label'));
+      await pressButton(page, t('dataHub:clear.confirm'));
+    },
   },
 });

@@ -59,9 +59,13 @@ export function listFavouriteLists(
   }));
 }
 
-export function canCreateList({ lists }: Pick<UserData, 'lists'>): boolean {
-  const listCount = lists.size + 1;
-  return listCount < MAX_LIST_COUNT;
+/** Includes the default list, which has no record. */
+export function countLists({ lists }: Pick<UserData, 'lists'>): number {
+  return lists.size + 1;
+}
+
+export function canCreateList(data: Pick<UserData, 'lists'>): boolean {
+  return countLists(data) < MAX_LIST_COUNT;
 }
 
 export function validateListName(

@@ -14,6 +14,7 @@ export interface UserDataState {
   /** False for a store that never writes. */
   isPersistent: boolean;
   hasWriteError: boolean;
+  isWriteErrorToastHidden: boolean;
   /** A condition found at start-up that the user has not acknowledged. */
   loadWarning: 'unreadable' | 'savingDisabled' | null;
   /** Applies `update` at once and saves the result atomically. Resolves to false if the save fails. */
@@ -39,7 +40,9 @@ function createUserDataStore(
         () => true,
         () => false,
       );
-      setState({ hasWriteError: !isSaved });
+      const hasWriteError = !isSaved;
+      // Each setState runs the selector of each mounted component.
+      if (hasWriteError !== getState().hasWriteError) setState({ hasWriteError });
       return isSaved;
     }
 
@@ -52,6 +55,7 @@ function createUserDataStore(
       ...initialState,
       isPersistent: writeData !== null,
       hasWriteError: false,
+      isWriteErrorToastHidden: false,
       saveChanges,
       updateData: (update) => {
         setState({ data: update(getState().data, Date.now()) });

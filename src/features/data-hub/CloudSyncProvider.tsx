@@ -1,5 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { useServices } from '@/platform/ServicesContext';
 import { useIsOnline } from '@/platform/useIsOnline';
@@ -32,16 +32,15 @@ export function CloudSyncProvider({ children }: { children: ReactNode }): ReactE
     staleTime: 0,
     refetchInterval: POLL_INTERVAL_MS,
   });
-  const requestSync = useCallback(() => void refetch(), [refetch]);
 
   useEffect(() => {
     if (!canSync) return undefined;
-    const unsubscribe = subscribeToSyncTriggers(store, requestSync);
+    const unsubscribe = subscribeToSyncTriggers(store, () => void refetch());
     return () => {
       unsubscribe();
       void queryClient.cancelQueries({ queryKey: QUERY_KEY });
     };
-  }, [canSync, store, requestSync, queryClient]);
+  }, [canSync, store, refetch, queryClient]);
 
   function getStatus(): SyncStatus {
     if (!syncStore) return 'unsupported';
@@ -52,10 +51,11 @@ export function CloudSyncProvider({ children }: { children: ReactNode }): ReactE
     return error instanceof UnreadableShardError ? 'unreadable' : 'offline';
   }
 
-  const status = getStatus();
-  const cloudSync = useMemo(
-    () => ({ isEnabled, status, syncedAt: dataUpdatedAt, requestSync }),
-    [isEnabled, status, dataUpdatedAt, requestSync],
-  );
+  const cloudSync = {
+    isEnabled,
+    status: getStatus(),
+    syncedAt: dataUpdatedAt,
+    requestSync: (): void => void refetch(),
+  };
   return <CloudSyncContext value={cloudSync}>{children}</CloudSyncContext>;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { CONTENT_COLLECTIONS } from '@/user-data/records';
 import { getSetting } from '@/user-data/userData';
@@ -21,6 +22,16 @@ async function listEmptyCollections({ readStoredData }) {
   return CONTENT_COLLECTIONS.filter((name) => data[name].size === 0);
 }
 
+test('the overview says when it excludes data that could not be opened', async () => {
+  const { user, services, relaunchApp } = await renderApp();
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(new Error('Read failure'));
+  await relaunchApp({ path: 'data' });
+
+  await user.press(screen.getByRole('button', { name: 'Continue without saving' }));
+
+  expect(await screen.findByText(/not counted here or included in a backup/)).toBeVisible();
+});
+
 describe('export', () => {
   test('names the file after the local date', async () => {
     const app = await renderApp({ path: 'data', now: '2027-03-01T23:30' });
@@ -30,6 +41,18 @@ describe('export', () => {
     expect(app.services.textFiles.shareFile.mock.lastCall[0]).toBe(
       'xingyuan-backup-2027-03-01.txt',
     );
+  });
+
+  test('is disabled before it writes the file', async () => {
+    const app = await renderApp({ path: 'data' });
+    let disabledButton = null;
+    app.services.textFiles.shareFile.mockImplementation(async () => {
+      disabledButton = screen.queryByRole('button', { name: 'Export backup', disabled: true });
+    });
+
+    await exportText(app);
+
+    expect(disabledButton).not.toBeNull();
   });
 
   test('reports a failure', async () => {
@@ -47,6 +70,24 @@ describe('import', () => {
     await importText(await renderApp({ path: 'data' }), BACKUP);
 
     expect(await screen.findByText('25 added')).toBeVisible();
+  });
+
+  test('announces its result', async () => {
+    await importText(await renderApp({ path: 'data' }), BACKUP);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('Import complete'),
+    );
+  });
+
+  test('offers another file after a failure', async () => {
+    const app = await renderApp({ path: 'data' });
+    await importText(app, 'Shopping list');
+    app.services.textFiles.pickFile.mockResolvedValueOnce({ status: 'read', text: BACKUP });
+
+    await app.user.press(await screen.findByRole('button', { name: 'Choose another file' }));
+
+    expect(await screen.findByRole('heading', { name: 'Import complete' })).toBeVisible();
   });
 
   test('says when the backup adds nothing', async () => {
@@ -104,10 +145,20 @@ describe('import', () => {
       expect(await screen.findByRole('heading', { name: 'Imported, but not saved' })).toBeVisible();
     });
 
-    test.each(['Save again', 'Retry'])('completes after a successful "%s"', async (name) => {
+    test('shows no toast over the sheet', () => {
+      expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    });
+
+    test('shows the toast after the sheet closes', async () => {
+      await app.user.press(await screen.findByRole('button', { name: 'Close' }));
+
+      expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+    });
+
+    test('completes after a successful "Save again"', async () => {
       app.services.storage.remainingWriteCount = Infinity;
 
-      await app.user.press(await screen.findByRole('button', { name }));
+      await app.user.press(await screen.findByRole('button', { name: 'Save again' }));
 
       expect(await screen.findByRole('heading', { name: 'Import complete' })).toBeVisible();
       expect(await listEmptyCollections(app)).toEqual([]);

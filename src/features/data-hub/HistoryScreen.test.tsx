@@ -31,8 +31,8 @@ test('reads are grouped by local day, most recent first', async () => {
   expect(dayHeadings.map(({ children }) => children.join(''))).toEqual([
     'Today',
     'Yesterday',
-    'Sat, Jan 2',
-    'Thu, Dec 31, 2026',
+    'Sat 2 Jan',
+    'Thu, 31 Dec 2026',
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design-system/components/Button';
@@ -17,8 +17,10 @@ import { groupReadsByDay } from './domain/groupReadsByDay';
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { t } = useTranslation('dataHub');
   const [isConfirming, setIsConfirming] = useState(false);
-  const reads = useUserData((data) => data.reads);
-  const days = useMemo(() => groupReadsByDay(reads), [reads]);
+  // Opening a surname records a read, which must not delay the first frame of its page.
+  const reads = useDeferredValue(useUserData((data) => data.reads));
+  const canRenderList = useDeferredValue(true, false);
+  const days = groupReadsByDay(reads);
   const hasReads = reads.size > 0;
   const subtitle = [
     t('history.readCount', { count: reads.size }),
@@ -44,7 +46,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       }
     >
       {hasReads ? (
-        <HistoryList days={days} />
+        canRenderList && <HistoryList days={days} />
       ) : (
         <ScrollContent>
           <StateMessage

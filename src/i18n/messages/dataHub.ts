@@ -6,7 +6,13 @@ export const dataHub = defineMessages({
   en: {
     title: 'Data Hub',
     subtitle: 'History, backup and sync',
-    overview: { title: 'On this device', known: 'Known', privacy: 'No account, no tracking.' },
+    overview: {
+      title: 'On this device',
+      known: 'Known',
+      privacy: 'No account, no tracking.',
+      savingDisabled:
+        'Your saved data could not be opened, so it is not counted here or included in a backup.',
+    },
     collection: {
       settings: 'Settings',
       reads: 'Reads',
@@ -20,12 +26,13 @@ export const dataHub = defineMessages({
     },
     history: {
       title: 'History',
+      hint: 'The surnames you have read, by day',
       today: 'Today',
       yesterday: 'Yesterday',
-      readCount_one: '{{count}} read',
-      readCount_other: '{{count}} reads',
-      dayCount_one: '{{count}} day',
-      dayCount_other: '{{count}} days',
+      readCount_one: '{{count, number}} read',
+      readCount_other: '{{count, number}} reads',
+      dayCount_one: '{{count, number}} day',
+      dayCount_other: '{{count, number}} days',
       emptyTitle: 'Your history starts here',
       emptyMessage: 'Each surname you open is listed by day, so you can find it again.',
       browse: 'Browse surnames',
@@ -35,7 +42,7 @@ export const dataHub = defineMessages({
       export: 'Export backup',
       exportHint: 'Save or send your data as one file',
       exporting: 'Preparing the file…',
-      exportFailed: 'The backup could not be exported. Check that the phone has free space.',
+      exportFailed: 'The backup could not be exported. Free some space on the phone and try again.',
       import: 'Import backup',
       importHint: 'Merge a file with what is here',
       importing: 'Reading the file…',
@@ -64,9 +71,9 @@ export const dataHub = defineMessages({
       title: 'Clear data',
       confirm: 'Clear',
       empty: 'Nothing to clear',
-      message: '{{effect}} You can undo this for {{seconds}} seconds.',
+      message: '{{effect}}\nYou can undo this for {{seconds}} seconds.',
       syncedMessage:
-        '{{effect}} This also applies to your synced devices. You can undo it for {{seconds}} seconds.',
+        '{{effect}} This also applies to your synced devices.\nYou can undo it for {{seconds}} seconds.',
       history: {
         label: 'Clear history',
         question: 'Clear your history?',
@@ -89,7 +96,12 @@ export const dataHub = defineMessages({
   'zh-Hans': {
     title: '数据中心',
     subtitle: '记录、备份与同步',
-    overview: { title: '本机数据', known: '已认识', privacy: '无需账号，没有追踪。' },
+    overview: {
+      title: '本机数据',
+      known: '已认识',
+      privacy: '无需账号，没有追踪。',
+      savingDisabled: '原有数据未能打开，因此没有计入这里，也不会包含在备份中。',
+    },
     collection: {
       settings: '设置',
       reads: '阅读',
@@ -103,12 +115,13 @@ export const dataHub = defineMessages({
     },
     history: {
       title: '阅读记录',
+      hint: '按日期查看读过的姓氏',
       today: '今天',
       yesterday: '昨天',
-      readCount_other: '阅读 {{count}} 次',
-      dayCount_other: '共 {{count}} 天',
+      readCount_other: '阅读 {{count, number}} 次',
+      dayCount_other: '共 {{count, number}} 天',
       emptyTitle: '还没有阅读记录',
-      emptyMessage: '打开过的姓氏会按日期列在这里，方便再次查找。',
+      emptyMessage: '打开过的姓氏会按日期列在这里。',
       browse: '浏览姓氏',
     },
     backup: {
@@ -116,7 +129,7 @@ export const dataHub = defineMessages({
       export: '导出备份',
       exportHint: '把数据存成一个文件，保存或发送',
       exporting: '正在生成文件…',
-      exportFailed: '备份未能导出，请检查手机是否有可用空间。',
+      exportFailed: '备份未能导出，请腾出手机空间后再试。',
       import: '导入备份',
       importHint: '把备份文件与本机数据合并',
       importing: '正在读取文件…',
@@ -169,7 +182,12 @@ export const dataHub = defineMessages({
   'zh-Hant': {
     title: '資料中心',
     subtitle: '紀錄、備份與同步',
-    overview: { title: '本機資料', known: '已認識', privacy: '不需帳號，沒有追蹤。' },
+    overview: {
+      title: '本機資料',
+      known: '已認識',
+      privacy: '不需帳號，沒有追蹤。',
+      savingDisabled: '原有資料未能開啟，因此沒有計入這裡，也不會包含在備份中。',
+    },
     collection: {
       settings: '設定',
       reads: '閱讀',
@@ -183,12 +201,13 @@ export const dataHub = defineMessages({
     },
     history: {
       title: '閱讀紀錄',
+      hint: '依日期查看讀過的姓氏',
       today: '今天',
       yesterday: '昨天',
-      readCount_other: '閱讀 {{count}} 次',
-      dayCount_other: '共 {{count}} 天',
+      readCount_other: '閱讀 {{count, number}} 次',
+      dayCount_other: '共 {{count, number}} 天',
       emptyTitle: '還沒有閱讀紀錄',
-      emptyMessage: '開啟過的姓氏會依日期列在這裡，方便再次查閱。',
+      emptyMessage: '開啟過的姓氏會依日期列在這裡。',
       browse: '瀏覽姓氏',
     },
     backup: {
@@ -196,7 +215,7 @@ export const dataHub = defineMessages({
       export: '匯出備份',
       exportHint: '把資料存成一個檔案，儲存或傳送',
       exporting: '正在產生檔案…',
-      exportFailed: '無法匯出備份，請檢查手機是否有可用空間。',
+      exportFailed: '無法匯出備份，請騰出手機空間後再試。',
       import: '匯入備份',
       importHint: '把備份檔與本機資料合併',
       importing: '正在讀取檔案…',

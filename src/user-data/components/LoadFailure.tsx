@@ -14,12 +14,13 @@ interface LoadFailureProps {
 
 export function LoadFailure({ error, onRetry, onContinue }: LoadFailureProps): ReactElement {
   const { t } = useTranslation('common');
+  const isNewerVersion = error instanceof NewerVersionError;
   return (
     <FatalErrorScreen
       title={t('storage.loadFailedTitle')}
-      message={t(error instanceof NewerVersionError ? 'storage.newerVersion' : 'storage.readError')}
+      message={t(isNewerVersion ? 'storage.newerVersion' : 'storage.readError')}
     >
-      <Button label={t('retry')} icon="refresh" onPress={onRetry} />
+      {!isNewerVersion && <Button label={t('retry')} icon="refresh" onPress={onRetry} />}
       <Button variant="secondary" label={t('storage.continueWithoutSaving')} onPress={onContinue} />
     </FatalErrorScreen>
   );

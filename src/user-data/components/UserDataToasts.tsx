@@ -10,7 +10,10 @@ import { UndoToast } from './UndoToast';
 export function UserDataToasts(): ReactElement {
   const { t } = useTranslation('common');
   const store = useUserDataStore();
-  const hasWriteError = useStore(store, (state) => state.hasWriteError);
+  const isWriteErrorVisible = useStore(
+    store,
+    (state) => state.hasWriteError && !state.isWriteErrorToastHidden,
+  );
   const loadWarning = useStore(store, (state) => state.loadWarning);
   const undoEntries = useUserData((data) => data.undoEntries);
   const { saveChanges, dismissLoadWarning } = store.getState();
@@ -23,7 +26,7 @@ export function UserDataToasts(): ReactElement {
           action={{ label: t('storage.acknowledge'), onPress: dismissLoadWarning }}
         />
       )}
-      {hasWriteError && (
+      {isWriteErrorVisible && (
         <Toast
           message={t('storage.writeFailed')}
           action={{ label: t('retry'), onPress: saveChanges }}

@@ -1,42 +1,48 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionRow } from '@/design-system/components/ActionRow';
 import { RowGroup } from '@/design-system/components/RowGroup';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useShowToast } from '@/design-system/toast/ToastContext';
 import { useServices } from '@/platform/ServicesContext';
 import { useUserDataStore } from '@/user-data/hooks';
 
 import { ImportOutcomeSheet } from './ImportOutcomeSheet';
 import { formatBackup, formatBackupFileName } from '../domain/formatBackup';
-import { importBackup } from '../importBackup';
+import { importBackup, type ImportOutcome } from '../importBackup';
 
 export function BackupGroup(): ReactElement {
-  const { t } = useTranslation(['dataHub', 'common']);
+  const { t } = useTranslation('dataHub');
   const { appInfo, textFiles } = useServices();
   const store = useUserDataStore();
   const showToast = useShowToast();
-  const [isOutcomeOpen, setIsOutcomeOpen] = useState(false);
+  const outcomeSheet = useSheetSelection<ImportOutcome>();
 
   const exportMutation = useMutation({
-    mutationFn: () => {
+    mutationFn: async () => {
+      // Formatting blocks the thread. The rows must be disabled first, or a second tap is queued.
+      await new Promise((resolve) => setTimeout(resolve, 0));
       const now = Date.now();
       const text = formatBackup(store.getState().data, appInfo.version, now);
-      return textFiles.shareFile(formatBackupFileName(now), text);
+      await textFiles.shareFile(formatBackupFileName(now), text);
     },
-    onError: (): void =>
-      showToast({
-        message: t('backup.exportFailed'),
-        action: { label: t('common:retry'), onPress: () => exportMutation.mutate() },
-      }),
+    onError: () => showToast({ message: t('backup.exportFailed') }),
   });
   const importMutation = useMutation({
     mutationFn: () => importBackup(textFiles.pickFile, store),
-    onSuccess: (outcome) => setIsOutcomeOpen(outcome !== null),
+    onSuccess: (outcome) => {
+      if (outcome) outcomeSheet.openSheet(outcome);
+    },
   });
   const isBusy = exportMutation.isPending || importMutation.isPending;
+
+  function importAnotherFile(): void {
+    outcomeSheet.closeSheet();
+    importMutation.mutate();
+  }
 
   return (
     <View>
@@ -58,11 +64,12 @@ export function BackupGroup(): ReactElement {
           onPress={() => importMutation.mutate()}
         />
       </RowGroup>
-      {importMutation.data && (
+      {outcomeSheet.selection && (
         <ImportOutcomeSheet
-          outcome={importMutation.data}
-          isOpen={isOutcomeOpen}
-          onClose={() => setIsOutcomeOpen(false)}
+          outcome={outcomeSheet.selection}
+          isOpen={outcomeSheet.isOpen}
+          onClose={outcomeSheet.closeSheet}
+          onChooseAnotherFile={importAnotherFile}
         />
       )}
     </View>

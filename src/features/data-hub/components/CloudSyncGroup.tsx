@@ -6,12 +6,14 @@ import { RowGroup } from '@/design-system/components/RowGroup';
 import { SwitchRow } from '@/design-system/components/SwitchRow';
 import { useIsOnline } from '@/platform/useIsOnline';
 import { useSetSetting } from '@/user-data/hooks';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { formatTime } from '../domain/formatTime';
 import { useCloudSync } from '../sync/CloudSyncContext';
 
 export function CloudSyncGroup(): ReactElement {
-  const { t, i18n } = useTranslation(['dataHub', 'common']);
+  const { t } = useTranslation(['dataHub', 'common']);
+  const { uiLanguage } = useReadingPreferences();
   const { isEnabled, status, syncedAt, requestSync } = useCloudSync();
   const saveSetting = useSetSetting();
   const isOnline = useIsOnline();
@@ -19,7 +21,7 @@ export function CloudSyncGroup(): ReactElement {
   const description =
     status === 'offline' || (status === 'off' && !isOnline)
       ? t('common:unavailableOffline')
-      : t(`sync.status.${status}`, { time: formatTime(syncedAt, i18n.language) });
+      : t(`sync.status.${status}`, { time: formatTime(syncedAt, uiLanguage) });
 
   return (
     <RowGroup title={t('sync.title')} footnote={hasFailed ? t('sync.failureFootnote') : undefined}>

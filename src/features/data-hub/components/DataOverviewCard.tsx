@@ -1,30 +1,29 @@
 import { clsx } from 'clsx';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { listFavouriteSurnameIds } from '@/user-data/favourites';
-import { useUserData } from '@/user-data/hooks';
+import { useUserData, useUserDataStore } from '@/user-data/hooks';
 import { countKnownSurnames } from '@/user-data/progress';
 
 export function DataOverviewCard(): ReactElement {
   const { t, i18n } = useTranslation('dataHub');
   const isCompact = useIsCompact();
+  const isPersistent = useStore(useUserDataStore(), (state) => state.isPersistent);
   const favourites = useUserData((data) => data.favourites);
-  const favouriteCount = useMemo(
-    () => listFavouriteSurnameIds(favourites.values()).length,
-    [favourites],
-  );
+  const favouriteCount = listFavouriteSurnameIds(favourites.values()).length;
   const noteCount = useUserData((data) => data.notes.size);
-  const knownCount = useUserData((data) => countKnownSurnames(data.progress));
+  const progress = useUserData((data) => data.progress);
   const readCount = useUserData((data) => data.reads.size);
   const totals = [
     { label: t('collection.favourites'), count: favouriteCount },
     { label: t('collection.notes'), count: noteCount },
-    { label: t('overview.known'), count: knownCount },
+    { label: t('overview.known'), count: countKnownSurnames(progress) },
     { label: t('collection.reads'), count: readCount },
   ];
 
@@ -46,9 +45,13 @@ export function DataOverviewCard(): ReactElement {
         ))}
       </View>
       <View className="flex-row items-center gap-2 border-t border-featureOutline pt-3">
-        <Icon name="lock-closed-outline" size="small" color="onFeatureMuted" />
+        <Icon
+          name={isPersistent ? 'lock-closed-outline' : 'warning-outline'}
+          size="small"
+          color="onFeatureMuted"
+        />
         <AppText variant="label" color="onFeatureMuted" className="flex-1">
-          {t('overview.privacy')}
+          {t(isPersistent ? 'overview.privacy' : 'overview.savingDisabled')}
         </AppText>
       </View>
     </View>

@@ -1,74 +1,72 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SurnameRow } from '@/catalog/components/SurnameRow';
-import { getSurname } from '@/catalog/surnames';
-import { AppText } from '@/design-system/components/AppText';
 import { Overline } from '@/design-system/components/Overline';
 import { VirtualList } from '@/design-system/components/VirtualList';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import type { LocalDate } from '@/platform/localDate';
 import { useToday } from '@/platform/useToday';
-import { useOpenDetail } from '@/routes/useOpenDetail';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { HistoryEntryRow } from './HistoryEntryRow';
 import { formatHistoryDate } from '../domain/formatHistoryDate';
-import { formatTime } from '../domain/formatTime';
 import type { HistoryDay, HistoryEntry } from '../domain/groupReadsByDay';
 
-type HistoryRow =
+const GRID_COLUMN_COUNTS = { portrait: 2, landscape: 3 };
+
+type HistoryItem =
   | { type: 'date'; key: string; date: LocalDate }
   | { type: 'entry'; key: string; entry: HistoryEntry; isFirst: boolean; isLast: boolean };
 
-function listRows({ date, entries }: HistoryDay): HistoryRow[] {
-  const entryRows = entries.map((entry, index): HistoryRow => ({
+function listItems({ date, entries }: HistoryDay): HistoryItem[] {
+  const entryItems = entries.map((entry, index): HistoryItem => ({
     type: 'entry',
     key: `${date}:${entry.surnameId}`,
     entry,
     isFirst: index === 0,
     isLast: index === entries.length - 1,
   }));
-  return [{ type: 'date', key: date, date }, ...entryRows];
+  return [{ type: 'date', key: date, date }, ...entryItems];
 }
 
+/** The entries of a day are one card on a phone, and a grid of cards in a wide window. */
 export function HistoryList({ days }: { days: readonly HistoryDay[] }): ReactElement {
-  const { t, i18n } = useTranslation('dataHub');
+  const { t } = useTranslation('dataHub');
+  const { uiLanguage } = useReadingPreferences();
+  const { isWide, isLandscape } = useWindowLayout();
   const today = useToday();
-  const openDetail = useOpenDetail();
-  const rows = useMemo(() => days.flatMap(listRows), [days]);
+  const columnCount = isWide ? GRID_COLUMN_COUNTS[isLandscape ? 'landscape' : 'portrait'] : 1;
 
-  function renderRow({ item: row, index }: { item: HistoryRow; index: number }): ReactElement {
-    if (row.type === 'date') {
+  function renderItem({ item, index }: { item: HistoryItem; index: number }): ReactElement {
+    if (item.type === 'date') {
       return (
         <View className={index === 0 ? 'pb-2' : 'pb-2 pt-5'}>
-          <Overline title={formatHistoryDate(i18n, row.date, today)} />
+          <Overline title={formatHistoryDate(t, uiLanguage, item.date, today)} />
         </View>
       );
     }
-    const { surnameId, lastReadAt, readCount } = row.entry;
-    const time = formatTime(lastReadAt, i18n.language);
-    const description =
-      readCount === 1 ? time : `${time} · ${t('history.readCount', { count: readCount })}`;
-    return (
-      <SurnameRow
-        surname={getSurname(surnameId)}
-        isFirst={row.isFirst}
-        isLast={row.isLast}
-        accessibilityHint={description}
-        onPress={openDetail}
-      >
-        <AppText variant="label" color="foregroundMuted">
-          {description}
-        </AppText>
-      </SurnameRow>
+    return isWide ? (
+      <View className="p-1">
+        <HistoryEntryRow {...item.entry} isFirst isLast />
+      </View>
+    ) : (
+      <HistoryEntryRow {...item.entry} isFirst={item.isFirst} isLast={item.isLast} />
     );
   }
 
   return (
     <VirtualList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
+      key={columnCount}
+      isWide={isWide}
+      numColumns={columnCount}
+      data={days.flatMap(listItems)}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      overrideItemLayout={(layout, { type }) => {
+        layout.span = type === 'date' ? columnCount : 1;
+      }}
     />
   );
 }

@@ -11,7 +11,7 @@ import type { CollectionChange, ImportSummary } from '../domain/summarizeImport'
 
 export function ImportSummaryTable({ summary }: { summary: ImportSummary }): ReactElement | null {
   const { t } = useTranslation('dataHub');
-  const { changes, listCount, exceedsListLimit } = summary;
+  const { changes, listCount } = summary;
   if (changes.length === 0) return null;
 
   function formatChange({ addedCount, updatedCount }: CollectionChange): string {
@@ -25,7 +25,7 @@ export function ImportSummaryTable({ summary }: { summary: ImportSummary }): Rea
 
   return (
     <>
-      {exceedsListLimit && (
+      {listCount > MAX_LIST_COUNT && (
         <Callout title={t('import.listLimitTitle', { count: listCount })}>
           <AppText variant="label" color="foregroundMuted">
             {t('import.listLimitMessage', { limit: MAX_LIST_COUNT })}

@@ -102,7 +102,9 @@ test.each([
 
 test.each([
   ['not a record', { cause: 'syntax' }],
-  ['notes {"id":"a","surn', { cause: 'syntax' }],
+  ['marks {"lineNumber":,"updatedAt":1}', { cause: 'syntax' }],
+  ['notes {"id":"a","surn', { cause: 'splitLine' }],
+  ['marks {“lineNumber”:1,"updatedAt":1}', { cause: 'curlyQuotes' }],
   ['photos {"id":"a"}', { cause: 'unknownRecord' }],
   ['constructor {}', { cause: 'unknownRecord' }],
   ['notes null', { cause: 'unknownRecord' }],
@@ -161,7 +163,20 @@ test('a newer format version is rejected before its records are read', () => {
   expect(parseBackup('xingyuan-backup {"version":99}\nnew syntax').error.kind).toBe('newerVersion');
 });
 
-test.each(['', 'name,note\n李,text', '{"version":1}', '\uFFFDPNG\r\n'])(
+test.each([
+  ['an empty file', '', { kind: 'empty' }],
+  ['UTF-16LE', Buffer.from(`\uFEFF${BACKUP}`, 'utf16le').toString(), { kind: 'utf16' }],
+  ['UTF-16BE', Buffer.from(`\uFEFF${BACKUP}`, 'utf16le').swap16().toString(), { kind: 'utf16' }],
+  ['RTF', `{\\rtf1\\ansi\n\\f0 ${BACKUP.replace(/[{}\\\n]/g, '\\$&')}}`, { kind: 'richText' }],
+  ['HTML', `<!DOCTYPE html>\n<pre>${BACKUP}</pre>`, { kind: 'richText' }],
+  ['a greeting', `Hello,\n${BACKUP}`, { cause: 'textBeforeHeader', lineNumber: 1 }],
+  ['a quoted reply', BACKUP.replace(/^/gm, '> '), { cause: 'textBeforeHeader', lineNumber: 1 }],
+  ['a wrapped header', BACKUP.replace(' ', '\n'), { cause: 'splitLine', lineNumber: 1 }],
+])('the error for %s names its cause', (_name, text, expectedError) => {
+  expect(parseBackup(text).error).toMatchObject(expectedError);
+});
+
+test.each(['name,note\n李,text', '{"version":1}', '\uFFFDPNG\r\n'])(
   '%j is not a backup',
   (text) => {
     expect(parseBackup(text).error.kind).toBe('notBackup');

@@ -8,12 +8,13 @@ import { createEmptyUserData, type MutableUserData, type UserData } from '@/user
 import { FOOTER_TYPE, HEADER_TYPE } from './backupFormat';
 
 type LineError =
-  | { cause: 'syntax' | 'encoding' | 'unknownRecord' | 'duplicate' | 'textAfterEnd' }
+  | { cause: 'syntax' | 'splitLine' | 'curlyQuotes' | 'encoding' }
+  | { cause: 'unknownRecord' | 'duplicate' | 'textBeforeHeader' | 'textAfterEnd' }
   | { cause: 'invalidField'; fieldPath: string }
   | { cause: 'recordCount'; expectedCount: number; actualCount: number };
 
 export type BackupError =
-  | { kind: 'notBackup' | 'newerVersion' | 'truncated' }
+  | { kind: 'empty' | 'utf16' | 'richText' | 'notBackup' | 'newerVersion' | 'truncated' }
   | ({ kind: 'invalidLine'; lineNumber: number } & LineError);
 
 export type BackupParseResult =
@@ -30,6 +31,11 @@ const NO_BREAK_SPACE = '\u00A0';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const RECORD_TYPES: readonly string[] = CONTENT_COLLECTIONS;
 const LINE_TYPES = [HEADER_TYPE, ...RECORD_TYPES, FOOTER_TYPE];
+/** Android decodes each file as UTF-8, which leaves a NUL between the ASCII characters of UTF-16. */
+const UTF_16_HEADER_TYPE = [...HEADER_TYPE].join('\0');
+/** The start of an RTF or HTML document. */
+const RICH_TEXT_PATTERN = /^(\{\\rtf|<)/;
+const CURLY_QUOTE_PATTERN = /[{,:][“”]|[“”][:,}]/;
 
 const headerSchema = z.object({ version: z.int().check(z.gte(1)) });
 const footerSchema = z.object({ recordCount: z.int() });
@@ -52,15 +58,21 @@ function isIncomplete({ type, json }: Line): boolean {
   return LINE_TYPES.includes(type) && /^\{("|$)/.test(json) && parseJson(json) === undefined;
 }
 
+function diagnoseSyntaxError({ type, json }: Line): LineError {
+  if (LINE_TYPES.includes(type) && !json.includes('}')) return { cause: 'splitLine' };
+  return { cause: CURLY_QUOTE_PATTERN.test(json) ? 'curlyQuotes' : 'syntax' };
+}
+
 function addRecordLine(
   data: MutableUserData,
-  { type, json }: Line,
+  line: Line,
   version: number,
   migrations: readonly Migration[],
 ): LineError | null {
+  const { type, json } = line;
   if (json.includes(REPLACEMENT_CHARACTER)) return { cause: 'encoding' };
   const value = parseJson(json);
-  if (value === undefined) return { cause: 'syntax' };
+  if (value === undefined) return diagnoseSyntaxError(line);
 
   const result = parseRecord({ collection: type, value }, version, migrations);
   if (!result.isValid) {
@@ -74,9 +86,9 @@ function addRecordLine(
   return null;
 }
 
-function validateFooter({ json }: Line, actualCount: number): LineError | null {
-  const expectedCount = footerSchema.safeParse(parseJson(json)).data?.recordCount;
-  if (expectedCount === undefined) return { cause: 'syntax' };
+function validateFooter(line: Line, actualCount: number): LineError | null {
+  const expectedCount = footerSchema.safeParse(parseJson(line.json)).data?.recordCount;
+  if (expectedCount === undefined) return diagnoseSyntaxError(line);
   return expectedCount === actualCount
     ? null
     : { cause: 'recordCount', expectedCount, actualCount };
@@ -96,10 +108,18 @@ export function parseBackup(
     return { error: { kind: 'invalidLine', lineNumber, ...lineError } };
   }
 
+  function rejectFirstLine(line: Line): BackupParseResult {
+    if (text.includes(UTF_16_HEADER_TYPE)) return { error: { kind: 'utf16' } };
+    if (!text.includes(HEADER_TYPE)) return { error: { kind: 'notBackup' } };
+    if (RICH_TEXT_PATTERN.test(line.type)) return { error: { kind: 'richText' } };
+    return rejectLine(line, { cause: 'textBeforeHeader' });
+  }
+
   const header = readLine();
-  if (header?.type !== HEADER_TYPE) return { error: { kind: 'notBackup' } };
+  if (!header) return { error: { kind: 'empty' } };
+  if (header.type !== HEADER_TYPE) return rejectFirstLine(header);
   const version = headerSchema.safeParse(parseJson(header.json)).data?.version;
-  if (version === undefined) return rejectLine(header, { cause: 'syntax' });
+  if (version === undefined) return rejectLine(header, diagnoseSyntaxError(header));
   if (version > getFormatVersion(migrations)) return { error: { kind: 'newerVersion' } };
 
   const data = createEmptyUserData();

@@ -1,6 +1,5 @@
-import { MAX_LIST_COUNT } from '@/user-data/favourites';
-import type { ContentCollection } from '@/user-data/records';
-import { CONTENT_COLLECTIONS } from '@/user-data/records';
+import { countLists } from '@/user-data/favourites';
+import { CONTENT_COLLECTIONS, type ContentCollection } from '@/user-data/records';
 import type { UserData } from '@/user-data/userData';
 
 export interface CollectionChange {
@@ -12,9 +11,7 @@ export interface CollectionChange {
 export interface ImportSummary {
   /** Only the collections that changed. */
   changes: CollectionChange[];
-  /** Includes the default list. */
   listCount: number;
-  exceedsListLimit: boolean;
 }
 
 function countChanges(
@@ -33,6 +30,5 @@ export function summarizeImport(before: UserData, after: UserData): ImportSummar
   const changes = CONTENT_COLLECTIONS.filter((name) => before[name] !== after[name]).map((name) =>
     countChanges(before, after, name),
   );
-  const listCount = after.lists.size + 1;
-  return { changes, listCount, exceedsListLimit: listCount > MAX_LIST_COUNT };
+  return { changes, listCount: countLists(after) };
 }
