@@ -46,6 +46,16 @@ const config: ExpoConfig = {
       ITSAppUsesNonExemptEncryption: false,
       RCTAsyncStorageExcludeFromBackup: false,
     },
+    // expo-widgets writes to the UserDefaults of the app group, and has no privacy manifest.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,

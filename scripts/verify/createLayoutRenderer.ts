@@ -16,7 +16,14 @@ export function buildWidgetRuntime(): string {
 
 /** Returns the string into which the app's Babel config turns the layout `name`. */
 function serializeLayout(name: string, isDev: boolean): string {
-  const caller = { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes', isDev };
+  const caller = {
+    name: 'metro',
+    bundler: 'metro',
+    platform: 'ios',
+    engine: 'hermes',
+    isDev,
+    supportsReactCompiler: true,
+  };
   const result = transformFileSync(`src/platform/device/system/${name}.tsx`, { caller });
   const exports: Record<string, string> = {};
   vm.runInNewContext(result!.code!, { exports, require: () => () => ({}) });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
 import fs from 'node:fs';
 import { test } from 'node:test';
 
@@ -112,6 +113,21 @@ for (const directory of [
 
 test('playback is the only foreground service', () => {
   assert.deepEqual(listMatches(manifest, /foregroundServiceType="(\w+)"/g), ['mediaPlayback']);
+});
+
+const linkedPackageNames = listMatches(
+  execSync('npx expo-modules-autolinking resolve --platform android --json', { encoding: 'utf8' }),
+  /"packageName":"(.*?)"/g,
+);
+
+test('the local module is linked', () => {
+  assert(linkedPackageNames.includes('xingyuan-system'));
+});
+
+// Its WorkManager version has classes that are also in that of react-native-android-widget, which
+// fails Gradle's checkDuplicateClasses (Expo issue 49890). package.json excludes it.
+test('expo-widgets is not linked', () => {
+  assert(!linkedPackageNames.includes('expo-widgets'));
 });
 
 test('AsyncStorage can hold 64 MB', () => {

@@ -20,13 +20,25 @@ const SUPPORTED_VIEW_TYPES = listMatches(
   /case "(\w+)"/g,
 );
 
-/** Returns the texts of the rendered `tree`, and asserts that the extension supports its views. */
+/** The extension ignores a modifier that neither file registers. */
+const SUPPORTED_MODIFIER_TYPES = [
+  'node_modules/@expo/ui/ios/Modifiers/ViewModifierRegistry.swift',
+  'node_modules/expo-widgets/ios/Widgets/WidgetModifiers.swift',
+].flatMap((file) => listMatches(fs.readFileSync(file, 'utf8'), /register\("(\w+)"\)/g));
+
+/** Returns the texts of `tree`, and asserts that the extension supports its views and modifiers. */
 function listTexts(tree: unknown): string[] {
   const json = JSON.stringify(tree);
   const viewTypes = listMatches(json, /"type":"(\w+)","props"/g);
   assert.notEqual(viewTypes.length, 0);
   assert.deepEqual(
     viewTypes.filter((type) => !SUPPORTED_VIEW_TYPES.includes(type)),
+    [],
+  );
+  assert.deepEqual(
+    listMatches(json, /"\$type":"(\w+)"/g).filter(
+      (type) => !SUPPORTED_MODIFIER_TYPES.includes(type),
+    ),
     [],
   );
   return listMatches(json, /"text":("(?:[^"\\]|\\.)*")/g).map((text) => JSON.parse(text));

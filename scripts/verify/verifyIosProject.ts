@@ -133,6 +133,10 @@ test('adding to Photos is the only permission', () => {
   );
 });
 
+test('the app bundles its privacy manifest', () => {
+  assert(listBuildFiles(APP_TARGET_NAME, 'Resources').includes('PrivacyInfo.xcprivacy'));
+});
+
 test('audio is the only background mode', () => {
   assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
 });

@@ -20,7 +20,7 @@ export interface SearchItem {
 }
 
 export interface SearchIndexer {
-  /** Makes `items` the whole content of the index. They are in order of importance. */
+  /** `items` must have one item for each surname, in order of importance. */
   replaceItems: (items: SearchItem[]) => Promise<void>;
   removeAllItems: () => Promise<void>;
 }

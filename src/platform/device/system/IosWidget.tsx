@@ -13,6 +13,7 @@ import {
   accessibilityLabel,
   background,
   containerBackground,
+  dynamicTypeSize,
   font,
   foregroundStyle,
   frame,
@@ -169,6 +170,8 @@ export function IosWidget(
   }
   modifiers.push(
     containerBackground(isOnLockScreen ? 'clear' : colors.background, 'widget'),
+    // Dynamic Type would scale only the custom font, and truncate a compound surname.
+    dynamicTypeSize('large'),
     widgetURL(props.url),
     accessibilityElement('ignore'),
     accessibilityLabel(props.accessibilityLabel),

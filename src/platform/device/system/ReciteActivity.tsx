@@ -1,6 +1,7 @@
 import { HStack, Image, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   activityBackgroundTint,
+  dynamicTypeSize,
   font,
   foregroundStyle,
   kerning,
@@ -55,6 +56,8 @@ export function ReciteActivity(
             font({ family: props.fontName, size: 34 }),
             kerning(8),
             foregroundStyle(colors.glyph),
+            // Dynamic Type would scale the custom font beyond the maximum height of the activity.
+            dynamicTypeSize('large'),
           ]}
         >
           {props.characters}
