@@ -25,6 +25,7 @@ export interface TimePickerProps {
   label: string;
   /** A BCP 47 language tag. */
   locale: string;
+  accentColor: string;
   /** Only the local hour and minute are significant. */
   value: Date;
   onChange: (value: Date) => void;

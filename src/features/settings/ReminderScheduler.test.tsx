@@ -118,6 +118,28 @@ test('a denied permission leads to the system settings', async () => {
   expect(services.openSystemSettings).toHaveBeenCalled();
 });
 
+test('a permission granted in the system settings turns the reminder on', async () => {
+  const { notifier } = await openSettings(null);
+  notifier.isPermitted = false;
+  await setReminderSwitch(true);
+
+  notifier.isPermitted = true;
+  await changeAppState('active');
+
+  expect(isSwitchOn('Daily reminder')).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeNull();
+});
+
+test('a return to the foreground after a denial shows no second prompt', async () => {
+  const { notifier } = await openSettings(null);
+  notifier.isPermitted = false;
+  await setReminderSwitch(true);
+
+  await changeAppState('active');
+
+  expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('a revoked permission turns the switch off on return to the foreground', async () => {
   const { notifier } = await openSettings('08:30');
   notifier.isPermitted = false;
@@ -128,10 +150,10 @@ test('a revoked permission turns the switch off on return to the foreground', as
 });
 
 describe('a pressed notification', () => {
-  async function expectChenAboveHome(user) {
+  async function expectChenAboveTab(user, tabName) {
     expect(await screen.findByRole('heading', { name: '陈 Chén' })).toBeVisible();
     await user.press(screen.getByRole('button', { name: 'Back' }));
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
   }
 
   test('opens its surname above Home from a cold start', async () => {
@@ -140,15 +162,15 @@ describe('a pressed notification', () => {
 
     const { user } = await renderApp({ services });
 
-    await expectChenAboveHome(user);
+    await expectChenAboveTab(user, 'Home');
   });
 
-  test('opens its surname above Home while the app runs', async () => {
+  test('opens its surname above the current screen while the app runs', async () => {
     const { user, notifier } = await openSettings('08:30');
 
     act(() => notifier.pressNotification(getSurnameId('陈')));
 
-    await expectChenAboveHome(user);
+    await expectChenAboveTab(user, 'Settings');
   });
 
   test('is ignored when its surname id is invalid', async () => {

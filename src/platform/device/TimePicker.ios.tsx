@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import type { TimePickerProps } from '../ReminderServices';
 
 /** The library supports `locale` only for the spinner, so this picker follows the device locale. */
-export function TimePicker({ label, value, onChange }: TimePickerProps): ReactElement {
+export function TimePicker({ label, accentColor, value, onChange }: TimePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="time"
       display="compact"
       accessibilityLabel={label}
+      accentColor={accentColor}
       value={value}
       onValueChange={(_event, date) => onChange(date)}
     />

@@ -1,38 +1,29 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { ActionRow } from '@/design-system/components/ActionRow';
 import { Chip } from '@/design-system/components/Chip';
 import { RowContent } from '@/design-system/components/RowContent';
 import { RowGroup } from '@/design-system/components/RowGroup';
 import { SwitchRow } from '@/design-system/components/SwitchRow';
-import { useShowToast } from '@/design-system/toast/ToastContext';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
+import { useTheme } from '@/design-system/theme/ThemeContext';
 import { formatLocalTime, setLocalTime } from '@/platform/localTime';
 import { useServices } from '@/platform/ServicesContext';
 import { useSettingControl } from '@/user-data/hooks';
 
-const DEFAULT_TIME = '09:00';
+import { useReminderSwitch } from '../hooks/useReminderSwitch';
+
 /** The picker edits a time on this day, which has no daylight-saving transition. */
 const PICKER_DATE = new Date(2027, 0, 1);
 
 export function ReminderSection(): ReactElement {
   const { t, i18n } = useTranslation(['settings', 'common']);
-  const { notifier, TimePicker, openSystemSettings } = useServices();
-  const showToast = useShowToast();
+  const { TimePicker, openSystemSettings } = useServices();
+  const { colors } = useTheme();
   const { value: time, onChange: setTime } = useSettingControl('notifyTime');
-  const [previousTime, setPreviousTime] = useState(DEFAULT_TIME);
-  if (time !== null && time !== previousTime) setPreviousTime(time);
-
-  const permissionRequest = useMutation({
-    mutationFn: () => notifier.requestPermission(t('reminder.label')),
-    onSuccess: (isGranted) => {
-      if (isGranted) setTime(previousTime);
-      else AccessibilityInfo.announceForAccessibility(t('reminder.denied'));
-    },
-    onError: () => showToast({ message: t('reminder.requestFailed') }),
-  });
+  const { isDenied, ...switchControl } = useReminderSwitch();
+  useAnnouncement(isDenied ? t('reminder.denied') : null);
 
   return (
     <RowGroup title={t('section.notifications')}>
@@ -41,14 +32,14 @@ export function ReminderSection(): ReactElement {
         tint="red"
         label={t('reminder.label')}
         description={t('reminder.description')}
-        value={time !== null || permissionRequest.isPending}
-        onChange={(isOn) => (isOn ? permissionRequest.mutate() : setTime(null))}
+        {...switchControl}
       />
       {time !== null && (
         <RowContent icon="time-outline" label={t('reminder.time')}>
           <TimePicker
             label={t('reminder.timeLabel')}
             locale={i18n.language}
+            accentColor={colors.accent}
             value={setLocalTime(PICKER_DATE, time)}
             onChange={(date) => setTime(formatLocalTime(date))}
             renderButton={(timeText, openDialog) => (
@@ -62,7 +53,7 @@ export function ReminderSection(): ReactElement {
           />
         </RowContent>
       )}
-      {time === null && permissionRequest.data === false && (
+      {isDenied && (
         <ActionRow
           icon="notifications-off-outline"
           label={t('common:openSystemSettings')}

@@ -1,25 +1,20 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '@/platform/ServicesContext';
 import { surnameIdSchema } from '@/user-data/settings';
 
-/** Opens the surname of a pressed notification, with Home under it. */
+/** Opens the surname of a pressed notification like a deep link, above the current screen. */
 export function useReminderPress(): void {
   const { notifier } = useServices();
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
 
   useEffect(
     () =>
       notifier.subscribeToPresses((value) => {
         const surnameId = surnameIdSchema.safeParse(value).data;
-        if (surnameId === undefined) return;
-        navigation.dispatch(
-          CommonActions.reset({
-            routes: [{ name: 'Tabs' }, { name: 'Detail', params: { surnameId } }],
-          }),
-        );
+        if (surnameId !== undefined) linkTo(`/surname/${surnameId}`);
       }),
-    [notifier, navigation],
+    [notifier, linkTo],
   );
 }
