@@ -1,16 +1,23 @@
 import { getSurnameId } from '@dev/getSurnameId';
 
 import { defineScenes } from '../support/defineScenes';
-
-function scrollToHeading(page, name) {
-  return page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
-}
+import { scrollToHeading } from '../support/scrollToHeading';
 
 defineScenes({
   'settings-top': { path: 'settings', settings: { mySurnameId: getSurnameId('欧阳') } },
   'settings-language': {
     path: 'settings',
     prepareScene: (page, t) => page.getByRole('button', { name: t('onboarding:language') }).click(),
+  },
+  'settings-reading': {
+    path: 'settings',
+    settings: { readingMode: 'en', mySurnameId: getSurnameId('陈') },
+    prepareScene: (page, t) => scrollToHeading(page, t('settings:section.reading')),
+  },
+  'settings-pronunciation': {
+    path: 'settings',
+    prepareScene: (page, t) =>
+      page.getByRole('button', { name: t('settings:phoneticSystem.label') }).click(),
   },
   'settings-reminder': {
     path: 'settings',
@@ -27,6 +34,11 @@ defineScenes({
       await page.getByRole('switch', { name: t('settings:reminder.label') }).click();
       await scrollToHeading(page, t('settings:section.notifications'));
     },
+  },
+  'settings-reminder-revoked': {
+    path: 'settings',
+    settings: { notifyTime: '08:30' },
+    prepareScene: (page, t) => page.getByText(t('settings:reminder.revoked')).waitFor(),
   },
   'settings-offline': {
     path: 'settings',

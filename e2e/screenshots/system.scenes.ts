@@ -1,15 +1,14 @@
+import { SURNAMES } from '@/catalog/surnames';
 import { getSurnameId } from '@dev/getSurnameId';
+import { addKnownCards } from '@dev/studySeeds';
 
 import { defineScenes } from '../support/defineScenes';
+import { scrollToHeading } from '../support/scrollToHeading';
+
+const KNOWN_NAMES = SURNAMES.slice(0, 128).map(({ hanzi }) => hanzi);
 
 function createScrolledScene(path, headingKey) {
-  return {
-    path,
-    prepareScene: (page, t) =>
-      page
-        .getByRole('heading', { name: t(headingKey) })
-        .evaluate((heading) => heading.scrollIntoView()),
-  };
+  return { path, prepareScene: (page, t) => scrollToHeading(page, t(headingKey)) };
 }
 
 defineScenes({
@@ -18,9 +17,19 @@ defineScenes({
   'widget-guide': {
     path: 'guide/widgets',
     settings: { mySurnameId: getSurnameId('欧阳'), streak: { count: 12, lastDate: '2027-01-08' } },
+    addRecords: (data, now) => addKnownCards(data, KNOWN_NAMES, now),
   },
   'widget-guide-new-user': { path: 'guide/widgets' },
-  'widget-guide-steps': createScrolledScene('guide/widgets', 'systemGuides:lockScreen.title'),
+  'widget-guide-home-screen': createScrolledScene(
+    'guide/widgets',
+    'systemGuides:ios.homeScreen.title',
+  ),
+  'widget-guide-lock-screen': createScrolledScene('guide/widgets', 'systemGuides:lockScreen.title'),
   'shortcut-guide': { path: 'guide/shortcuts' },
+  'shortcut-guide-controls': createScrolledScene(
+    'guide/shortcuts',
+    'systemGuides:ios.controls.title',
+  ),
+  'shortcut-guide-links': createScrolledScene('guide/shortcuts', 'systemGuides:links.title'),
   'shortcut-guide-voice': createScrolledScene('guide/shortcuts', 'systemGuides:ios.voice.title'),
 });

@@ -8,14 +8,17 @@ import { RowGroup } from '@/design-system/components/RowGroup';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useSettingControl } from '@/user-data/hooks';
 import { DEFAULT_SETTINGS, SHORTCUTS } from '@/user-data/settings';
 
+import { ShortcutPreview } from './components/ShortcutPreview';
 import { ShortcutRow } from './components/ShortcutRow';
 
 export function HomeShortcutsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { value: shortcuts, onChange: setShortcuts } = useSettingControl('shortcuts');
+  const isCompact = useIsCompact();
   const hiddenShortcuts = SHORTCUTS.filter((shortcut) => !shortcuts.includes(shortcut));
 
   return (
@@ -23,6 +26,7 @@ export function HomeShortcutsScreen(): ReactElement {
       header={<ScreenHeader title={t('shortcuts.title')} subtitle={t('shortcuts.subtitle')} />}
     >
       <ScrollContent>
+        {!isCompact && <ShortcutPreview shortcuts={shortcuts} />}
         <RowGroup title={t('shortcuts.shown')}>
           {shortcuts.map((shortcut) => (
             <ShortcutRow key={shortcut} shortcut={shortcut} />

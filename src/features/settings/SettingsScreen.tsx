@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
@@ -23,6 +24,10 @@ export function SettingsScreen(): ReactElement {
   const { version } = useServices().appInfo;
   const { isWide } = useWindowLayout();
   const columnClassName = clsx('gap-5', isWide && 'flex-1');
+  // The first commit has only the sections that a phone shows without scrolling.
+  const canRenderAll = useDeferredValue(true, false);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen
@@ -34,19 +39,23 @@ export function SettingsScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent isWide>
+      <ScrollContent ref={scrollRef} isWide>
         <View className={clsx('gap-5', isWide && 'flex-row')}>
           <View className={columnClassName}>
             <MySurnameRow />
             <TextSizeSection />
             <ReadingSection />
-            <ReminderSection />
+            {canRenderAll && <ReminderSection />}
           </View>
           <View className={columnClassName}>
-            <AppearanceSection />
-            <DataSection />
-            <GuidesSection />
-            <SupportSection />
+            {canRenderAll && (
+              <>
+                <AppearanceSection />
+                <DataSection />
+                <GuidesSection />
+                <SupportSection />
+              </>
+            )}
           </View>
         </View>
       </ScrollContent>

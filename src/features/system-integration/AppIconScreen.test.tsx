@@ -23,9 +23,9 @@ test('choosing an icon changes it in the system', async () => {
   expect(services.appIcon.getIcon()).toBe('Ink');
 });
 
-test('a refused change is reported and keeps the selection', async () => {
+test('a rejected change is reported and keeps the selection', async () => {
   const { user, services } = await renderApp({ path });
-  services.appIcon.setIcon.mockRejectedValue(new Error('Icon change refused'));
+  services.appIcon.setIcon.mockRejectedValue(new Error('Simulated setIcon failure'));
 
   await user.press(screen.getByRole('radio', { name: 'Gold ink' }));
 
@@ -35,7 +35,7 @@ test('a refused change is reported and keeps the selection', async () => {
   expect(screen.getByRole('radio', { name: 'Seal' })).toBeChecked();
 });
 
-test('a device without alternate icons says so', async () => {
+test('a device without alternate icons shows a notice', async () => {
   await renderApp({ services: { ...createTestServices(), appIcon: null }, path });
 
   expect(screen.getByText(/cannot change its icon/)).toBeVisible();

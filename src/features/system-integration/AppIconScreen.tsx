@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
-import { Card } from '@/design-system/components/Card';
 import { OptionList } from '@/design-system/components/OptionList';
+import { RowGroup } from '@/design-system/components/RowGroup';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -33,9 +33,9 @@ export function AppIconScreen(): ReactElement {
           <AppText variant="label">{t('common:appName')}</AppText>
         </View>
         {!isAvailable && (
-          <Card>
+          <RowGroup>
             <UnavailableNotice message={t('icon.previewOnly')} />
-          </Card>
+          </RowGroup>
         )}
         <OptionList
           label={t('icon.title')}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@dev/testing/renderApp';
 
-test('a bad link offers a way back to Home', async () => {
+test('an invalid link offers Home', async () => {
   const { user } = await renderApp({ path: 'surname/9999' });
 
   await user.press(screen.getByRole('button', { name: 'Back to Home' }));
@@ -10,7 +10,7 @@ test('a bad link offers a way back to Home', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
-test('a bad link offers Search', async () => {
+test('an invalid link offers Search', async () => {
   const { user } = await renderApp({ path: 'surname/猫' });
 
   await user.press(screen.getByRole('button', { name: 'Search surnames' }));

@@ -21,6 +21,14 @@ test('a control in the illustration opens its link', async () => {
   expect((await readStoredData()).reads.size).toBe(1);
 });
 
+test('a voice phrase opens its link', async () => {
+  const { user } = await renderApp({ path });
+
+  await user.press(screen.getByRole('button', { name: /favourites in Xingyuan$/i }));
+
+  expect(screen.getByRole('tab', { name: 'Favourites' })).toBeSelected();
+});
+
 test('a link is copied in its encoded form', async () => {
   const { user, services } = await renderApp({ path });
 

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/design-system/components/AppText';
-
 import { ControlsSection } from './components/ControlsSection';
 import { GuideLayout } from './components/GuideLayout';
 import { LauncherMenuSection } from './components/LauncherMenuSection';
@@ -18,9 +16,6 @@ export function ShortcutGuideScreen(): ReactElement {
       subtitle={t('shortcuts.subtitle')}
       firstColumn={
         <>
-          <AppText color="foregroundMuted" className="px-1">
-            {t('shortcuts.tryHint')}
-          </AppText>
           <LauncherMenuSection />
           <ControlsSection />
         </>

@@ -4,7 +4,7 @@ import { defineMessages } from '../defineMessages';
 export const privacy = defineMessages({
   en: {
     title: 'Privacy',
-    headline: 'What you read and write is yours',
+    headline: 'Your data stays yours',
     summary: 'Xingyuan has no account, no ads and no tracking. We collect nothing about you.',
     storage: {
       title: 'Kept on your device',
@@ -33,7 +33,7 @@ export const privacy = defineMessages({
   },
   'zh-Hans': {
     title: '隐私',
-    headline: '你读的、写的，都只属于你',
+    headline: '你的数据只属于你',
     summary: '姓苑没有账号，没有广告，也不做追踪。我们不收集你的任何信息。',
     storage: {
       title: '保存在本机',
@@ -62,7 +62,7 @@ export const privacy = defineMessages({
   },
   'zh-Hant': {
     title: '隱私權',
-    headline: '你讀的、寫的，都只屬於你',
+    headline: '你的資料只屬於你',
     summary: '姓苑沒有帳號，沒有廣告，也不做追蹤。我們不蒐集你的任何資訊。',
     storage: {
       title: '儲存在本機',

@@ -12,8 +12,7 @@ export const systemGuides = defineMessages({
     },
     shortcuts: {
       title: 'Shortcuts',
-      subtitle: 'Straight to a page, from anywhere',
-      tryHint: 'Tap a shortcut in a picture to try it.',
+      subtitle: 'Tap any shortcut to try it',
     },
     launcher: {
       title: 'App icon menu',
@@ -23,7 +22,7 @@ export const systemGuides = defineMessages({
     search: { title: 'System search', action: 'Turn on or off in the Data Hub' },
     links: {
       title: 'Links',
-      note: 'Use a link in a note or an automation. It only opens a page.',
+      note: 'Tap a link to copy it for a note or an automation. A link does nothing but open a page.',
       copied: 'Link copied',
       surname: 'One surname',
     },
@@ -46,14 +45,14 @@ export const systemGuides = defineMessages({
       },
       controls: {
         title: 'Control Centre',
-        first: 'On iOS 18 or later, open Control Centre and tap +.',
+        first: 'On iOS 18 or later, open Control Centre and tap + at the top left.',
         second: 'Tap Add a Control and search for Xingyuan.',
       },
       voice: {
         title: 'Siri',
-        note: 'Say a phrase to Siri. The same actions are in the Shortcuts app.',
+        note: 'Say a phrase with Siri set to English. You will find the same actions in the Shortcuts app.',
       },
-      searchNote: 'Spotlight can find every surname. Your notes are never indexed.',
+      searchNote: 'Spotlight can find every surname, but never your notes.',
     },
     android: {
       homeScreen: {
@@ -86,14 +85,13 @@ export const systemGuides = defineMessages({
     },
     shortcuts: {
       title: '快捷方式',
-      subtitle: '随时直达想看的页面',
-      tryHint: '轻点图中的快捷方式即可试用。',
+      subtitle: '轻点任一项即可试用',
     },
     launcher: { title: '图标菜单', first: '长按姓苑图标。', second: '在菜单中选择一项。' },
     search: { title: '系统搜索', action: '在数据中心开启或关闭' },
     links: {
       title: '链接',
-      note: '可在备忘录或自动化中使用。链接只会打开页面。',
+      note: '轻点即可复制，用于备忘录或自动化。链接只会打开页面。',
       copied: '已复制链接',
       surname: '某个姓氏',
     },
@@ -116,10 +114,13 @@ export const systemGuides = defineMessages({
       },
       controls: {
         title: '控制中心',
-        first: '在 iOS 18 或更新版本中打开控制中心，轻点 +。',
+        first: '在 iOS 18 或更新版本中打开控制中心，轻点左上角的 + 按钮。',
         second: '轻点“添加控制”，搜索姓苑。',
       },
-      voice: { title: 'Siri', note: '对 Siri 说出其中一句即可。“快捷指令”App 里也有这些操作。' },
+      voice: {
+        title: 'Siri',
+        note: 'Siri 设为中文时，说出其中一句即可。“快捷指令”App 里也有这些操作。',
+      },
       searchNote: '“聚焦”可以搜到全部姓氏。笔记不会编入索引。',
     },
     android: {
@@ -152,14 +153,13 @@ export const systemGuides = defineMessages({
     },
     shortcuts: {
       title: '捷徑',
-      subtitle: '隨時直達想看的頁面',
-      tryHint: '點一下圖中的捷徑即可試用。',
+      subtitle: '點一下任一項即可試用',
     },
     launcher: { title: '圖示選單', first: '按住姓苑圖示。', second: '在選單中選擇一項。' },
     search: { title: '系統搜尋', action: '在資料中心開啟或關閉' },
     links: {
       title: '連結',
-      note: '可在備忘錄或自動化操作中使用。連結只會開啟頁面。',
+      note: '點一下即可複製，用於備忘錄或自動化操作。連結只會開啟頁面。',
       copied: '已複製連結',
       surname: '某個姓氏',
     },
@@ -182,10 +182,13 @@ export const systemGuides = defineMessages({
       },
       controls: {
         title: '控制中心',
-        first: '在 iOS 18 或以上版本打開控制中心，點一下 +。',
+        first: '在 iOS 18 或以上版本打開控制中心，點一下左上角的 + 按鈕。',
         second: '點一下「加入控制項目」，搜尋姓苑。',
       },
-      voice: { title: 'Siri', note: '對 Siri 說出其中一句即可。「捷徑」App 裡也有這些動作。' },
+      voice: {
+        title: 'Siri',
+        note: 'Siri 設為中文時，說出其中一句即可。「捷徑」App 裡也有這些動作。',
+      },
       searchNote: 'Spotlight 可以搜尋到全部姓氏。筆記不會編入索引。',
     },
     android: {

@@ -32,7 +32,7 @@ export const systemIntegration = defineMessages({
     },
     icon: {
       title: 'App icon',
-      subtitle: 'How Xingyuan looks on your Home Screen',
+      subtitle: 'Xingyuan on your Home Screen',
       Seal: { name: 'Seal', description: 'Cut in vermilion' },
       Paper: { name: 'Copybook', description: 'Brush on a practice grid' },
       Ink: { name: 'Gold ink', description: 'Gilt on an inkstick' },
@@ -98,7 +98,7 @@ export const systemIntegration = defineMessages({
     notFound: {
       header: '找不到页面',
       title: '这个链接打不开',
-      message: '链接可能有误，或者其中的姓氏尚未收录。',
+      message: '链接有误，或该姓氏尚未收录。',
       search: '搜索姓氏',
     },
     unavailable: '此设备不支持',
@@ -150,7 +150,7 @@ export const systemIntegration = defineMessages({
     notFound: {
       header: '找不到頁面',
       title: '這個連結打不開',
-      message: '連結可能有誤，或是其中的姓氏尚未收錄。',
+      message: '連結有誤，或該姓氏尚未收錄。',
       search: '搜尋姓氏',
     },
     unavailable: '此裝置不支援',

@@ -5,15 +5,19 @@ export const usageGuide = defineMessages({
   en: {
     subtitle: 'What you can do in Xingyuan',
     openTopic: 'Try it',
-    group: { read: 'Find and read', study: 'Study', keep: 'Keep and share' },
+    group: { read: 'Find and read', study: 'Study', keep: 'Make, keep and share' },
     topic: {
       home: {
         title: 'A surname a day',
-        tips: 'Home shows a new surname each day, with a note on the season.\nOpen any surname to count the day towards your streak. Miss a day and it starts again.\nSet My surname once and it is always one tap from Home.',
+        tips: 'Home shows a new surname each day, with a note on the season.\nOpen any surname to count the day towards your streak. A missed day resets it.',
+      },
+      mySurname: {
+        title: 'Your own surname',
+        tips: 'Choose it in Settings, or tap Set as mine on its page.\nIt is then always one tap from Home, and Naming starts with it.',
       },
       search: {
         title: 'Search',
-        tips: 'Type simplified or traditional characters, pinyin with or without tones, or an English meaning.\nYour family’s own spelling works too, such as Ng, Teoh or Hsieh, and so does a hall name.',
+        tips: 'Type simplified or traditional characters, pinyin with or without tones, zhuyin, or an English meaning.\nYour family’s own spelling works too, such as Ng, Teoh or Hsieh, and so does a hall name.\nYou can type a full name, and a small typo is forgiven.',
       },
       handwriting: {
         title: 'Look up by handwriting',
@@ -29,7 +33,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: 'Recite the classic',
-        tips: 'Tap any line to play from there. The bar below moves through the text, loops a line and sets the speed and voice.\nGive hard lines a vermilion mark, loop a range, or hide the text to test yourself. Your place is remembered.',
+        tips: 'Tap any line to play from there. The bar below moves through the text, loops a line and sets the speed and voice.\nTap the circle at the end of a hard line to give it a vermilion mark.\nMemorise can hide the text, pause after each line or loop a range. Your place is remembered.',
       },
       academy: {
         title: 'Quizzes and flashcards',
@@ -72,15 +76,19 @@ export const usageGuide = defineMessages({
   'zh-Hans': {
     subtitle: '在姓苑可以做些什么',
     openTopic: '去试试',
-    group: { read: '查找与阅读', study: '学习', keep: '收藏与分享' },
+    group: { read: '查找与阅读', study: '学习', keep: '创作、收藏与分享' },
     topic: {
       home: {
         title: '每日一姓',
-        tips: '首页每天介绍一个姓氏，并附上时令小记。\n打开任一姓氏，当天就计入连续阅读；中断一天则重新开始。\n设好“我的姓氏”，在首页点一下就能打开。',
+        tips: '首页每天介绍一个姓氏，并附上时令小记。\n打开任一姓氏，当天就计入连续阅读；中断一天则重新开始。',
+      },
+      mySurname: {
+        title: '我的姓氏',
+        tips: '可以在设置里选择，也可以在姓氏页直接设为自己的姓。\n设好后在首页点一下就能打开，起名时也会默认用它。',
       },
       search: {
         title: '搜索',
-        tips: '可以输入简体字、繁体字、拼音（声调可省略），或英文释义。\n家里沿用的拼写（如 Ng、Teoh、Hsieh）和堂号也能搜到。',
+        tips: '可以输入简体字、繁体字、拼音（声调可省略）、注音，或英文释义。\n家里沿用的拼写（如 Ng、Teoh、Hsieh）和堂号也能搜到。\n可以输入全名，拼错一个字母也能找到。',
       },
       handwriting: {
         title: '手写查找',
@@ -96,7 +104,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: '诵读百家姓',
-        tips: '点任一句，就从那里开始播放。底栏可以拖动进度、单句循环、调整语速和语音。\n难记的句子可以用朱笔圈点，也可以循环一段，或遮住文字自测。下次打开会回到上次的位置。',
+        tips: '点任一句，就从那里开始播放。底栏可以拖动进度、单句循环、调整语速和语音。\n遇到难记的句子，点句末的圆圈即可用朱笔圈点。\n在“背诵”里可以遮住文字、逐句跟读或循环一段。下次打开会回到上次的位置。',
       },
       academy: {
         title: '测验与闪卡',
@@ -139,15 +147,19 @@ export const usageGuide = defineMessages({
   'zh-Hant': {
     subtitle: '在姓苑可以做些什麼',
     openTopic: '去試試',
-    group: { read: '查詢與閱讀', study: '學習', keep: '收藏與分享' },
+    group: { read: '查詢與閱讀', study: '學習', keep: '創作、收藏與分享' },
     topic: {
       home: {
         title: '每日一姓',
-        tips: '首頁每天介紹一個姓氏，並附上時令小記。\n開啟任一姓氏，當天就計入連續閱讀；中斷一天則重新開始。\n設好「我的姓氏」，在首頁點一下就能開啟。',
+        tips: '首頁每天介紹一個姓氏，並附上時令小記。\n開啟任一姓氏，當天就計入連續閱讀；中斷一天則重新開始。',
+      },
+      mySurname: {
+        title: '我的姓氏',
+        tips: '可以在設定裡選擇，也可以在姓氏頁直接設為自己的姓。\n設好後在首頁點一下就能開啟，取名時也會預設用它。',
       },
       search: {
         title: '搜尋',
-        tips: '可以輸入繁體字、簡體字、注音、拼音（聲調可省略），或英文釋義。\n家裡沿用的拼法（如 Ng、Teoh、Hsieh）和堂號也找得到。',
+        tips: '可以輸入繁體字、簡體字、注音、拼音（聲調可省略），或英文釋義。\n家裡沿用的拼法（如 Ng、Teoh、Hsieh）和堂號也找得到。\n可以輸入全名，拼錯一個字母也沒關係。',
       },
       handwriting: {
         title: '手寫查詢',
@@ -163,7 +175,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: '誦讀百家姓',
-        tips: '點任一句，就從那裡開始播放。底部可以拖曳進度、單句循環、調整語速和語音。\n難記的句子可以用硃筆圈點，也可以循環一段，或遮住文字自我測驗。下次開啟會回到上次的位置。',
+        tips: '點任一句，就從那裡開始播放。底部可以拖曳進度、單句循環、調整語速和語音。\n遇到難記的句子，點句末的圓圈即可用硃筆圈點。\n在「背誦」裡可以遮住文字、逐句跟讀或循環一段。下次開啟會回到上次的位置。',
       },
       academy: {
         title: '測驗與字卡',

@@ -10,14 +10,14 @@ import { ACCENTS } from '@/design-system/tokens/colors';
 import { useSettingControl } from '@/user-data/hooks';
 
 /** The swatches wrap below the label when less than this width remains, at a text scale of 1. */
-const LABEL_MIN_WIDTH = 150;
+const LABEL_MIN_WIDTH = 136;
 
 export function AccentRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { colors, textScale } = useTheme();
   const { value, onChange } = useSettingControl('accent');
   return (
-    <View className="flex-row flex-wrap items-center justify-end">
+    <View className="flex-row flex-wrap items-center justify-center">
       <View className="grow" style={{ flexBasis: LABEL_MIN_WIDTH * textScale }}>
         <RowContent
           icon="color-palette-outline"
@@ -26,7 +26,7 @@ export function AccentRow(): ReactElement {
           description={t(`accent.${value}`)}
         />
       </View>
-      <View role="radiogroup" aria-label={t('accent.label')} className="flex-row px-2.5 py-1.5">
+      <View role="radiogroup" aria-label={t('accent.label')} className="flex-row py-1.5 pr-2.5">
         {ACCENTS.map((accent) => (
           <Touchable
             key={accent}

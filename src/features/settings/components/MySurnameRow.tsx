@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { SurnameGrid } from '@/catalog/components/SurnameGrid';
 import { getSurname } from '@/catalog/surnames';
-import { getTitle } from '@/catalog/surnameText';
+import { getNameReading, getTitle } from '@/catalog/surnameText';
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { PracticeGrid } from '@/design-system/components/PracticeGrid';
@@ -22,12 +22,13 @@ export function MySurnameRow(): ReactElement {
   const surnameId = useSetting('mySurnameId');
   const surname = surnameId === null ? null : getSurname(surnameId);
   const valueText = surname ? getTitle(surname, preferences) : t('chooseMySurname');
+  const reading = surname && getNameReading(surname, preferences);
 
   return (
     <Touchable
       aria-label={`${t('mySurname')}, ${valueText}`}
       onPress={() => navigation.navigate('SurnamePicker', { purpose: 'mySurname' })}
-      className="flex-row items-center gap-4 rounded-lg bg-feature p-4"
+      className="min-h-24 flex-row items-center gap-4 rounded-lg bg-feature p-4"
     >
       {surname ? (
         <SurnameGrid surname={surname} size={GRID_SIZE} variant="feature" />
@@ -41,7 +42,7 @@ export function MySurnameRow(): ReactElement {
           {t('mySurname')}
         </AppText>
         <AppText variant="barTitle" color="onFeature">
-          {valueText}
+          {reading ?? valueText}
         </AppText>
       </View>
       <Icon name="chevron-forward" size="small" color="onFeatureMuted" />

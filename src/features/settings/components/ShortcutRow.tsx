@@ -28,6 +28,9 @@ export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement 
     setShortcuts(
       isShown ? shortcuts.filter((other) => other !== shortcut) : [...shortcuts, shortcut],
     );
+    AccessibilityInfo.announceForAccessibility(
+      t(isShown ? 'shortcuts.removed' : 'shortcuts.added', { name }),
+    );
   }
 
   function moveToIndex(targetIndex: number): void {

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/design-system/components/Screen';
@@ -22,13 +22,14 @@ export function GuideLayout({
 }: GuideLayoutProps): ReactElement {
   const { isWide } = useWindowLayout();
   const columnClassName = clsx('gap-5', isWide && 'flex-1');
+  const canRenderSecondColumn = useDeferredValue(true, false);
   return (
     <Screen header={<ScreenHeader {...header} />}>
       {/* A guide can have no control, so the scroll view itself takes the keyboard focus. */}
       <ScrollContent isWide={isWide} tabIndex={0}>
         <View className={clsx('gap-5', isWide && 'flex-row')}>
           <View className={columnClassName}>{firstColumn}</View>
-          <View className={columnClassName}>{secondColumn}</View>
+          <View className={columnClassName}>{canRenderSecondColumn && secondColumn}</View>
         </View>
       </ScrollContent>
     </Screen>

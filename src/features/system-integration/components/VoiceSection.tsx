@@ -1,8 +1,9 @@
+import { useLinkTo } from '@react-navigation/native';
 import type { i18n as I18n } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowContent } from '@/design-system/components/RowContent';
+import { ActionRow } from '@/design-system/components/ActionRow';
 import { RowGroup } from '@/design-system/components/RowGroup';
 import { useServices } from '@/platform/ServicesContext';
 import { SYSTEM_ACTIONS, type SystemActionName } from '@/routes/systemActions';
@@ -26,6 +27,7 @@ function formatPhrase({ t }: I18n, name: SystemActionName): string {
 export function VoiceSection(): ReactElement {
   const { t, i18n } = useTranslation('systemGuides');
   const { hasVoiceAssistant } = useServices().shortcutSupport;
+  const linkTo = useLinkTo();
   return (
     <RowGroup
       title={t(`${GUIDE_PLATFORM}.voice.title`)}
@@ -33,7 +35,13 @@ export function VoiceSection(): ReactElement {
     >
       {!hasVoiceAssistant && <UnavailableNotice />}
       {SYSTEM_ACTIONS.map(({ name, icon }) => (
-        <RowContent key={name} icon={icon} tint="indigo" label={formatPhrase(i18n, name)} />
+        <ActionRow
+          key={name}
+          icon={icon}
+          tint="indigo"
+          label={formatPhrase(i18n, name)}
+          onPress={() => linkTo(`/${name}`)}
+        />
       ))}
     </RowGroup>
   );

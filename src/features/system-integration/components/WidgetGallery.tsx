@@ -18,8 +18,8 @@ export function WidgetGallery(): ReactElement {
         <WidgetPreview name="DailyWidget" />
         <WidgetPreview name="MineWidget" />
       </Columns>
-      <WidgetPreview name="TriviaWidget" />
-      <WidgetPreview name="ProgressWidget" />
+      <WidgetPreview name="TriviaWidget" isWide />
+      <WidgetPreview name="ProgressWidget" isWide />
     </View>
   );
 }

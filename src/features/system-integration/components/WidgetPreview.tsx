@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,8 +15,13 @@ import { WidgetPreviewContent } from './WidgetPreviewContent';
 import { getWidgetTokens } from '../domain/widgetColors';
 import { useWidgetContent } from '../hooks/useWidgetContent';
 
+interface WidgetPreviewProps {
+  name: WidgetName;
+  isWide?: boolean;
+}
+
 /** A widget with today's content, its description, and an Add button where the system has one. */
-export function WidgetPreview({ name }: { name: WidgetName }): ReactElement {
+export function WidgetPreview({ name, isWide = false }: WidgetPreviewProps): ReactElement {
   const { t } = useTranslation(['systemGuides', 'widgets']);
   const { colors } = useTheme();
   const requestPin = useServices().widgets?.requestPin;
@@ -31,7 +37,7 @@ export function WidgetPreview({ name }: { name: WidgetName }): ReactElement {
   return (
     <View className="grow gap-2">
       <View
-        className="h-[168px] rounded-lg border border-outline p-3.5"
+        className={clsx('rounded-lg border border-outline p-3.5', isWide ? 'min-h-32' : 'min-h-44')}
         style={{ backgroundColor: colors[tokens.background] }}
       >
         <FixedTextScale>

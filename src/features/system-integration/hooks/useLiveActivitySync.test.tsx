@@ -54,7 +54,7 @@ test('a launch ends the activity of an earlier process', async () => {
   expect(liveActivity.endActivity).toHaveBeenCalledTimes(1);
 });
 
-test('a refused activity leads to the system settings', async () => {
+test('a rejected activity leads to the system settings', async () => {
   const { pressControl, liveActivity } = await openRecite();
   liveActivity.startActivity.mockRejectedValue(new Error('Live Activities are disabled'));
 
