@@ -12,16 +12,31 @@ function getDailyCard(date) {
   });
 }
 
+function listDetailReads({ assets }) {
+  return assets.readText.mock.calls.flat().filter((file) => file.includes('/detail/'));
+}
+
 test('start-up reads only the detail file of the daily surname', async () => {
   const { services } = await renderApp({ now: '2027-03-01T09:00' });
 
-  const detailFiles = services.assets.readText.mock.calls
-    .flat()
-    .filter((file) => file.includes('/detail/'));
-
-  expect(detailFiles).toEqual([
+  expect(listDetailReads(services)).toEqual([
     expect.stringContaining(`/${selectDailyPick('2027-03-01').surname.id - 1}.dat`),
   ]);
+});
+
+test('start-up reads no detail file on a curated day', async () => {
+  const { services } = await renderApp({ now: '2027-01-05T09:00' });
+
+  expect(listDetailReads(services)).toEqual([]);
+});
+
+test.each([
+  ['bilingual', /8 Jan · 腊月初一$/],
+  ['en', /8 Jan · Lunar month 12, day 1$/],
+])('the reading mode %s shows the date %s', async (readingMode, expectedText) => {
+  await renderApp({ now: '2027-01-08T09:00', settings: { readingMode } });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 test('the daily surname changes at midnight', async () => {
@@ -95,7 +110,7 @@ test('Continue browsing opens the bucket of the last browsed surname', async () 
   await user.press(screen.getByRole('button', { name: 'Back' }));
   await user.press(screen.getByRole('tab', { name: 'Home' }));
 
-  await user.press(screen.getByRole('button', { name: 'Continue browsing, 4 strokes · 王' }));
+  await user.press(screen.getByRole('button', { name: 'Continue browsing, 4 strokes · 王 Wáng' }));
 
   expect(screen.getByRole('heading', { name: '4 strokes' })).toBeVisible();
 });

@@ -24,17 +24,18 @@ import { formatHomeDate } from './domain/formatHomeDate';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('common');
-  const { uiLanguage, script } = useReadingPreferences();
+  const { uiLanguage, mode, script } = useReadingPreferences();
   const { isLandscape } = useWindowLayout();
   const isCompact = useIsCompact();
   const today = useToday();
+  const isEnglishOnly = uiLanguage === 'en' && mode === 'en';
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={t('appName')}
-          subtitle={formatHomeDate(today, uiLanguage, script)}
+          subtitle={formatHomeDate(today, uiLanguage, isEnglishOnly ? 'english' : script)}
           leading={<Seal />}
           actions={<SearchButton />}
         />

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { formatBucketLabel, getBucketKey } from '@/catalog/buckets';
 import { getSurname } from '@/catalog/surnames';
-import { getUniqueName } from '@/catalog/surnameText';
+import { getTitle } from '@/catalog/surnameText';
 import { ActionRow } from '@/design-system/components/ActionRow';
 import { useSetting } from '@/user-data/hooks';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 export function ContinueBrowsingRow(): ReactElement {
   const { t, i18n } = useTranslation('home');
-  const { script } = useReadingPreferences();
+  const preferences = useReadingPreferences();
   const navigation = useNavigation();
   const position = useSetting('browsePosition');
 
@@ -28,13 +28,13 @@ export function ContinueBrowsingRow(): ReactElement {
   const surname = getSurname(position.surnameId);
   const params = {
     ...position,
-    bucketKey: getBucketKey(position.dimension, surname, script) ?? '',
+    bucketKey: getBucketKey(position.dimension, surname, preferences.script) ?? '',
   };
   return (
     <ActionRow
       icon="book-outline"
       label={t('continueBrowsing')}
-      valueText={`${formatBucketLabel(i18n, params)} · ${getUniqueName(surname, script)}`}
+      valueText={`${formatBucketLabel(i18n, params)} · ${getTitle(surname, preferences)}`}
       onPress={() => navigation.navigate('Bucket', params)}
     />
   );

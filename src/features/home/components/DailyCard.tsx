@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,14 @@ import { View } from 'react-native';
 import { SurnameGrid } from '@/catalog/components/SurnameGrid';
 import { selectDailyPick } from '@/catalog/dailyPick';
 import { getChineseText, getLocalizedText } from '@/catalog/localizedText';
-import { useDetail } from '@/catalog/queries';
+import { createDetailQuery } from '@/catalog/queries';
 import { formatRank, getNameReading, getSurnameLabel, getUniqueName } from '@/catalog/surnameText';
 import { AppText } from '@/design-system/components/AppText';
 import { FeatureCard } from '@/design-system/components/FeatureCard';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import type { LocalDate } from '@/platform/localDate';
+import { useServices } from '@/platform/ServicesContext';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
@@ -23,21 +25,23 @@ const SIDE_BY_SIDE_MIN_WIDTH = 360;
 export function DailyCard({ date }: { date: LocalDate }): ReactElement {
   const { t, i18n } = useTranslation('home');
   const preferences = useReadingPreferences();
-  const { primaryLanguage, script } = preferences;
+  const { mode, primaryLanguage, script } = preferences;
   const { width, isWide } = useWindowLayout();
+  const { assets } = useServices();
   const openDetail = useOpenDetail();
   const { surname, occasion, solarTerm } = selectDailyPick(date);
-  const detailQuery = useDetail(surname.id);
+  const detailQuery = useQuery({ ...createDetailQuery(assets, surname.id), enabled: !occasion });
   const isTriviaBelow = useIsCompact() || surname.isCompound || width < SIDE_BY_SIDE_MIN_WIDTH;
 
   const trivia = occasion?.trivia ?? detailQuery.data?.trivia;
-  const triviaText = trivia
-    ? getLocalizedText(trivia, primaryLanguage, script)
-    : formatRank(i18n, surname, script);
+  const fallbackText = detailQuery.isError ? formatRank(i18n, surname, script) : '';
+  const triviaText = trivia ? getLocalizedText(trivia, primaryLanguage, script) : fallbackText;
   const seasonNote = getLocalizedText(solarTerm.note, primaryLanguage, script);
-  const termName = getChineseText(solarTerm.name, script);
-  const termLabel = primaryLanguage === 'en' ? `${termName} ${solarTerm.name.en}` : termName;
-  const tagLabel = occasion ? getLocalizedText(occasion.name, primaryLanguage, script) : termLabel;
+  const { name } = occasion ?? solarTerm;
+  const tagLabel =
+    mode === 'bilingual' && primaryLanguage === 'en' && !occasion
+      ? `${getChineseText(name, script)} ${name.en}`
+      : getLocalizedText(name, primaryLanguage, script);
   const triviaElement = (
     <AppText variant={isWide ? 'body' : 'label'} color="onFeatureMuted">
       {triviaText}

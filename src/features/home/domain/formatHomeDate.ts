@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { getLunarDate, type LunarDate } from '@/catalog/calendar';
+import { DATE_LOCALES } from '@/i18n/dateLocales';
 import type { Script, UiLanguage } from '@/i18n/languages';
 import type { LocalDate } from '@/platform/localDate';
 
@@ -13,19 +14,22 @@ const LEAP_PREFIXES: Record<Script, string> = { simplified: '闰', traditional: 
 const TENS_PREFIXES = '初十廿';
 const ROUND_DAY_NAMES: Record<number, string> = { 20: '二十', 30: '三十' };
 
-export function formatLunarDate({ month, isLeapMonth, day }: LunarDate, script: Script): string {
+type LunarNotation = Script | 'english';
+
+export function formatLunarDate({ month, isLeapMonth, day }: LunarDate, notation: LunarNotation): string {
+  if (notation === 'english') return `${isLeapMonth ? 'Leap lunar' : 'Lunar'} month ${month}, day ${day}`;
   const dayName =
     ROUND_DAY_NAMES[day] ??
     `${TENS_PREFIXES[Math.floor((day - 1) / 10)]}${NUMERALS[(day - 1) % 10]}`;
-  return `${isLeapMonth ? LEAP_PREFIXES[script] : ''}${MONTH_NAMES[script][month - 1]}月${dayName}`;
+  return `${isLeapMonth ? LEAP_PREFIXES[notation] : ''}${MONTH_NAMES[notation][month - 1]}月${dayName}`;
 }
 
-export function formatHomeDate(date: LocalDate, uiLanguage: UiLanguage, script: Script): string {
-  const solarText = parseISO(date).toLocaleDateString(uiLanguage, {
+export function formatHomeDate(date: LocalDate, uiLanguage: UiLanguage, notation: LunarNotation): string {
+  const solarText = parseISO(date).toLocaleDateString(DATE_LOCALES[uiLanguage], {
     weekday: 'short',
     month: 'short',
     day: 'numeric',
   });
   const lunarDate = getLunarDate(date);
-  return lunarDate ? `${solarText} · ${formatLunarDate(lunarDate, script)}` : solarText;
+  return lunarDate ? `${solarText} · ${formatLunarDate(lunarDate, notation)}` : solarText;
 }
