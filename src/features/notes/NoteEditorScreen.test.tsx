@@ -113,6 +113,19 @@ test('Undo of a deletion restores the latest text', async () => {
   expect(await readStoredBodies()).toEqual(['Taishan, 1949']);
 });
 
+test('Undo restores the whole of a note that was erased with backspace', async () => {
+  const { user, readStoredBodies } = await openEditor([['陈', 'Taishan']]);
+  for (const text of ['Taishan, 1949', 'Tai', '']) {
+    setNoteText(text);
+    await advanceTime(500);
+  }
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await readStoredBodies()).toEqual(['Taishan, 1949']);
+});
+
 test('after a failed write the editor does not claim that the text is saved', async () => {
   const { services } = await openEditor();
   services.storage.remainingWriteCount = 0;

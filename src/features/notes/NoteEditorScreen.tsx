@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
@@ -8,6 +9,7 @@ import { IconButton } from '@/design-system/components/IconButton';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { useTextInputProps } from '@/design-system/hooks/useTextInputProps';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import type { ScreenProps } from '@/routes/params';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
@@ -17,6 +19,7 @@ import { useNoteEditor } from './hooks/useNoteEditor';
 export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactElement {
   const { t } = useTranslation(['notes', 'common']);
   const preferences = useReadingPreferences();
+  const { isWide } = useWindowLayout();
   const themedProps = useTextInputProps();
   const { text, isNewNote, changeText, deleteNote } = useNoteEditor(route.params);
 
@@ -60,7 +63,10 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
         value={text}
         onChangeText={changeText}
         textAlignVertical="top"
-        className="w-full max-w-reading flex-1 self-center p-4"
+        className={clsx(
+          'w-full max-w-reading flex-1 self-center',
+          isWide ? 'my-4 rounded-md border border-outline bg-card p-6' : 'p-4',
+        )}
         {...themedProps}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
   const { t } = useTranslation(['notes', 'favourites', 'home']);
   const { isWide } = useWindowLayout();
   const notesById = useUserData((data) => data.notes);
-  const notes = useMemo(() => sortNotes(notesById.values()), [notesById]);
+  const notes = sortNotes(notesById.values());
   const columnCount = isWide ? 2 : 1;
 
   return (

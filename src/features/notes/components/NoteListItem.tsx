@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ import type { Note } from '@/user-data/notes';
 
 const GLYPH_SIZE = 40;
 
-export function NoteListItem({ note }: { note: Note }): ReactElement {
+export const NoteListItem = memo(function NoteListItem({ note }: { note: Note }): ReactElement {
   const { t } = useTranslation('notes');
   const { script } = useTheme();
   const isCompact = useIsCompact();
@@ -53,4 +53,4 @@ export function NoteListItem({ note }: { note: Note }): ReactElement {
       <NotePreview note={note} />
     </Card>
   );
-}
+});

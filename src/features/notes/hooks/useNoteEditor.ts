@@ -31,24 +31,32 @@ export function useNoteEditor(params: RootParamList['NoteEditor']): NoteEditor {
   const [draft] = useState(() => createNoteDraft(store.getState().data, params, createId()));
   const [text, setText] = useState(draft.initialText);
   const savedTextRef = useRef(text);
+  /** The text before the current sequence of deletions. */
+  const textBeforeDeletionsRef = useRef(text);
   const isBlank = text.trim() === '';
 
-  function saveText(): void {
-    if (isBlank || text === savedTextRef.current) return;
-    savedTextRef.current = text;
-    void store.getState().updateData((data, now) => saveNoteDraft(data, draft, text, now));
+  function changeText(nextText: string): void {
+    if (nextText.length >= text.length && nextText.trim() !== '')
+      textBeforeDeletionsRef.current = nextText;
+    setText(nextText);
+  }
+
+  function saveText(body: string): void {
+    if (body.trim() === '' || body === savedTextRef.current) return;
+    savedTextRef.current = body;
+    void store.getState().updateData((data, now) => saveNoteDraft(data, draft, body, now));
   }
 
   function deleteNote(): void {
-    // Saving first lets Undo restore the latest text.
-    saveText();
+    // Undo restores the stored text, which is only a fragment after the user has backspaced over it.
+    saveText(isBlank ? textBeforeDeletionsRef.current : text);
     deleteWithUndo('note', (data) => ({ notes: listDraftNoteIds(data, draft) }));
   }
 
-  const handleAutosave = useEffectEvent(saveText);
+  const handleAutosave = useEffectEvent(() => saveText(text));
   const handleUnmount = useEffectEvent(() => {
     if (isBlank) deleteNote();
-    else saveText();
+    else saveText(text);
     const noteCount = listDraftNoteIds(store.getState().data, draft).length;
     if (noteCount > 1) showToast({ message: t('savedInParts', { noteCount }) });
   });
@@ -63,5 +71,5 @@ export function useNoteEditor(params: RootParamList['NoteEditor']): NoteEditor {
     };
   }, []);
 
-  return { text, isNewNote: draft.initialText === '', changeText: setText, deleteNote };
+  return { text, isNewNote: draft.initialText === '', changeText, deleteNote };
 }
