@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
@@ -20,6 +21,14 @@ test('selecting a language translates the page at once', async () => {
   await user.press(screen.getByRole('radio', { name: '简体中文' }));
 
   expect(screen.getByRole('button', { name: '下一步' })).toBeVisible();
+});
+
+test('screen readers announce the next page', async () => {
+  const { user } = await renderApp({ settings });
+
+  await user.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Step 2 of 3');
 });
 
 test('the surname found on the last page becomes My surname', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { IconButton } from '@/design-system/components/IconButton';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { Seal } from '@/design-system/components/Seal';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useHardwareBack } from '@/design-system/hooks/useHardwareBack';
 import type { ScreenProps } from '@/routes/params';
 import { useSetSetting } from '@/user-data/hooks';
@@ -24,6 +26,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const setSetting = useSetSetting();
   const [pageIndex, setPageIndex] = useState(0);
   const page = PAGES[pageIndex];
+  const stepText = t('step', { number: pageIndex + 1, count: PAGES.length });
 
   function showPreviousPage(): void {
     setPageIndex(pageIndex - 1);
@@ -34,16 +37,21 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
 
-  useHardwareBack(pageIndex > 0, showPreviousPage);
+  useHardwareBack(useIsFocused() && pageIndex > 0, showPreviousPage);
+  useAnnouncement(stepText);
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={t('common:appName')}
-          subtitle={t('step', { number: pageIndex + 1, count: PAGES.length })}
+          subtitle={stepText}
           leading={<Seal />}
-          actions={<Button variant="text" label={t('common:skip')} onPress={completeOnboarding} />}
+          actions={
+            page !== 'surname' && (
+              <Button variant="text" label={t('common:skip')} onPress={completeOnboarding} />
+            )
+          }
         />
       }
       footer={

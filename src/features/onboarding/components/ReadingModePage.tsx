@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ReadingSample } from '@/catalog/components/ReadingSample';
 import { useReadingModeControl } from '@/catalog/useReadingModeControl';
+import { AppText } from '@/design-system/components/AppText';
 import { CenteredHeading } from '@/design-system/components/CenteredHeading';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
 import { OptionList } from '@/design-system/components/OptionList';
@@ -24,10 +25,10 @@ export function ReadingModePage(): ReactElement {
   return (
     <ScrollContent>
       <CenteredHeading title={t('readingTitle')} message={t('readingMessage')} />
-      <View className="min-h-40 justify-center rounded-md border border-goldOutline bg-goldSoft p-4">
+      <OptionList {...readingModeControl} />
+      <View className="min-h-36 justify-center rounded-md border border-goldOutline bg-goldSoft p-4">
         <ReadingSample />
       </View>
-      <OptionList {...readingModeControl} />
       {uiLanguage === 'en' && (
         <View className="gap-1">
           <Overline title={t('catalog:script.label')} />
@@ -39,6 +40,9 @@ export function ReadingModePage(): ReactElement {
             }))}
             {...scriptControl}
           />
+          <AppText variant="caption" color="foregroundSubtle" className="px-1">
+            {t('scriptHint')}
+          </AppText>
         </View>
       )}
     </ScrollContent>
