@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { SearchButton } from '@/catalog/components/SearchButton';
 import { Columns } from '@/design-system/components/Columns';
@@ -29,6 +30,13 @@ export function HomeScreen(): ReactElement {
   const isCompact = useIsCompact();
   const today = useToday();
   const isEnglishOnly = uiLanguage === 'en' && mode === 'en';
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
+  const summaryCards = [
+    <MySurnameCard key="surname" />,
+    <ProgressCard key="progress" today={today} />,
+  ];
 
   return (
     <Screen
@@ -41,16 +49,17 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent isWide>
+      <ScrollContent ref={scrollViewRef} isWide>
         <View className={clsx('gap-2', isLandscape && 'flex-row')}>
           <View className={clsx(isLandscape && 'flex-[3]')}>
             <DailyCard date={today} />
           </View>
           <View className={clsx('gap-2', isLandscape && 'flex-[2]')}>
-            <Columns columnCount={isLandscape || isCompact ? 1 : 2}>
-              <MySurnameCard />
-              <ProgressCard today={today} />
-            </Columns>
+            {isLandscape || isCompact ? (
+              summaryCards
+            ) : (
+              <Columns columnCount={2}>{summaryCards}</Columns>
+            )}
             <ResumeRows />
           </View>
         </View>

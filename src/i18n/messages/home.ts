@@ -44,7 +44,7 @@ export const home = defineMessages({
       browse: '浏览',
     },
     recentReads: '最近阅读',
-    noRecentReads: '打开今天的姓氏，开始连续阅读吧。读过的姓氏会列在这里。',
+    noRecentReads: '打开今天的姓氏，开始连续阅读吧。\n读过的姓氏会列在这里。',
   },
   'zh-Hant': {
     dailySurname: '每日一姓',
@@ -66,6 +66,6 @@ export const home = defineMessages({
       browse: '瀏覽',
     },
     recentReads: '最近閱讀',
-    noRecentReads: '開啟今天的姓氏，開始連續閱讀吧。讀過的姓氏會列在這裡。',
+    noRecentReads: '開啟今天的姓氏，開始連續閱讀吧。\n讀過的姓氏會列在這裡。',
   },
 });

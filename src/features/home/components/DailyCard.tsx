@@ -19,6 +19,7 @@ import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 const GRID_SIZES = { phone: 108, wide: 200 };
+const READING_VARIANTS = { zh: 'readingChinese', en: 'readingEnglish' } as const;
 /** Below this window width, the trivia does not fit beside the glyph. */
 const SIDE_BY_SIDE_MIN_WIDTH = 360;
 
@@ -43,7 +44,7 @@ export function DailyCard({ date }: { date: LocalDate }): ReactElement {
       ? `${getChineseText(name, script)} ${name.en}`
       : getLocalizedText(name, primaryLanguage, script);
   const triviaElement = (
-    <AppText variant={isWide ? 'body' : 'label'} color="onFeatureMuted">
+    <AppText variant={isWide ? READING_VARIANTS[primaryLanguage] : 'label'} color="onFeatureMuted">
       {triviaText}
     </AppText>
   );
@@ -58,13 +59,13 @@ export function DailyCard({ date }: { date: LocalDate }): ReactElement {
       onPress={() => openDetail(surname)}
       className={clsx('grow', isWide ? 'p-6' : 'p-4')}
     >
-      <View className="flex-row items-center gap-4">
+      <View className={clsx('flex-row items-center', isWide ? 'gap-6' : 'gap-4')}>
         <SurnameGrid
           surname={surname}
           size={isWide ? GRID_SIZES.wide : GRID_SIZES.phone}
           variant="feature"
         />
-        <View className="flex-1">
+        <View className="flex-1 gap-0.5">
           <AppText
             variant={surname.isCompound ? 'barTitle' : 'display'}
             color="onFeature"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,8 @@ export function ShortcutGrid(): ReactElement | null {
   const navigation = useNavigation();
   const shortcuts = useSetting('shortcuts');
   const narrowColumnCount = useIsCompact() ? 2 : 3;
-  const fitsOneRow = useWindowLayout().isLandscape && textScale <= 1;
+  const { isWide } = useWindowLayout();
+  const fitsOneRow = isWide && textScale <= 1;
 
   function openShortcut(shortcut: Shortcut): void {
     if (shortcut === 'browse') navigation.navigate('Tabs', { screen: 'Browse' });
@@ -46,9 +48,9 @@ export function ShortcutGrid(): ReactElement | null {
             key={shortcut}
             aria-label={t(`shortcut.${shortcut}`)}
             onPress={() => openShortcut(shortcut)}
-            className="grow items-center py-1.5"
+            className={clsx('grow items-center', isWide ? 'py-4' : 'py-1.5')}
           >
-            <AppText variant="title" color="gold">
+            <AppText variant={isWide ? 'display' : 'title'} color="gold">
               {getChineseText(SHORTCUT_CHARACTERS[shortcut], script)}
             </AppText>
             <AppText variant="label">{t(`shortcut.${shortcut}`)}</AppText>

@@ -16,15 +16,23 @@ const ROUND_DAY_NAMES: Record<number, string> = { 20: '二十', 30: '三十' };
 
 type LunarNotation = Script | 'english';
 
-export function formatLunarDate({ month, isLeapMonth, day }: LunarDate, notation: LunarNotation): string {
-  if (notation === 'english') return `${isLeapMonth ? 'Leap lunar' : 'Lunar'} month ${month}, day ${day}`;
+export function formatLunarDate(
+  { month, isLeapMonth, day }: LunarDate,
+  notation: LunarNotation,
+): string {
+  if (notation === 'english')
+    return `${isLeapMonth ? 'Leap lunar' : 'Lunar'} month ${month}, day ${day}`;
   const dayName =
     ROUND_DAY_NAMES[day] ??
     `${TENS_PREFIXES[Math.floor((day - 1) / 10)]}${NUMERALS[(day - 1) % 10]}`;
   return `${isLeapMonth ? LEAP_PREFIXES[notation] : ''}${MONTH_NAMES[notation][month - 1]}月${dayName}`;
 }
 
-export function formatHomeDate(date: LocalDate, uiLanguage: UiLanguage, notation: LunarNotation): string {
+export function formatHomeDate(
+  date: LocalDate,
+  uiLanguage: UiLanguage,
+  notation: LunarNotation,
+): string {
   const solarText = parseISO(date).toLocaleDateString(DATE_LOCALES[uiLanguage], {
     weekday: 'short',
     month: 'short',
