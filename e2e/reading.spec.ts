@@ -30,6 +30,14 @@ test('a section link scrolls to its section', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Figures' })).toBeInViewport();
 });
 
+test('scrolling to the end selects the last section link', async ({ page }) => {
+  await openApp(page, { path: CHEN_PATH });
+
+  await page.getByRole('button', { name: /^Next, / }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Sources');
+});
+
 test('a scrolled Browse list returns to its top for another dimension', async ({ page }) => {
   await openApp(page, { path: 'browse', settings: { browseDimension: 'pinyin' } });
   const firstBucket = page.getByRole('button', { name: /^A, / });

@@ -1,8 +1,9 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { getSurname } from '@/catalog/surnames';
-import { formatCollection, getTitle } from '@/catalog/surnameText';
+import { formatCollection, getSurnameLabel, getTitle } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
@@ -13,9 +14,7 @@ import { ActionBar } from './components/ActionBar';
 import { EntryView } from './components/EntryView';
 import { FavouriteButton } from './components/FavouriteButton';
 import { TextOptionsButton } from './components/TextOptionsButton';
-import { findNeighbours } from './domain/findNeighbours';
 import { useReadAloud } from './hooks/useReadAloud';
-import { useRecordRead } from './hooks/useRecordRead';
 
 export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): ReactElement {
   const { i18n } = useTranslation();
@@ -23,16 +22,11 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
   const { surnameId, dimension } = route.params;
   const surname = getSurname(surnameId);
   const readAloud = useReadAloud({ route, navigation });
-  const neighbours = useMemo(
-    () => findNeighbours(surname, dimension, preferences.script),
-    [surname, dimension, preferences.script],
-  );
-  useRecordRead(surnameId, dimension);
 
-  const showSurname = useCallback(
-    ({ id }: Surname) => navigation.setParams({ surnameId: id }),
-    [navigation],
-  );
+  function showSurname(nextSurname: Surname): void {
+    navigation.setParams({ surnameId: nextSurname.id });
+    AccessibilityInfo.announceForAccessibility(getSurnameLabel(nextSurname, preferences.script));
+  }
 
   return (
     <Screen
@@ -53,7 +47,7 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>): Reac
       <EntryView
         key={surnameId}
         surname={surname}
-        neighbours={neighbours}
+        dimension={dimension}
         readAloud={readAloud}
         onShowSurname={showSurname}
       />

@@ -84,6 +84,22 @@ test('continuous play reads and shows the next surname', async () => {
   expect(listQueuedTexts()).toEqual(['栾']);
 });
 
+test('Add to list keeps its surname when continuous play shows the next one', async () => {
+  const { pressControl, synthesizer, readStoredData } = await renderDetail({
+    readingMode: 'zh',
+    continuousPlay: true,
+  });
+  await pressControl('Listen');
+  await pressControl('Add to list');
+
+  await playUntil(synthesizer, '栾');
+  await pressControl('My favourites', 'checkbox');
+
+  expect([...(await readStoredData()).favourites.values()]).toMatchObject([
+    { surnameId: getSurnameId('仇') },
+  ]);
+});
+
 test('showing another surname ends playback', async () => {
   const { pressControl, listQueuedTexts } = await renderDetail();
   await pressControl('Listen');

@@ -40,6 +40,7 @@ export const detail = defineMessages({
       distribution: 'places',
     },
     nothingRecorded: 'We found no reliable record of this surname’s {{topics}}.',
+    lastTopicSeparator: ' or ',
     clan: {
       hallHint: 'A hall name marks a branch of the family. Tap one for its story.',
       commanderyHint: 'Home commanderies: the old districts where the family was prominent.',
@@ -49,8 +50,13 @@ export const detail = defineMessages({
       commandery:
         'An old district where families of this surname were prominent. Their descendants named it as their ancestral home.',
       seat: 'Its seat was in today’s {{province}}.',
-      sharedWith: 'Surnames that share this name',
+      sharedWith: 'Also used by these surnames',
       notShared: 'No other surname in the collection has this name.',
+    },
+    years: {
+      estimatedBc: 'c. {{start}}–{{end}} BC',
+      bc: '{{start}}–{{end}} BC',
+      bcToAd: '{{start}} BC–AD {{end}}',
     },
     map: {
       unavailable: 'Map unavailable',
@@ -72,9 +78,13 @@ export const detail = defineMessages({
       groupShare: '{{percent}}% together',
       sentence: ' {{title}}: {{provinces}}.',
       shareSentence: ' {{title}}: {{provinces}}; {{share}}.',
-      caption: 'Schematic map.',
+      caption: {
+        origin: 'Schematic map of places named in the old accounts, not of population.',
+        song: 'Schematic map for the Song dynasty, 960–1279.',
+        ming: 'Schematic map for the Ming dynasty, 1368–1644.',
+        modern: 'Schematic map.',
+      },
       shareCaption: ' Shares are of all who bear the surname.',
-      originCaption: 'Schematic map of places named in the old accounts, not of population.',
       population: 'About {{population}} people in {{year}}.',
       topProvince: ' That count found the most in {{province}}.',
       source: ' Source: {{source}}.',
@@ -150,6 +160,7 @@ export const detail = defineMessages({
       distribution: '分布',
     },
     nothingRecorded: '关于这个姓的{{topics}}，尚未见到可靠的记载。',
+    lastTopicSeparator: '和',
     clan: {
       hallHint: '堂号是家族支派的名号，点一下可看来历。',
       commanderyHint: '郡望是这个姓在古代成为望族的地方。',
@@ -159,6 +170,11 @@ export const detail = defineMessages({
       seat: '治所在今{{province}}。',
       sharedWith: '同用这个名号的姓氏',
       notShared: '收录的姓氏中，没有其他姓用这个名号。',
+    },
+    years: {
+      estimatedBc: '约前{{start}}–前{{end}}',
+      bc: '前{{start}}–前{{end}}',
+      bcToAd: '前{{start}}–公元{{end}}',
     },
     map: {
       unavailable: '地图暂时无法显示',
@@ -176,9 +192,13 @@ export const detail = defineMessages({
       groupShare: '合计 {{percent}}%',
       sentence: '{{title}}：{{provinces}}。',
       shareSentence: '{{title}}：{{provinces}}，{{share}}。',
-      caption: '示意图。',
+      caption: {
+        origin: '示意图，标出旧说中的地点，不表示人口。',
+        song: '宋代（960–1279）分布示意图。',
+        ming: '明代（1368–1644）分布示意图。',
+        modern: '示意图。',
+      },
       shareCaption: '百分比为占本姓总人口的比例。',
-      originCaption: '示意图，标出旧说中的地点，不表示人口。',
       population: '{{year}} 年约有 {{population}}人。',
       topProvince: '在该项统计中，{{province}}人数最多。',
       source: '来源：{{source}}。',
@@ -253,6 +273,7 @@ export const detail = defineMessages({
       distribution: '分布',
     },
     nothingRecorded: '關於這個姓的{{topics}}，尚未見到可靠的記載。',
+    lastTopicSeparator: '和',
     clan: {
       hallHint: '堂號是家族支派的名號，點一下可看來歷。',
       commanderyHint: '郡望是這個姓在古代成為望族的地方。',
@@ -262,6 +283,11 @@ export const detail = defineMessages({
       seat: '治所在今{{province}}。',
       sharedWith: '同用這個名號的姓氏',
       notShared: '收錄的姓氏中，沒有其他姓用這個名號。',
+    },
+    years: {
+      estimatedBc: '約前{{start}}–前{{end}}',
+      bc: '前{{start}}–前{{end}}',
+      bcToAd: '前{{start}}–西元{{end}}',
     },
     map: {
       unavailable: '暫時無法顯示地圖',
@@ -279,9 +305,13 @@ export const detail = defineMessages({
       groupShare: '合計 {{percent}}%',
       sentence: '{{title}}：{{provinces}}。',
       shareSentence: '{{title}}：{{provinces}}，{{share}}。',
-      caption: '示意圖。',
+      caption: {
+        origin: '示意圖，標出舊說中的地點，不表示人口。',
+        song: '宋代（960–1279）分布示意圖。',
+        ming: '明代（1368–1644）分布示意圖。',
+        modern: '示意圖。',
+      },
       shareCaption: '百分比為占本姓總人口的比例。',
-      originCaption: '示意圖，標出舊說中的地點，不表示人口。',
       population: '{{year}} 年約有 {{population}}人。',
       topProvince: '在該項統計中，{{province}}人數最多。',
       source: '來源：{{source}}。',

@@ -7,6 +7,7 @@ import { BottomBar } from '@/design-system/components/BottomBar';
 import { BottomBarButton } from '@/design-system/components/BottomBarButton';
 
 import { AddToListButton } from './AddToListButton';
+import { ListenButton } from './ListenButton';
 import { ReadAloudPanel } from './ReadAloudPanel';
 import type { ReadAloud } from '../hooks/useReadAloud';
 
@@ -22,13 +23,7 @@ export function ActionBar({ surnameId, readAloud }: ActionBarProps): ReactElemen
     <BottomBar>
       <ReadAloudPanel ownerId={readAloud.ownerId} />
       <View className="flex-row">
-        <BottomBarButton
-          icon={readAloud.isActive ? 'stop-circle-outline' : 'volume-medium-outline'}
-          label={t(readAloud.isActive ? 'action.stop' : 'action.listen')}
-          isActive={readAloud.isActive}
-          disabled={!readAloud.isReady}
-          onPress={readAloud.togglePlayback}
-        />
+        <ListenButton surnameId={surnameId} readAloud={readAloud} />
         <BottomBarButton
           icon="brush-outline"
           label={t('action.trace')}

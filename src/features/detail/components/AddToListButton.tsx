@@ -1,57 +1,25 @@
-import { memo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionRow } from '@/design-system/components/ActionRow';
 import { BottomBarButton } from '@/design-system/components/BottomBarButton';
-import { Button } from '@/design-system/components/Button';
-import { RowGroup } from '@/design-system/components/RowGroup';
-import { Sheet } from '@/design-system/components/Sheet';
-import { ListNameSheet } from '@/user-data/components/ListNameSheet';
-import { addFavourite } from '@/user-data/favourites';
-import { useUpdateUserData } from '@/user-data/hooks';
-import { useFavouriteLists } from '@/user-data/useFavouriteLists';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 
-import { ListCheckbox } from './ListCheckbox';
-import { useToggleFavourite } from '../hooks/useToggleFavourite';
+import { AddToListSheet } from './AddToListSheet';
 
-export const AddToListButton = memo(function AddToListButton({
-  surnameId,
-}: {
-  surnameId: number;
-}): ReactElement {
-  const { t } = useTranslation(['favourites', 'common']);
-  const lists = useFavouriteLists();
-  const updateData = useUpdateUserData();
-  const toggleFavourite = useToggleFavourite(surnameId);
-  const [isOpen, setIsOpen] = useState(false);
-  const [isCreatingList, setIsCreatingList] = useState(false);
-
-  function addToNewList(listId: string): void {
-    void updateData((data, now) => addFavourite(data, { listId, surnameId }, now));
-  }
-
+export function AddToListButton({ surnameId }: { surnameId: number }): ReactElement {
+  const { t } = useTranslation('favourites');
+  // The sheet keeps its surname when continuous play shows the next one behind it.
+  const { selection, isOpen, openSheet, closeSheet } = useSheetSelection<number>();
   return (
     <>
-      <BottomBarButton icon="list-outline" label={t('addToList')} onPress={() => setIsOpen(true)} />
-      <Sheet title={t('addToList')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {lists.map((list) => (
-            <ListCheckbox
-              key={list.id}
-              list={list}
-              isChecked={list.surnameIds.includes(surnameId)}
-              onPress={() => toggleFavourite(list)}
-            />
-          ))}
-          <ActionRow icon="add" label={t('newList')} onPress={() => setIsCreatingList(true)} />
-        </RowGroup>
-        <Button label={t('common:done')} onPress={() => setIsOpen(false)} />
-      </Sheet>
-      <ListNameSheet
-        isOpen={isCreatingList}
-        onClose={() => setIsCreatingList(false)}
-        onSaved={addToNewList}
+      <BottomBarButton
+        icon="list-outline"
+        label={t('addToList')}
+        onPress={() => openSheet(surnameId)}
       />
+      {selection !== null && (
+        <AddToListSheet surnameId={selection} isOpen={isOpen} onClose={closeSheet} />
+      )}
     </>
   );
-});
+}

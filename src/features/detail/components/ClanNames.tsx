@@ -47,7 +47,7 @@ export function ClanNames({ clanNames }: { clanNames: readonly ClanName[] }): Re
                   key={clanName.name.hans}
                   label={formatName(clanName)}
                   clanName={clanName}
-                  onPress={() => openSheet(clanName)}
+                  onPress={openSheet}
                 />
               ))}
           </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,11 +12,7 @@ import { createDistributionText } from '../domain/paragraphs';
 import { TIER_OPACITIES } from '../domain/provinceTiers';
 
 /** The legend of the map, and its text equivalent. */
-export const DistributionLegend = memo(function DistributionLegend({
-  distribution,
-}: {
-  distribution: Distribution;
-}): ReactElement {
+export function DistributionLegend({ distribution }: { distribution: Distribution }): ReactElement {
   const { i18n } = useTranslation();
   const { uiLanguage } = useReadingPreferences();
 
@@ -48,4 +44,4 @@ export const DistributionLegend = memo(function DistributionLegend({
       })}
     </ParagraphView>
   );
-});
+}

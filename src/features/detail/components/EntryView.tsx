@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -8,8 +9,9 @@ import { LoadingIndicator } from '@/design-system/components/LoadingIndicator';
 import { QueryContent } from '@/design-system/components/QueryContent';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { useTheme } from '@/design-system/theme/ThemeContext';
+import type { Dimension } from '@/routes/dimensions';
 
-import { EntrySections } from './EntrySections';
+import { EntrySection } from './EntrySection';
 import { KeyFacts } from './KeyFacts';
 import { NeighbourLinks } from './NeighbourLinks';
 import { NoteCard } from './NoteCard';
@@ -17,10 +19,10 @@ import { ParagraphProvider } from './ParagraphProvider';
 import { SectionLinks } from './SectionLinks';
 import { SpellingList } from './SpellingList';
 import { SurnameSummary } from './SurnameSummary';
-import type { Neighbours } from '../domain/findNeighbours';
-import { listSections } from '../domain/sections';
 import { useHighlightScroll } from '../hooks/useHighlightScroll';
 import type { ReadAloud } from '../hooks/useReadAloud';
+import { useRecordRead } from '../hooks/useRecordRead';
+import { useRenderedSections } from '../hooks/useRenderedSections';
 import { useSectionScroll } from '../hooks/useSectionScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 64;
@@ -28,22 +30,22 @@ const SIDEBAR_MIN_WINDOW_WIDTH = 1000;
 
 interface EntryViewProps {
   surname: Surname;
-  neighbours: Neighbours;
+  dimension: Dimension | undefined;
   readAloud: ReadAloud;
   onShowSurname: (surname: Surname) => void;
 }
 
 export function EntryView({
   surname,
-  neighbours,
+  dimension,
   readAloud,
   onShowSurname,
 }: EntryViewProps): ReactElement {
   const { t } = useTranslation('detail');
   const detailQuery = useDetail(surname.id);
-  // The first frame has only the summary. The sections follow in an interruptible render.
+  // The first commit has only the summary, even when the detail is cached.
   const detail = useDeferredValue<SurnameDetail | null>(detailQuery.data ?? null, null);
-  const sections = detail ? listSections(detail) : [];
+  const { sections, isComplete } = useRenderedSections(detail);
   const {
     scrollViewRef,
     activeSection,
@@ -54,6 +56,7 @@ export function EntryView({
   } = useSectionScroll(sections);
   const { viewportRef, contentStartRef, handleDragStart, handleDragEnd, scrollIntoView } =
     useHighlightScroll(scrollViewRef);
+  useRecordRead(surname.id, dimension);
 
   const hasSidebar =
     useWindowDimensions().width / Math.max(1, useTheme().textScale) >= SIDEBAR_MIN_WINDOW_WIDTH;
@@ -62,13 +65,13 @@ export function EntryView({
     <View className="gap-3">
       <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
       <KeyFacts surname={surname} />
-      {detail && <SpellingList surnameId={surname.id} detail={detail} />}
-      <NoteCard surnameId={surname.id} />
+      {detail && <SpellingList detail={detail} />}
+      {(detail !== null || detailQuery.isError) && <NoteCard surnameId={surname.id} />}
     </View>
   );
 
   return (
-    <ParagraphProvider readAloud={readAloud} scrollIntoView={scrollIntoView}>
+    <ParagraphProvider detail={detail} readAloud={readAloud} scrollIntoView={scrollIntoView}>
       <View className="flex-1 flex-row">
         {hasSidebar && (
           <View className="w-1/3 border-r border-outline">
@@ -78,7 +81,7 @@ export function EntryView({
         <View className="flex-1">
           {!detailQuery.isError && (
             <SectionLinks
-              sections={sections}
+              sections={isComplete ? sections : []}
               activeSection={activeSection}
               onSelect={scrollToSection}
             />
@@ -92,19 +95,30 @@ export function EntryView({
               onScrollEndDrag={handleDragEnd}
               scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             >
-              <View ref={contentStartRef} collapsable={false}>
+              <View
+                ref={contentStartRef}
+                collapsable={false}
+                className={clsx(hasSidebar && 'absolute')}
+              >
                 {!hasSidebar && overview}
               </View>
-              <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
-                {() =>
-                  detail ? (
-                    <EntrySections detail={detail} registerSection={registerSection} />
-                  ) : (
-                    <LoadingIndicator />
-                  )
-                }
-              </QueryContent>
-              <NeighbourLinks neighbours={neighbours} onSelect={onShowSurname} />
+              {detail ? (
+                sections.map((name) => (
+                  <EntrySection
+                    key={name}
+                    name={name}
+                    detail={detail}
+                    registerSection={registerSection}
+                  />
+                ))
+              ) : (
+                <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
+                  {() => <LoadingIndicator />}
+                </QueryContent>
+              )}
+              {(isComplete || detailQuery.isError) && (
+                <NeighbourLinks surname={surname} dimension={dimension} onSelect={onShowSurname} />
+              )}
             </ScrollContent>
           </View>
         </View>

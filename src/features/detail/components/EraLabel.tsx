@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import type { Era } from '@/catalog/vocabulary';
 import { AppText } from '@/design-system/components/AppText';
 import { CHINESE_LANGUAGES } from '@/i18n/languages';
-import { useReadingPreferences } from '@/user-data/readingPreferences';
+import { getMessageLanguage, useReadingPreferences } from '@/user-data/readingPreferences';
+
+import { formatEraYears } from '../domain/formatEraYears';
 
 export function EraLabel({ era, isInline }: { era: Era; isInline: boolean }): ReactElement {
-  const { t } = useTranslation('vocabulary');
-  const { mode, script } = useReadingPreferences();
+  const { t, i18n } = useTranslation('vocabulary');
+  const { mode, script, primaryLanguage } = useReadingPreferences();
+  const years = formatEraYears(i18n, era, getMessageLanguage(primaryLanguage, script));
   return (
     <View className={isInline ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end pt-0.5'}>
       {mode !== 'en' && (
@@ -21,10 +24,15 @@ export function EraLabel({ era, isInline }: { era: Era; isInline: boolean }): Re
         <AppText
           variant="caption"
           face={mode === 'en' ? 'sansBold' : 'sans'}
-          color={mode === 'en' ? 'gold' : 'foregroundSubtle'}
+          color={mode === 'en' ? 'gold' : 'foregroundMuted'}
           className="text-right"
         >
           {t(`era.${era}`, { lng: 'en' })}
+        </AppText>
+      )}
+      {years !== null && (
+        <AppText variant="caption" color="foregroundSubtle" className="text-right">
+          {years}
         </AppText>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/design-system/components/IconButton';
@@ -6,11 +6,7 @@ import { useFavouriteLists } from '@/user-data/useFavouriteLists';
 
 import { useToggleFavourite } from '../hooks/useToggleFavourite';
 
-export const FavouriteButton = memo(function FavouriteButton({
-  surnameId,
-}: {
-  surnameId: number;
-}): ReactElement {
+export function FavouriteButton({ surnameId }: { surnameId: number }): ReactElement {
   const { t } = useTranslation('favourites');
   const defaultList = useFavouriteLists()[0]!;
   const toggleFavourite = useToggleFavourite(surnameId);
@@ -23,4 +19,4 @@ export const FavouriteButton = memo(function FavouriteButton({
       onPress={() => toggleFavourite(defaultList)}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { useReadingPreferences } from '@/user-data/readingPreferences';
 import { MessageView } from './MessageView';
 import { listKeyFacts } from '../domain/listKeyFacts';
 
-export const KeyFacts = memo(function KeyFacts({ surname }: { surname: Surname }): ReactElement {
+export function KeyFacts({ surname }: { surname: Surname }): ReactElement {
   const { t, i18n } = useTranslation('common');
   const { script, uiLanguage } = useReadingPreferences();
   const isCompact = useIsCompact();
@@ -49,4 +49,4 @@ export const KeyFacts = memo(function KeyFacts({ surname }: { surname: Surname }
       ))}
     </MessageView>
   );
-});
+}

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getUniqueName } from '@/catalog/surnameText';
+import { getTitle } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
-import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useShowToast } from '@/design-system/toast/ToastContext';
 import { useSettingControl } from '@/user-data/hooks';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 export function MySurnameButton({ surname }: { surname: Surname }): ReactElement {
   const { t } = useTranslation(['detail', 'common']);
-  const { script } = useTheme();
+  const preferences = useReadingPreferences();
   const showToast = useShowToast();
   const { value: mySurnameId, onChange: setMySurnameId } = useSettingControl('mySurnameId');
   const isMySurname = mySurnameId === surname.id;
@@ -25,7 +25,7 @@ export function MySurnameButton({ surname }: { surname: Surname }): ReactElement
     showToast({
       message: isMySurname
         ? t('mySurnameCleared')
-        : t('mySurnameSet', { name: getUniqueName(surname, script) }),
+        : t('mySurnameSet', { name: getTitle(surname, preferences) }),
       action: { label: t('common:undo.action'), onPress: () => setMySurnameId(mySurnameId) },
     });
   }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,33 +8,37 @@ import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { TouchableCard } from '@/design-system/components/TouchableCard';
+import type { Dimension } from '@/routes/dimensions';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-import type { Neighbours } from '../domain/findNeighbours';
+import { findNeighbours } from '../domain/findNeighbours';
 
 interface NeighbourLinksProps {
-  neighbours: Neighbours;
+  surname: Surname;
+  dimension: Dimension | undefined;
   onSelect: (surname: Surname) => void;
 }
 
-export const NeighbourLinks = memo(function NeighbourLinks({
-  neighbours,
+export function NeighbourLinks({
+  surname,
+  dimension,
   onSelect,
 }: NeighbourLinksProps): ReactElement {
   const { t } = useTranslation('detail');
   const preferences = useReadingPreferences();
+  const neighbours = findNeighbours(surname, dimension, preferences.script);
 
   return (
     <View className="flex-row gap-2">
       {(['previous', 'next'] as const).map((direction) => {
-        const surname = neighbours[direction];
+        const neighbour = neighbours[direction];
         const isNext = direction === 'next';
-        if (!surname) return null;
+        if (!neighbour) return null;
         return (
           <TouchableCard
             key={direction}
-            aria-label={`${t(direction)}, ${getSurnameLabel(surname, preferences.script)}`}
-            onPress={() => onSelect(surname)}
+            aria-label={`${t(direction)}, ${getSurnameLabel(neighbour, preferences.script)}`}
+            onPress={() => onSelect(neighbour)}
             className={clsx(
               'flex-1 items-center gap-2 p-3',
               isNext ? 'flex-row-reverse' : 'flex-row',
@@ -54,7 +58,7 @@ export const NeighbourLinks = memo(function NeighbourLinks({
                 {t(direction)}
               </AppText>
               <AppText variant="heading" className={clsx(isNext && 'text-right')}>
-                {getTitle(surname, preferences)}
+                {getTitle(neighbour, preferences)}
               </AppText>
             </View>
           </TouchableCard>
@@ -62,4 +66,4 @@ export const NeighbourLinks = memo(function NeighbourLinks({
       })}
     </View>
   );
-});
+}

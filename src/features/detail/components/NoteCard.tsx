@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/design-system/components/RowGroup';
@@ -6,11 +6,7 @@ import { NotePreview } from '@/user-data/components/NotePreview';
 import { useUserData } from '@/user-data/hooks';
 import { listSurnameNotes } from '@/user-data/notes';
 
-export const NoteCard = memo(function NoteCard({
-  surnameId,
-}: {
-  surnameId: number;
-}): ReactElement | null {
+export function NoteCard({ surnameId }: { surnameId: number }): ReactElement | null {
   const { t } = useTranslation('notes');
   const allNotes = useUserData((data) => data.notes);
   const notes = listSurnameNotes(allNotes, surnameId);
@@ -23,4 +19,4 @@ export const NoteCard = memo(function NoteCard({
       ))}
     </RowGroup>
   );
-});
+}

@@ -1,6 +1,7 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SurnameDetail } from '@/catalog/types';
 import { Sheet } from '@/design-system/components/Sheet';
 import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useServices } from '@/platform/ServicesContext';
@@ -11,12 +12,14 @@ import type { ReadAloud } from '../hooks/useReadAloud';
 import { ParagraphContext, type ParagraphContextValue } from '../ParagraphContext';
 
 interface ParagraphProviderProps extends Pick<ParagraphContextValue, 'scrollIntoView'> {
+  detail: SurnameDetail | null;
   readAloud: ReadAloud;
   children: ReactNode;
 }
 
 /** Connects the paragraphs in `children` to read-aloud and to one sheet of text actions. */
 export function ParagraphProvider({
+  detail,
   readAloud: { ownerId, speakSelection },
   scrollIntoView,
   children,
@@ -25,18 +28,17 @@ export function ParagraphProvider({
   const { playHaptic } = useServices();
   const { selection, isOpen, openSheet, closeSheet } = useSheetSelection<TextSelection>();
 
-  const context = useMemo<ParagraphContextValue>(
-    () => ({
-      ownerId,
-      scrollIntoView,
-      textActionsLabel: t('textActions.open'),
-      openTextActions: (paragraph) => {
-        playHaptic('selection');
-        openSheet(paragraph);
-      },
-    }),
-    [ownerId, scrollIntoView, playHaptic, openSheet, t],
-  );
+  function openTextActions(paragraph: TextSelection): void {
+    playHaptic('selection');
+    openSheet(paragraph);
+  }
+
+  const context = {
+    ownerId,
+    scrollIntoView,
+    openTextActions,
+    textActionsLabel: t('textActions.open'),
+  };
 
   return (
     <>
@@ -46,7 +48,7 @@ export function ParagraphProvider({
           <TextActions
             selection={selection}
             onSelect={openSheet}
-            onSpeak={speakSelection}
+            onSpeak={() => speakSelection(selection, detail)}
             onClose={closeSheet}
           />
         </Sheet>

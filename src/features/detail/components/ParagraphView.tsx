@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { SpokenHighlight, type SpokenHighlightProps } from './SpokenHighlight';
 import { useTextActionProps } from '../hooks/useTextActionProps';
 
-interface ParagraphViewProps extends SpokenHighlightProps {
+interface ParagraphViewProps extends Pick<SpokenHighlightProps, 'text' | 'language'> {
   className?: string;
   children: ReactNode;
 }

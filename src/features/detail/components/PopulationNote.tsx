@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,11 +10,7 @@ import { ParagraphView } from './ParagraphView';
 import { formatPopulationNote, type Population } from '../domain/formatDistribution';
 import { createPopulationText, formatSource } from '../domain/paragraphs';
 
-export const PopulationNote = memo(function PopulationNote({
-  population,
-}: {
-  population: Population;
-}): ReactElement {
+export function PopulationNote({ population }: { population: Population }): ReactElement {
   const { t, i18n } = useTranslation('detail');
   const { uiLanguage } = useReadingPreferences();
   return (
@@ -29,4 +25,4 @@ export const PopulationNote = memo(function PopulationNote({
       />
     </View>
   );
-});
+}

@@ -8,7 +8,7 @@ import { AppText } from '@/design-system/components/AppText';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { SpokenHighlight } from './SpokenHighlight';
-import { createSectionText } from '../domain/paragraphs';
+import { createSectionText, getFirstLanguage } from '../domain/paragraphs';
 import type { SectionName } from '../domain/sections';
 import { useTextActionProps } from '../hooks/useTextActionProps';
 
@@ -18,10 +18,11 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
   const { mode, script, primaryLanguage } = useReadingPreferences();
   const text = createSectionText(i18n, name);
   const titles = { zh: getChineseText(text, script), en: text.en };
-  const textActionProps = useTextActionProps(() => text, mode === 'en' ? 'en' : 'zh');
+  const textActionProps = useTextActionProps(() => text, getFirstLanguage(mode));
 
   return (
     <Pressable
+      android_disableSound
       role="heading"
       aria-level={2}
       aria-label={titles[primaryLanguage]}
@@ -31,7 +32,7 @@ export function SectionHeading({ name }: { name: SectionName }): ReactElement {
       <SpokenHighlight text={text} />
       <View className="h-4 w-[3px] rounded-full bg-accent" />
       <AppText variant="heading" className={clsx(mode === 'en' && 'shrink')}>
-        {mode === 'en' ? titles.en : titles.zh}
+        {titles[getFirstLanguage(mode)]}
       </AppText>
       {mode === 'bilingual' && (
         <AppText variant="overline" color="foregroundSubtle" className="shrink">

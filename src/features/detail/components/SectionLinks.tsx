@@ -1,12 +1,10 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { AppText } from '@/design-system/components/AppText';
-import { Touchable } from '@/design-system/components/Touchable';
 import { useScrollToSelection } from '@/design-system/hooks/useScrollToSelection';
 
+import { SectionLink } from './SectionLink';
 import type { SectionName } from '../domain/sections';
 
 interface SectionLinksProps {
@@ -31,33 +29,16 @@ export function SectionLinks({
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="min-h-touch grow justify-center px-1.5"
       >
-        {sections.map((name) => {
-          const isActive = name === activeSection;
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isActive}
-              onPress={() => onSelect(name)}
-              onLayout={(event) => recordItemLayout(name, event)}
-              className="items-center px-2.5"
-            >
-              <View
-                className={clsx(
-                  'grow justify-center border-b-2',
-                  isActive ? 'border-accent' : 'border-background',
-                )}
-              >
-                <AppText
-                  variant={isActive ? 'labelStrong' : 'label'}
-                  color={isActive ? 'accent' : 'foregroundMuted'}
-                >
-                  {t(`section.${name}`)}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
+        {sections.map((name) => (
+          <View key={name} onLayout={(event) => recordItemLayout(name, event)}>
+            <SectionLink
+              name={name}
+              label={t(`section.${name}`)}
+              isActive={name === activeSection}
+              onSelect={onSelect}
+            />
+          </View>
+        ))}
       </ScrollView>
     </View>
   );

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,14 +9,24 @@ import type { ContentLanguage } from '@/user-data/readingPreferences';
 import { getSpokenPosition } from '../domain/playbackItems';
 import { useParagraphContext } from '../ParagraphContext';
 
+const SHAPE_CLASS_NAMES = {
+  paragraph: '-inset-x-2 -inset-y-0.5 rounded-sm bg-accentSoft',
+  chip: '-inset-x-0.5 inset-y-0.5 rounded-full bg-accent',
+};
+
 export interface SpokenHighlightProps {
   text: LocalizedText;
   /** Omitted where one view represents the paragraph in both languages. */
   language?: ContentLanguage;
+  shape?: keyof typeof SHAPE_CLASS_NAMES;
 }
 
 /** Tints its parent while `text` is being read, and scrolls it into view. Render it as the first child. */
-export function SpokenHighlight({ text, language }: SpokenHighlightProps): ReactElement | null {
+export function SpokenHighlight({
+  text,
+  language,
+  shape = 'paragraph',
+}: SpokenHighlightProps): ReactElement | null {
   const { ownerId, scrollIntoView } = useParagraphContext();
   const viewRef = useRef<View>(null);
   const isSpoken = usePlayback(
@@ -30,7 +41,7 @@ export function SpokenHighlight({ text, language }: SpokenHighlightProps): React
       ref={viewRef}
       testID="spoken-highlight"
       onLayout={() => viewRef.current && scrollIntoView?.(viewRef.current)}
-      className="pointer-events-none absolute -inset-x-2 -inset-y-0.5 rounded-sm bg-accentSoft"
+      className={clsx('pointer-events-none absolute', SHAPE_CLASS_NAMES[shape])}
     />
   );
 }

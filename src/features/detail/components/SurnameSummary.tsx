@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,13 +23,10 @@ interface SurnameSummaryProps {
   isInSidebar: boolean;
 }
 
-export const SurnameSummary = memo(function SurnameSummary({
-  surname,
-  isInSidebar,
-}: SurnameSummaryProps): ReactElement {
+export function SurnameSummary({ surname, isInSidebar }: SurnameSummaryProps): ReactElement {
   const { t } = useTranslation(['detail', 'catalog', 'common']);
   const preferences = useReadingPreferences();
-  const { script, showGlosses, phoneticSystem } = preferences;
+  const { mode, script, showGlosses, phoneticSystem } = preferences;
   const { width, isWide } = useWindowLayout();
   const isStacked = useIsCompact() || isInSidebar || (surname.isCompound && !isWide);
   const gridSize = Math.min(
@@ -44,7 +41,8 @@ export const SurnameSummary = memo(function SurnameSummary({
     phoneticSystem === 'zhuyin' ? surname.alternateZhuyinReadings : surname.alternateReadings;
   const caption = [
     hasOtherForm && `${t(`catalog:script.${otherScript}`)} ${getCharacters(surname, otherScript)}`,
-    phoneticSystem && surname[phoneticSystem === 'pinyin' ? 'zhuyin' : 'pinyin'],
+    phoneticSystem === 'pinyin' && mode !== 'en' && surname.zhuyin,
+    phoneticSystem === 'zhuyin' && surname.pinyin,
     phoneticSystem &&
       alternateReadings.length > 0 &&
       t('alsoRead', { readings: alternateReadings.join(t('common:listSeparator')) }),
@@ -86,4 +84,4 @@ export const SurnameSummary = memo(function SurnameSummary({
       </View>
     </View>
   );
-});
+}

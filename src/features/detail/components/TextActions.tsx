@@ -16,7 +16,7 @@ import { getSelectedText, OTHER_LANGUAGES, type TextSelection } from '../domain/
 interface TextActionsProps {
   selection: TextSelection;
   onSelect: (selection: TextSelection) => void;
-  onSpeak: (selection: TextSelection) => void;
+  onSpeak: () => void;
   onClose: () => void;
 }
 
@@ -43,7 +43,7 @@ export function TextActions({
 
   function speakSelection(): void {
     onClose();
-    onSpeak(selection);
+    onSpeak();
   }
 
   return (

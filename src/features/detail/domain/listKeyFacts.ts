@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 
 import { getSurname } from '@/catalog/surnames';
-import { getCharacters, getStrokeCount } from '@/catalog/surnameText';
+import { getCharacters, getStrokeCount, getSurnameLabel } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import type { ColorName } from '@/design-system/tokens/colors';
 import type { Script, UiLanguage } from '@/i18n/languages';
@@ -27,8 +27,9 @@ export function listKeyFacts(
     if (popRank !== null) return { value: formatPosition(popRank), caption: t('fact.rank') };
     if (countedWithId === null)
       return { value: t('fact.unrankedValue'), caption: t('fact.unranked') };
+    const formatName = lng === 'en' ? getSurnameLabel : getCharacters;
     return {
-      value: getCharacters(getSurname(countedWithId), script),
+      value: formatName(getSurname(countedWithId), script),
       caption: t('fact.countedWith'),
     };
   }

@@ -13,7 +13,8 @@ import type {
   SurnameDetail,
 } from '@/catalog/types';
 import { selectScript, type UiLanguage } from '@/i18n/languages';
-import { getContentLanguage } from '@/user-data/readingPreferences';
+import { getContentLanguage, type ContentLanguage } from '@/user-data/readingPreferences';
+import type { ReadingMode } from '@/user-data/settings';
 
 import { formatDistribution, formatPopulationNote, type Population } from './formatDistribution';
 import { listSections, type SectionName } from './sections';
@@ -23,6 +24,11 @@ import { listSections, type SectionName } from './sections';
 export interface Paragraph {
   text: LocalizedText;
   section?: SectionName;
+}
+
+/** Returns the language that comes first on the page in `mode`. */
+export function getFirstLanguage(mode: ReadingMode): ContentLanguage {
+  return mode === 'en' ? 'en' : 'zh';
 }
 
 export function localizeMessage(formatMessage: (lng: UiLanguage) => string): LocalizedText {

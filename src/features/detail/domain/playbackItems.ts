@@ -29,6 +29,8 @@ export interface PlaybackEnvironment {
   loadNextDetail: (surnameId: number) => Promise<SurnameDetail> | null;
 }
 
+type SpokenEntry = Pick<SurnameDetail, 'id' | 'figures'>;
+
 export function getSelectedText(
   { text, language, sentenceIndex }: TextSelection,
   script: Script,
@@ -48,7 +50,7 @@ export function getSpokenPosition(
 
 function createItem(
   environment: PlaybackEnvironment,
-  detail: SurnameDetail,
+  detail: SpokenEntry,
   selections: readonly TextSelection[],
   index: number,
 ): PlaybackItem {
@@ -112,7 +114,7 @@ export function createEntryItem(
 
 export function createSelectionItem(
   environment: PlaybackEnvironment,
-  detail: SurnameDetail,
+  detail: SpokenEntry,
   selection: TextSelection,
 ): PlaybackItem {
   return createItem({ ...environment, loadNextDetail: () => null }, detail, [selection], 0);

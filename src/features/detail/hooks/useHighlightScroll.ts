@@ -1,4 +1,4 @@
-import { useCallback, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -27,23 +27,20 @@ export function useHighlightScroll(scrollViewRef: RefObject<ScrollView | null>):
   const resumeTimeRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
-  const scrollIntoView = useCallback(
-    async (view: View) => {
-      if (!viewportRef.current || !contentStartRef.current || Date.now() < resumeTimeRef.current)
-        return;
-      const [target, viewport, contentStart] = await Promise.all([
-        measureEdges(view),
-        measureEdges(viewportRef.current),
-        measureEdges(contentStartRef.current),
-      ]);
-      if (target.top >= viewport.top && target.bottom <= viewport.bottom) return;
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(0, target.top - contentStart.top - SCROLL_MARGIN),
-        animated: !isMotionReduced,
-      });
-    },
-    [scrollViewRef, isMotionReduced],
-  );
+  async function scrollIntoView(view: View): Promise<void> {
+    if (!viewportRef.current || !contentStartRef.current || Date.now() < resumeTimeRef.current)
+      return;
+    const [target, viewport, contentStart] = await Promise.all([
+      measureEdges(view),
+      measureEdges(viewportRef.current),
+      measureEdges(contentStartRef.current),
+    ]);
+    if (target.top >= viewport.top && target.bottom <= viewport.bottom) return;
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, target.top - contentStart.top - SCROLL_MARGIN),
+      animated: !isMotionReduced,
+    });
+  }
 
   return {
     viewportRef,

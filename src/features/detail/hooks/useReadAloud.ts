@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createDetailQuery, useDetail } from '@/catalog/queries';
+import { createDetailQuery } from '@/catalog/queries';
 import { getSurname } from '@/catalog/surnames';
 import type { SurnameDetail } from '@/catalog/types';
 import { useServices } from '@/platform/ServicesContext';
 import type { ScreenProps } from '@/routes/params';
-import { usePlayback, useSpeechEngine } from '@/speech/SpeechContext';
+import { useSpeechEngine } from '@/speech/SpeechContext';
 import { usePlaybackOwner } from '@/speech/usePlaybackOwner';
 import { useUserDataStore } from '@/user-data/hooks';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
@@ -23,14 +23,12 @@ import {
 
 export interface ReadAloud {
   ownerId: string;
-  /** False until the detail has loaded. */
-  isReady: boolean;
-  /** True while this screen's playback is playing or paused. */
-  isActive: boolean;
-  togglePlayback: () => void;
-  speakSelection: (selection: TextSelection) => void;
+  speakEntry: (detail: SurnameDetail) => void;
+  /** `detail` is `null` when it has not loaded, in which case only the summary is on screen. */
+  speakSelection: (selection: TextSelection, detail: SurnameDetail | null) => void;
 }
 
+/** Playback does not render the caller again. Components read its state with `usePlayback`. */
 export function useReadAloud({ route, navigation }: ScreenProps<'Detail'>): ReadAloud {
   const { surnameId, dimension } = route.params;
   const { i18n } = useTranslation();
@@ -40,14 +38,17 @@ export function useReadAloud({ route, navigation }: ScreenProps<'Detail'>): Read
   const userDataStore = useUserDataStore();
   const engine = useSpeechEngine();
   const ownerId = usePlaybackOwner();
-  const detail = useDetail(surnameId).data;
-  const spokenSurnameId = usePlayback((state) => getSpokenPosition(state, ownerId)?.surnameId);
-  const isActive = spokenSurnameId !== undefined;
 
   // The page follows continuous play.
-  useEffect(() => {
-    if (spokenSurnameId !== undefined) navigation.setParams({ surnameId: spokenSurnameId });
-  }, [navigation, spokenSurnameId]);
+  useEffect(
+    () =>
+      engine.store.subscribe((state) => {
+        const position = getSpokenPosition(state, ownerId);
+        if (position && position.surnameId !== surnameId)
+          navigation.setParams({ surnameId: position.surnameId });
+      }),
+    [engine, navigation, ownerId, surnameId],
+  );
 
   // Playback ends when the user shows another surname.
   useEffect(() => {
@@ -69,14 +70,10 @@ export function useReadAloud({ route, navigation }: ScreenProps<'Detail'>): Read
   const environment = { ownerId, i18n, preferences, loadNextDetail };
   return {
     ownerId,
-    isReady: detail !== undefined,
-    isActive,
-    togglePlayback: () => {
-      if (isActive) engine.stopPlayback();
-      else if (detail) engine.startPlayback(createEntryItem(environment, detail));
-    },
-    speakSelection: (selection) => {
-      if (detail) engine.startPlayback(createSelectionItem(environment, detail, selection));
-    },
+    speakEntry: (detail) => engine.startPlayback(createEntryItem(environment, detail)),
+    speakSelection: (selection, detail) =>
+      engine.startPlayback(
+        createSelectionItem(environment, detail ?? { id: surnameId, figures: [] }, selection),
+      ),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import { useServices } from '@/platform/ServicesContext';
 import type { Dimension } from '@/routes/dimensions';
@@ -10,12 +10,15 @@ import { setSetting } from '@/user-data/userData';
 export function useRecordRead(surnameId: number, dimension: Dimension | undefined): void {
   const { createId } = useServices();
   const updateData = useUpdateUserData();
+  // The update renders Home and writes to storage, which must not delay the first commit.
+  const isFirstCommit = useDeferredValue(false, true);
 
   useEffect(() => {
+    if (isFirstCommit) return;
     void updateData((data, now) => {
       const result = recordRead(data, createId(), surnameId, now);
       if (dimension === undefined || dimension === 'province') return result;
       return setSetting(result, 'browsePosition', { dimension, surnameId }, now);
     });
-  }, [surnameId, dimension, createId, updateData]);
+  }, [isFirstCommit, surnameId, dimension, createId, updateData]);
 }
