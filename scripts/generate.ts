@@ -2,26 +2,31 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { buildSync } from 'esbuild';
+
 import { readSourceCharacters } from './assets/collectFontText';
 import { OUTPUT_DIRECTORY } from './assets/outputFiles';
 import { listFiles } from './listFiles';
 
 const FINGERPRINT_FILE = path.join(OUTPUT_DIRECTORY, 'fingerprint.txt');
-/** The authored data, the generators, and the app code that the generators call. */
-const INPUT_DIRECTORIES = [
-  'content',
-  'scripts',
-  'src/catalog',
-  'src/design-system/drawing',
-  'src/features/handwriting/domain',
-  'src/features/naming/domain',
-];
+
+/** Lists this script and each project module that it imports, directly or not. */
+function listGeneratorModules(): string[] {
+  const { metafile } = buildSync({
+    entryPoints: ['scripts/generate.ts'],
+    bundle: true,
+    packages: 'external',
+    metafile: true,
+    write: false,
+  });
+  return Object.keys(metafile.inputs);
+}
 
 /** Hashes the inputs and the names of the outputs, so that a stale or missing output is detected. */
 function computeFingerprint(): string {
   const hash = createHash('sha256').update(readSourceCharacters());
-  for (const file of ['package-lock.json', ...INPUT_DIRECTORIES.flatMap(listFiles)]) {
-    if (!/\.test\.|\.tsx$/.test(file)) hash.update(file).update(fs.readFileSync(file));
+  for (const file of ['package-lock.json', ...listFiles('content'), ...listGeneratorModules()]) {
+    hash.update(file).update(fs.readFileSync(file));
   }
   const outputFiles = listFiles(OUTPUT_DIRECTORY).filter((file) => file !== FINGERPRINT_FILE);
   return hash.update(outputFiles.join()).digest('hex');
