@@ -39,6 +39,15 @@ interface Scene extends OpenOptions {
   prepareScene?: (page: Page, t: I18n['t']) => Promise<unknown>;
 }
 
+/** Returns a set that holds each request of `page` until it ends. */
+function trackPendingRequests(page: Page) {
+  const requests = new Set();
+  page.on('request', (request) => requests.add(request));
+  page.on('requestfinished', (request) => requests.delete(request));
+  page.on('requestfailed', (request) => requests.delete(request));
+  return requests;
+}
+
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
@@ -53,10 +62,12 @@ export function defineScenes(scenes: Record<string, Scene>) {
       test(`${sceneName}.${variantName}`, async ({ page }) => {
         const pageErrors: Error[] = [];
         page.on('pageerror', (error) => pageErrors.push(error));
+        const pendingRequests = trackPendingRequests(page);
         await page.setViewportSize(viewport);
         await openApp(page, { ...options, settings: { ...settings, ...options.settings } });
         await prepareScene?.(page, createI18n(settings.uiLanguage).t);
-        await page.waitForLoadState('networkidle');
+        await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+        await expect.poll(() => pendingRequests.size).toBe(0);
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await page.screenshot({ path: `screenshots/${sceneName}.${variantName}.png` });
 
