@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from './Chip';
+import { ChipOption } from './ChipOption';
 import type { RadioGroupProps } from './radioGroup';
 import { useScrollToSelection } from '../hooks/useScrollToSelection';
 
@@ -19,13 +19,12 @@ export function ChipGroup<Value>({
 }: ChipGroupProps<Value>): ReactElement {
   const { scrollViewRef, recordItemLayout } = useScrollToSelection(value);
   const chips = options.map((option) => (
-    <Chip
+    <ChipOption
       key={String(option.value)}
-      label={option.label}
-      face={option.isUserText ? 'system' : undefined}
+      {...option}
       isSelected={option.value === value}
-      onPress={() => onChange(option.value)}
-      onLayout={(event) => recordItemLayout(option.value, event)}
+      onSelect={onChange}
+      onLayout={recordItemLayout}
     />
   ));
 

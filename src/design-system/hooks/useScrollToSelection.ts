@@ -18,16 +18,20 @@ function scrollToItem(scrollView: ScrollView | null, itemX: number, animated: bo
 export function useScrollToSelection<Key>(selectedKey: Key): ScrollToSelection<Key> {
   const scrollViewRef = useRef<ScrollView>(null);
   const itemOffsets = useRef(new Map<Key, number>());
+  // A ref keeps `recordItemLayout` stable, so that memoised items skip a change of selection.
+  const selectedKeyRef = useRef(selectedKey);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
+    selectedKeyRef.current = selectedKey;
     const itemX = itemOffsets.current.get(selectedKey);
     if (itemX !== undefined) scrollToItem(scrollViewRef.current, itemX, !isMotionReduced);
   }, [selectedKey, isMotionReduced]);
 
   function recordItemLayout(key: Key, { nativeEvent }: LayoutChangeEvent): void {
     itemOffsets.current.set(key, nativeEvent.layout.x);
-    if (key === selectedKey) scrollToItem(scrollViewRef.current, nativeEvent.layout.x, false);
+    if (key === selectedKeyRef.current)
+      scrollToItem(scrollViewRef.current, nativeEvent.layout.x, false);
   }
 
   return { scrollViewRef, recordItemLayout };
