@@ -23,7 +23,7 @@ export function ScreenHeader({
     <HeaderBar>
       {leading === undefined ? <BackButton /> : leading}
       <View className="flex-1">
-        <AppText role="heading" variant="barTitle" numberOfLines={1}>
+        <AppText role="heading" variant="barTitle" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -34,7 +34,7 @@ export const common = defineMessages({
       action: 'Back to Home',
     },
     storage: {
-      loadFailedTitle: 'Your data could not be opened',
+      loadFailedTitle: 'Cannot open your data',
       readError: 'The phone’s storage did not answer. Nothing has been changed or deleted.',
       newerVersion:
         'Your data was saved by a newer Xingyuan. Update the app to open it. Nothing has been changed or deleted.',
