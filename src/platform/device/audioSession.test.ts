@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createAudioSession } from './audioSession';
 
@@ -11,8 +12,8 @@ function setUpSession() {
   const player = {
     isLoaded: true,
     paused: true,
-    play: () => (player.paused = false),
-    pause: () => (player.paused = true),
+    play: jest.fn(() => (player.paused = false)),
+    pause: jest.fn(() => (player.paused = true)),
     addListener: jest.fn(),
     setActiveForLockScreen: jest.fn(),
     updateLockScreenMetadata: jest.fn(),
@@ -25,7 +26,13 @@ function setUpSession() {
   const commands = [];
   session.subscribeToCommands((command) => commands.push(command));
   const emitStatus = (playing = !player.paused) => player.addListener.mock.calls[0][1]({ playing });
-  return { session, player, commands, emitStatus };
+
+  function sendRemoteCommand(command) {
+    player.paused = command === 'pause';
+    emitStatus();
+  }
+
+  return { session, player, commands, emitStatus, sendRemoteCommand };
 }
 
 test('playback is audible in silent mode and in the background', async () => {
@@ -51,7 +58,7 @@ test('a looping player owns the lock-screen controls', async () => {
   );
 });
 
-test('concurrent calls to play share one player', async () => {
+test('concurrent activations share one player', async () => {
   const { session } = setUpSession();
 
   await Promise.all([session.activateSession(METADATA), session.activateSession(METADATA)]);
@@ -79,15 +86,54 @@ test('a release removes the lock-screen controls', async () => {
 });
 
 test('an interruption and its end are reported as commands', async () => {
-  const { session, player, commands, emitStatus } = setUpSession();
+  const { session, commands, sendRemoteCommand } = setUpSession();
   await session.activateSession(METADATA);
 
-  player.pause();
-  emitStatus();
-  player.play();
-  emitStatus();
+  sendRemoteCommand('pause');
+  sendRemoteCommand('play');
 
   expect(commands).toEqual(['pause', 'play']);
+});
+
+test('an interruption whose status event is late is reported by the next activation', async () => {
+  const { session, player, commands } = setUpSession();
+  await session.activateSession(METADATA);
+  player.paused = true;
+
+  await session.activateSession(METADATA);
+
+  expect(commands).toEqual(['pause']);
+});
+
+test('a remote pause is not repeated on the player', async () => {
+  const { session, player, sendRemoteCommand } = setUpSession();
+  await session.activateSession(METADATA);
+  sendRemoteCommand('pause');
+
+  session.pauseSession();
+
+  expect(player.pause).not.toHaveBeenCalled();
+});
+
+test('a remote play requests audio focus on Android', async () => {
+  const { session, player, sendRemoteCommand } = setUpSession();
+  await session.activateSession(METADATA);
+  session.pauseSession();
+  player.play.mockClear();
+
+  sendRemoteCommand('play');
+
+  expect(player.play).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a second session keeps the number of lock-screen registrations odd on iOS', async () => {
+  const { session, player } = setUpSession();
+  await session.activateSession(METADATA);
+  session.releaseSession();
+
+  await session.activateSession(METADATA);
+
+  expect(player.setActiveForLockScreen).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 3 : 2);
 });
 
 test('a stale status event is not a command', async () => {

@@ -1,15 +1,19 @@
 import {
   createAudioPlayer,
   setAudioModeAsync,
+  type AudioMetadata,
   type AudioPlayer,
   type AudioStatus,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { silenceAsset } from '@generated/silenceAsset';
 
 import type { AudioSession, LockScreenMetadata, RemoteCommand } from '../SpeechServices';
 
 const STATUS_INTERVAL_MS = 250;
+/** A live stream has no seek bar, which would show the position in the silent track. */
+const LOCK_SCREEN_OPTIONS = { isLiveStream: true };
 
 interface Timer {
   deadline: number;
@@ -26,20 +30,48 @@ export function createAudioSession(): AudioSession {
   const timers = new Set<Timer>();
   let player: AudioPlayer | null = null;
   let shouldPlay = false;
+  let isFirstPlayer = true;
+
+  /** Reports a play or pause that the lock screen or an interruption applied to the player. */
+  function reportRemoteCommand(): void {
+    if (!player?.isLoaded || player.paused !== shouldPlay) return;
+    shouldPlay = !shouldPlay;
+    // On Android the lock screen starts the player without audio focus, which only play() requests.
+    if (shouldPlay && Platform.OS === 'android') player.play();
+    const command = shouldPlay ? 'play' : 'pause';
+    listeners.forEach((listener) => listener(command));
+  }
 
   function handleStatus({ playing }: AudioStatus): void {
     // An event can predate the latest play() or pause(), so the player's current state decides.
-    if (playing !== shouldPlay && player?.isLoaded && player.paused === shouldPlay) {
-      shouldPlay = !shouldPlay;
-      const command = shouldPlay ? 'play' : 'pause';
-      listeners.forEach((listener) => listener(command));
-    }
+    if (playing !== shouldPlay) reportRemoteCommand();
     for (const timer of timers) {
       if (timer.deadline <= performance.now()) timer.fireTimer();
     }
   }
 
+  function createSilentPlayer(metadata: AudioMetadata): AudioPlayer {
+    const silentPlayer = createAudioPlayer(silenceAsset, { updateInterval: STATUS_INTERVAL_MS });
+    silentPlayer.loop = true;
+    silentPlayer.addListener('playbackStatusUpdate', handleStatus);
+    silentPlayer.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+    // On iOS each call adds a permanent toggle handler for the headset button (Expo issue 50071).
+    // An even number of toggles has no effect, so each later player adds two handlers.
+    if (Platform.OS === 'ios' && !isFirstPlayer)
+      silentPlayer.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+    isFirstPlayer = false;
+    return silentPlayer;
+  }
+
   async function activateSession({ title, subtitle }: LockScreenMetadata): Promise<void> {
+    const metadata = { title, artist: subtitle };
+    if (player && shouldPlay) {
+      player.updateLockScreenMetadata(metadata);
+      // The status event of an interruption can arrive after the end of an utterance.
+      reportRemoteCommand();
+      return;
+    }
+
     shouldPlay = true;
     if (!player) {
       await setAudioModeAsync({
@@ -49,27 +81,20 @@ export function createAudioSession(): AudioSession {
       });
       if (!shouldPlay) return;
     }
-
-    const metadata = { title, artist: subtitle };
-    if (player) {
-      player.updateLockScreenMetadata(metadata);
-    } else {
-      player = createAudioPlayer(silenceAsset, { updateInterval: STATUS_INTERVAL_MS });
-      player.loop = true;
-      player.addListener('playbackStatusUpdate', handleStatus);
-      // A live stream has no seek bar, which would show the position in the silent track.
-      player.setActiveForLockScreen(true, metadata, { isLiveStream: true });
-    }
-    if (player.paused) player.play();
+    player?.updateLockScreenMetadata(metadata);
+    player ??= createSilentPlayer(metadata);
+    player.play();
   }
 
   function pauseSession(): void {
+    // On iOS pause() also deactivates the session, so it is not repeated after a remote pause.
+    if (shouldPlay) player?.pause();
     shouldPlay = false;
-    player?.pause();
   }
 
   function releaseSession(): void {
-    pauseSession();
+    shouldPlay = false;
+    player?.pause();
     player?.clearLockScreenControls();
     player?.remove();
     player?.release();
