@@ -23,6 +23,12 @@ for (const lineNumber of [20, 142]) {
   });
 }
 
+test('a larger text size enlarges the characters as far as a line fits', async ({ page }) => {
+  await openApp(page, { path: 'recite', settings: { fontScale: 1.6 } });
+
+  await expect(getRow(page, 1).getByText('赵')).toHaveCSS('font-size', '44px');
+});
+
 test('the list keeps the playing line in view', async ({ page }) => {
   await startRecitation(page);
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from './renderApp';
 
@@ -13,10 +13,6 @@ export async function renderAppWithSpeech(options: Parameters<typeof renderApp>[
     finishUtterance: () => act(synthesizer.finishUtterance),
     pressControl: async (name: string | RegExp, role = 'button') => {
       await app.user.press(screen.getByRole(role, { name }));
-      await advanceTime(0);
-    },
-    setSwitch: async (name: string, value: boolean) => {
-      fireEvent(screen.getByLabelText(name), 'valueChange', value);
       await advanceTime(0);
     },
   };

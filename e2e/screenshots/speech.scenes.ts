@@ -75,6 +75,17 @@ defineScenes({
       await pressButton(page, t('speech:play'));
     },
   },
+  'recite-silent': {
+    path: 'recite?line=104',
+    settings: { showPinyin: false },
+    prepareScene: async (page, t) => {
+      await installFakeVoices(page);
+      await page.getByRole('checkbox', { name: t('recite:loopLine') }).click();
+      await pressButton(page, t('recite:voice'));
+      await page.getByRole('switch', { name: t('recite:speakLines') }).dispatchEvent('click');
+      await pressButton(page, t('common:close'));
+    },
+  },
   'recite-marks': {
     ...RECITE,
     prepareScene: (page, t) => pressButton(page, t('recite:marks.title')),
@@ -87,11 +98,23 @@ defineScenes({
     ...RECITE,
     prepareScene: (page, t) => pressButton(page, t('recite:row.options', { lineNumber: 4 })),
   },
+  'recite-line-closing': {
+    path: 'recite?line=142',
+    prepareScene: (page, t) => pressButton(page, t('recite:row.options', { lineNumber: 142 })),
+  },
   'recite-voice': {
     ...RECITE,
     prepareScene: async (page, t) => {
       await installFakeVoices(page);
       await pressButton(page, t('recite:voice'));
+    },
+  },
+  'recite-voice-list': {
+    ...RECITE,
+    prepareScene: async (page, t) => {
+      await installFakeVoices(page);
+      await pressButton(page, t('recite:voice'));
+      await page.getByRole('button', { name: 'Tingting' }).dispatchEvent('click');
     },
   },
   'recite-no-voice': {

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useServices } from '@/platform/ServicesContext';
+import { subscribeToForeground } from '@/platform/subscribeToForeground';
 import { useSetting, useUserDataStore } from '@/user-data/hooks';
 import { getSetting, type UserData } from '@/user-data/userData';
 
@@ -32,14 +33,15 @@ export function SpeechProvider({ children }: { children: ReactNode }): ReactElem
   useEffect(() => engine.applySettings(), [engine, rate, chineseVoiceId, englishVoiceId]);
 
   useEffect(() => {
-    const unsubscribe = services.audioSession.subscribeToCommands((command) =>
-      command === 'play' ? engine.resumePlayback() : engine.pausePlayback(),
-    );
+    const unsubscribe = services.audioSession.subscribeToCommands(engine.handleRemoteCommand);
     return () => {
       unsubscribe();
       engine.stopPlayback();
     };
   }, [engine, services]);
+
+  // The user may have installed a voice in system settings.
+  useEffect(() => subscribeToForeground(engine.retryMissingVoice), [engine]);
 
   return <SpeechContext value={engine}>{children}</SpeechContext>;
 }

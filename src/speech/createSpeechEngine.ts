@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SpeechServices } from '@/platform/SpeechServices';
+import type { RemoteCommand, SpeechServices } from '@/platform/SpeechServices';
 
 import { createStepRunner, type StepRunner } from './createStepRunner';
 import type { PlaybackError, PlaybackItem, PlaybackState, SpeechSettings } from './playbackTypes';
@@ -16,6 +16,9 @@ export interface SpeechEngine {
   stopPlayback: () => void;
   /** Repeats the current utterance with the current speed and voice. */
   applySettings: () => void;
+  handleRemoteCommand: (command: RemoteCommand) => void;
+  /** Clears a `noVoice` error, and makes the next item query the voices again. */
+  retryMissingVoice: () => void;
   dismissError: () => void;
 }
 
@@ -120,6 +123,18 @@ export function createSpeechEngine(
     if (isPlaying && item?.steps[stepIndex]?.kind === 'speech') startAtStep(item, stepIndex);
   }
 
+  function handleRemoteCommand(command: RemoteCommand): void {
+    const onRemotePlay = store.getState().item?.onRemotePlay ?? resumePlayback;
+    if (command === 'play') onRemotePlay();
+    else pausePlayback();
+  }
+
+  function retryMissingVoice(): void {
+    if (store.getState().error?.kind !== 'noVoice') return;
+    stepRunner = undefined;
+    dismissError();
+  }
+
   function dismissError(): void {
     store.setState({ error: null });
   }
@@ -132,6 +147,8 @@ export function createSpeechEngine(
     resumePlayback,
     stopPlayback,
     applySettings,
+    handleRemoteCommand,
+    retryMissingVoice,
     dismissError,
   };
 }

@@ -19,8 +19,6 @@ export type PlaybackStep = SpeechStep | SilenceStep;
 interface LinePosition {
   kind: 'line';
   lineNumber: number;
-  /** The iteration of a range loop, from 1. */
-  iteration: number;
 }
 
 export interface ParagraphPosition {
@@ -48,6 +46,8 @@ export interface PlaybackItem {
   fallback?: SilenceStep | { kind: 'skip'; otherLanguage: ContentLanguage };
   /** Called when the last step ends. `null` ends playback. */
   loadNextItem: () => PlaybackItem | null | Promise<PlaybackItem | null>;
+  /** Handles Play on the lock screen and the end of an interruption. By default playback resumes. */
+  onRemotePlay?: () => void;
 }
 
 export interface PlaybackError {

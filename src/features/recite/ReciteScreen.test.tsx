@@ -4,9 +4,10 @@ import { Linking } from 'react-native';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { VirtualList } from '@/design-system/components/VirtualList';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { advanceTime } from '@dev/testing/renderApp';
+import { advanceTime, changeAppState } from '@dev/testing/renderApp';
 import { renderAppWithSpeech } from '@dev/testing/renderAppWithSpeech';
 import { VOICES } from '@dev/testing/speechServices';
+import { setSwitch } from '@dev/testing/switches';
 
 import { LineText } from './components/LineText';
 import { SILENT_LINE_DURATION_MS } from './createReciteController';
@@ -72,6 +73,14 @@ test('a link to a line moves the open screen there without playing', async () =>
   expect(listQueuedTexts()).toEqual([]);
 });
 
+test('the line that a link opens is saved as the position', async () => {
+  const { relaunchApp } = await renderRecite({ path: 'recite?line=3' });
+
+  await relaunchApp({ path: 'recite' });
+
+  expect(getRow(3)).toBeSelected();
+});
+
 test('the slider changes the current line', async () => {
   await renderRecite();
 
@@ -115,6 +124,27 @@ test('a new voice applies to the line that is playing', async () => {
   expect(synthesizer.queue).toMatchObject([{ voice: VOICES.taiwan }]);
 });
 
+test('a voice is described by its region', async () => {
+  const { pressControl } = await renderRecite();
+  await pressControl('Voice');
+  await screen.findByText('Tingting');
+
+  await pressControl('Mandarin voice, Tingting');
+
+  expect(screen.getByRole('radio', { name: 'Meijia' })).toHaveTextContent(/Taiwan/);
+});
+
+test('the lock screen shows the line with its readings', async () => {
+  const { pressControl, services } = await renderRecite();
+
+  await pressControl('Play');
+
+  expect(services.audioSession.activateSession).toHaveBeenCalledWith({
+    title: '赵钱孙李 zhào qián sūn lǐ',
+    subtitle: 'Line 1 · Hundred Family Surnames',
+  });
+});
+
 test('a call pauses playback', async () => {
   const { pressControl, services, listQueuedTexts } = await renderRecite();
   await pressControl('Play');
@@ -145,8 +175,19 @@ test('without a voice, the lines advance in silence under a message', async () =
   expect(getRow(2)).toBeSelected();
 });
 
+test('a voice that is installed during silent playback speaks the next line', async () => {
+  const { pressControl, synthesizer, listQueuedTexts } = await renderRecite();
+  synthesizer.listVoices.mockResolvedValueOnce([VOICES.english]);
+  await pressControl('Play');
+
+  await changeAppState('active');
+  await advanceTime(SILENT_LINE_DURATION_MS);
+
+  expect(listQueuedTexts()).toEqual(['周吴郑王']);
+});
+
 test('the pause after a line prompts the user', async () => {
-  const { pressControl, setSwitch, finishUtterance } = await renderRecite();
+  const { pressControl, finishUtterance } = await renderRecite();
   await pressControl('Memorise');
   await setSwitch('Pause after each line', true);
   await pressControl('Close');
@@ -158,7 +199,7 @@ test('the pause after a line prompts the user', async () => {
 });
 
 test('the bar shows the range that was set', async () => {
-  const { pressControl, setSwitch } = await renderRecite();
+  const { pressControl } = await renderRecite();
   await pressControl('Memorise');
 
   await setSwitch('Loop a range', true);
@@ -167,6 +208,17 @@ test('the bar shows the range that was set', async () => {
   await pressControl('Close');
 
   expect(screen.getByText('Lines 1–5 · 1/10')).toBeVisible();
+});
+
+test('Next line is disabled at the end of the range', async () => {
+  const { pressControl } = await renderRecite();
+  await pressControl('Memorise');
+  await setSwitch('Loop a range', true);
+  await pressControl('Close');
+
+  await pressControl('Line 4, 蒋沈韩杨');
+
+  expect(screen.getByRole('button', { name: 'Next line' })).toBeDisabled();
 });
 
 test.each([
@@ -193,6 +245,15 @@ test('a mark survives a relaunch', async () => {
   await relaunchApp({ path: 'recite' });
 
   expect(screen.getByRole('checkbox', { name: 'Mark line 3' })).toBeChecked();
+});
+
+test('the list of marks shows the readings of a line', async () => {
+  const { pressControl } = await renderRecite();
+  await pressControl('Mark line 3', 'checkbox');
+
+  await pressControl('Vermilion marks');
+
+  expect(screen.getByText('féng chén chǔ wèi')).toBeOnTheScreen();
 });
 
 test('Next mark goes to the following marked line', async () => {

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import type { ScreenProps } from '@/routes/params';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 import { CLASSIC_LINE_COUNT } from '@/user-data/settings';
 
 import { LineList } from './components/LineList';
@@ -16,13 +17,18 @@ import { useReciteController } from './hooks/useReciteController';
 export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
   const { t } = useTranslation('recite');
   const controller = useReciteController(route.params);
+  const { mode } = useReadingPreferences();
+  // The lines mount after the first commit, which starts the screen transition.
+  const isListMounted = useDeferredValue(true, false);
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={t('title')}
-          subtitle={t('subtitle', { lineCount: CLASSIC_LINE_COUNT })}
+          subtitle={
+            mode === 'en' ? t('classicTitle') : t('subtitle', { lineCount: CLASSIC_LINE_COUNT })
+          }
           actions={
             <>
               <SheetButton icon="eye-off-outline" title={t('memorise.title')}>
@@ -37,7 +43,7 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
       }
       footer={<PlaybackBar controller={controller} />}
     >
-      <LineList controller={controller} />
+      {isListMounted && <LineList controller={controller} />}
     </Screen>
   );
 }

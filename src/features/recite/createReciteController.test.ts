@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { createI18n } from '@/i18n/createI18n';
 import { createSpeechEngine } from '@/speech/createSpeechEngine';
 import { createSpeechServices } from '@dev/testing/speechServices';
 
@@ -11,15 +10,15 @@ import {
 } from './createReciteController';
 import { getLine, getSpokenLine } from './domain/lines';
 
-const i18n = createI18n('en');
-
 function setUpRecitation(initialLineNumber = 1) {
   jest.useFakeTimers();
   const services = createSpeechServices();
   const settings = { rate: 1, voiceIds: { zh: null, en: null } };
   const engine = createSpeechEngine(services, () => settings);
-  const controller = createReciteController({ engine, i18n, ownerId: 'recite' }, initialLineNumber);
-  controller.subscribeToEngine();
+  const controller = createReciteController(
+    { engine, ownerId: 'recite', formatMetadata: () => ({}) },
+    initialLineNumber,
+  );
 
   /** Plays until the end, calling `finishLine` once a line, and returns the line numbers. */
   async function playToEnd(finishLine = services.synthesizer.finishUtterance) {
@@ -65,6 +64,58 @@ test('a finished range plays in full again', async () => {
   expect(await playToEnd()).toEqual([5, 6, 5, 6]);
 });
 
+test('a finished range keeps the lock-screen controls', async () => {
+  const { controller, audioSession, playToEnd } = setUpRecitation();
+  controller.setRange({ first: 5, last: 6, repeatCount: 1 });
+
+  await playToEnd();
+
+  expect(audioSession.releaseSession).not.toHaveBeenCalled();
+});
+
+test('Play on the lock screen restarts a finished range', async () => {
+  const { controller, engine, synthesizer, playToEnd } = setUpRecitation();
+  controller.setRange({ first: 1, last: 2, repeatCount: 1 });
+  await playToEnd();
+
+  engine.handleRemoteCommand('play');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(synthesizer.queue).toMatchObject([{ text: '赵钱孙李' }]);
+});
+
+test('resuming from the repeat pause speaks the line again', async () => {
+  const { controller, engine, synthesizer } = setUpRecitation();
+  controller.setStepOptions({ hasRepeatPause: true });
+  controller.startPlayback();
+  await synthesizer.finishUtterance();
+
+  engine.handleRemoteCommand('pause');
+  engine.handleRemoteCommand('play');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(synthesizer.queue).toMatchObject([{ text: '赵钱孙李' }]);
+});
+
+test.each([
+  [{ last: 9 }, 7],
+  [{ repeatCount: 10 }, 7],
+  [{ last: 6 }, 5],
+  [{ first: 4 }, 4],
+])(
+  'at line 7 of the range 5–8, the change %j continues at line %i',
+  (change, expectedLineNumber) => {
+    const range = { first: 5, last: 8, repeatCount: 3 };
+    const { controller } = setUpRecitation();
+    controller.setRange(range);
+    controller.seekToLine(7);
+
+    controller.setRange({ ...range, ...change });
+
+    expect(controller.store.getState().lineNumber).toBe(expectedLineNumber);
+  },
+);
+
 test('a seek outside the range ends the range loop', () => {
   const { controller } = setUpRecitation();
   controller.setRange({ first: 5, last: 6, repeatCount: 2 });
@@ -80,6 +131,17 @@ test('each iteration of a range hides the revealed lines again', async () => {
   controller.revealLine(1);
 
   await playToEnd();
+
+  expect(controller.store.getState().revealedLineNumbers).toEqual([]);
+});
+
+test('restarting a finished range hides the revealed lines again', async () => {
+  const { controller, playToEnd } = setUpRecitation();
+  controller.setRange({ first: 1, last: 2, repeatCount: 1 });
+  await playToEnd();
+  controller.revealLine(1);
+
+  controller.startPlayback();
 
   expect(controller.store.getState().revealedLineNumbers).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { LockScreenMetadata } from '@/platform/SpeechServices';
 import type { SpeechEngine } from '@/speech/createSpeechEngine';
 import type { PlaybackItem, PlaybackStep } from '@/speech/playbackTypes';
 
@@ -12,6 +12,7 @@ import {
 } from './domain/lines';
 import {
   getNextCursor,
+  isCursorInRange,
   isInRange,
   type Cursor,
   type LoopOptions,
@@ -39,13 +40,13 @@ interface ReciteState extends Cursor, LoopOptions, StepOptions, VisibilityOption
 export interface ReciteController {
   ownerId: string;
   store: StoreApi<ReciteState>;
-  /** Makes the store follow the engine. Returns the unsubscribe function. */
-  subscribeToEngine: () => () => void;
+  /** Plays from the start of the current line, or from the first line once playback has finished. */
   startPlayback: () => void;
   playFromLine: (lineNumber: number) => void;
   /** Never starts playback. A line outside the range ends the range loop. */
   seekToLine: (lineNumber: number) => void;
   toggleLineLoop: () => void;
+  /** Restarts the range, unless only its end or its repeat count changes. */
   setRange: (range: LoopRange | null) => void;
   setStepOptions: (options: Partial<StepOptions>) => void;
   /** Also hides the revealed lines again. */
@@ -55,12 +56,12 @@ export interface ReciteController {
 
 interface ReciteDependencies {
   engine: SpeechEngine;
-  i18n: I18n;
   ownerId: string;
+  formatMetadata: (lineNumber: number) => LockScreenMetadata;
 }
 
 export function createReciteController(
-  { engine, i18n, ownerId }: ReciteDependencies,
+  { engine, ownerId, formatMetadata }: ReciteDependencies,
   initialLineNumber: number,
 ): ReciteController {
   const store = createStore<ReciteState>(() => ({
@@ -76,76 +77,97 @@ export function createReciteController(
     revealedLineNumbers: [],
   }));
   const { getState, setState } = store;
-  const isOwner = (): boolean => engine.store.getState().item?.ownerId === ownerId;
 
-  function createItem({ lineNumber, iteration }: Cursor): PlaybackItem {
-    const { isMuted, hasRepeatPause } = getState();
+  function createItem(): PlaybackItem {
+    const { lineNumber, isMuted, hasRepeatPause } = getState();
     const lineStep: PlaybackStep = isMuted
       ? SILENT_LINE
       : { kind: 'speech', language: 'zh', text: getSpokenLine(getLine(lineNumber)) };
     return {
       ownerId,
-      position: { kind: 'line', lineNumber, iteration },
-      metadata: {
-        title: i18n.t('recite:line', { lineNumber }),
-        subtitle: i18n.t('recite:classicTitle'),
-      },
+      position: { kind: 'line', lineNumber },
+      metadata: formatMetadata(lineNumber),
       language: 'zh',
       steps: hasRepeatPause ? [lineStep, REPEAT_PAUSE] : [lineStep],
       fallback: SILENT_LINE,
-      loadNextItem: () => {
-        const nextCursor = getNextCursor({ lineNumber, iteration }, getState());
-        if (!nextCursor) setState({ hasFinished: true });
-        else if (nextCursor.iteration > iteration) setState({ revealedLineNumbers: [] });
-        return nextCursor && createItem(nextCursor);
-      },
+      loadNextItem,
+      onRemotePlay: startPlayback,
     };
   }
 
-  function updateCurrentItem(changes: Partial<ReciteState>): void {
-    setState(changes);
-    if (isOwner()) engine.seekToItem(createItem(getState()));
+  function loadNextItem(): PlaybackItem | null {
+    const state = getState();
+    const nextCursor = getNextCursor(state);
+    if (!nextCursor) {
+      setState({ hasFinished: true });
+      // A pause keeps the lock-screen controls, whose Play repeats the range.
+      if (state.range) engine.pausePlayback();
+      return null;
+    }
+    const isNewIteration = nextCursor.iteration > state.iteration;
+    setState(isNewIteration ? { ...nextCursor, revealedLineNumbers: [] } : nextCursor);
+    return createItem();
   }
 
-  function seekToLine(lineNumber: number): void {
-    const { range, iteration, hasFinished, seekCount } = getState();
-    updateCurrentItem({
+  /** Replaces the engine's item, if this screen owns it, without starting playback. */
+  function replaceItem(): void {
+    if (engine.store.getState().item?.ownerId === ownerId) engine.seekToItem(createItem());
+  }
+
+  function moveCursor(lineNumber: number): void {
+    setState(({ range, iteration, hasFinished, seekCount }) => ({
       lineNumber,
       iteration: hasFinished ? 1 : iteration,
       range: isInRange(lineNumber, range) ? range : null,
       hasFinished: false,
       seekCount: seekCount + 1,
-    });
+    }));
+  }
+
+  function seekToLine(lineNumber: number): void {
+    moveCursor(lineNumber);
+    replaceItem();
+  }
+
+  function playFromLine(lineNumber: number): void {
+    moveCursor(lineNumber);
+    engine.startPlayback(createItem());
   }
 
   function startPlayback(): void {
     const { hasFinished, range } = getState();
-    if (hasFinished) seekToLine(range?.first ?? 1);
-    if (isOwner()) engine.resumePlayback();
-    else engine.startPlayback(createItem(getState()));
+    if (hasFinished) {
+      setState({ revealedLineNumbers: [] });
+      moveCursor(range?.first ?? 1);
+    }
+    engine.startPlayback(createItem());
+  }
+
+  function setRange(range: LoopRange | null): void {
+    const state = getState();
+    const canContinue =
+      range?.first === state.range?.first && !state.hasFinished && isCursorInRange(state, range);
+    setState({
+      range,
+      iteration: canContinue ? state.iteration : 1,
+      hasFinished: false,
+      isLineLooping: false,
+    });
+    if (range && !canContinue) seekToLine(range.first);
   }
 
   return {
     ownerId,
     store,
     startPlayback,
+    playFromLine,
     seekToLine,
-    subscribeToEngine: () =>
-      engine.store.subscribe(({ item }, previous) => {
-        if (item === previous.item || item?.ownerId !== ownerId || item.position.kind !== 'line')
-          return;
-        setState({ lineNumber: item.position.lineNumber, iteration: item.position.iteration });
-      }),
-    playFromLine: (lineNumber) => {
-      seekToLine(lineNumber);
-      startPlayback();
-    },
+    setRange,
     toggleLineLoop: () => setState({ isLineLooping: !getState().isLineLooping }),
-    setRange: (range) => {
-      setState({ range, iteration: 1, hasFinished: false, isLineLooping: false });
-      if (range) seekToLine(range.first);
+    setStepOptions: (options) => {
+      setState(options);
+      replaceItem();
     },
-    setStepOptions: updateCurrentItem,
     setVisibility: (visibility) => setState({ visibility, revealedLineNumbers: [] }),
     revealLine: (lineNumber) =>
       setState({ revealedLineNumbers: [...getState().revealedLineNumbers, lineNumber] }),

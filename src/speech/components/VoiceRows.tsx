@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { LoadingIndicator } from '@/design-system/components/LoadingIndicator';
 import { RowGroup } from '@/design-system/components/RowGroup';
 import type { ContentLanguage } from '@/user-data/readingPreferences';
 
@@ -11,10 +10,9 @@ import { VoiceRow } from './VoiceRow';
 
 export function VoiceRows({ languages }: { languages: readonly ContentLanguage[] }): ReactElement {
   const voices = useVoices();
-  if (!voices) return <LoadingIndicator />;
   return (
     <>
-      {languages.some((language) => filterVoices(voices, language).length === 0) && (
+      {voices && languages.some((language) => filterVoices(voices, language).length === 0) && (
         <MissingVoiceCallout />
       )}
       <RowGroup>

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SurnameTiles } from '@/catalog/components/SurnameTiles';
+import { SurnameTile } from '@/catalog/components/SurnameTile';
 import { getSurname } from '@/catalog/surnames';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Button } from '@/design-system/components/Button';
+import { Columns } from '@/design-system/components/Columns';
 import { Overline } from '@/design-system/components/Overline';
 import { Sheet, type SheetVisibilityProps } from '@/design-system/components/Sheet';
 import { useOpenDetail } from '@/routes/useOpenDetail';
@@ -37,7 +38,11 @@ export function LineSheet({ lineNumber, isOpen, onClose, onPlay }: LineSheetProp
       {surnames.length > 0 ? (
         <>
           <Overline title={t('row.openSurname')} />
-          <SurnameTiles surnames={surnames} onPress={openSurname} />
+          <Columns columnCount={surnames.length}>
+            {surnames.map((surname) => (
+              <SurnameTile key={surname.id} surname={surname} onPress={openSurname} />
+            ))}
+          </Columns>
         </>
       ) : (
         <AppText color="foregroundMuted" className="px-1">

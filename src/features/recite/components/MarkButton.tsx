@@ -27,7 +27,7 @@ export function MarkButton({ lineNumber }: { lineNumber: number }): ReactElement
           'rounded-full',
           isMarked
             ? 'h-[18px] w-[18px] border-[3px] border-red'
-            : 'h-2.5 w-2.5 border border-outlineStrong',
+            : 'h-2.5 w-2.5 border border-foregroundSubtle',
         )}
       />
     </Touchable>

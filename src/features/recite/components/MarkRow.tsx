@@ -1,17 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getChineseText } from '@/catalog/localizedText';
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
-import { useTheme } from '@/design-system/theme/ThemeContext';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { formatLineLabel } from '../domain/formatLineLabel';
-import { getLine, LINE_LENGTH } from '../domain/lines';
-
-const HIDDEN_CHARACTER = '＿';
+import { formatMaskedLine, getLine } from '../domain/lines';
 
 interface MarkRowProps {
   lineNumber: number;
@@ -19,10 +16,14 @@ interface MarkRowProps {
   onPress: (lineNumber: number) => void;
 }
 
-export function MarkRow({ lineNumber, visibleCount, onPress }: MarkRowProps): ReactElement {
+export const MarkRow = memo(function MarkRow({
+  lineNumber,
+  visibleCount,
+  onPress,
+}: MarkRowProps): ReactElement {
   const { t, i18n } = useTranslation('recite');
-  const { script } = useTheme();
-  const visibleText = getChineseText(getLine(lineNumber), script).slice(0, visibleCount);
+  const { script, phoneticSystem } = useReadingPreferences();
+  const readings = phoneticSystem ? getLine(lineNumber)[phoneticSystem].slice(0, visibleCount) : [];
   return (
     <Touchable
       aria-label={formatLineLabel(i18n, lineNumber, visibleCount, script)}
@@ -31,8 +32,13 @@ export function MarkRow({ lineNumber, visibleCount, onPress }: MarkRowProps): Re
     >
       <View className="flex-1">
         <AppText variant="character" className="tracking-[4px]">
-          {visibleText.padEnd(LINE_LENGTH, HIDDEN_CHARACTER)}
+          {formatMaskedLine(lineNumber, visibleCount, script)}
         </AppText>
+        {readings.length > 0 && (
+          <AppText variant="barCaption" color="foregroundSubtle">
+            {readings.join(' ')}
+          </AppText>
+        )}
       </View>
       <AppText variant="barCaption" color="foregroundSubtle">
         {t('line', { lineNumber })}
@@ -40,4 +46,4 @@ export function MarkRow({ lineNumber, visibleCount, onPress }: MarkRowProps): Re
       <Icon name="chevron-forward" size="small" color="foregroundSubtle" />
     </Touchable>
   );
-}
+});

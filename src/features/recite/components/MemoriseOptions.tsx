@@ -59,8 +59,15 @@ export function MemoriseOptions({ controller }: { controller: ReciteController }
           value={range !== null}
           onChange={(isEnabled) => controller.setRange(isEnabled ? createRange(lineNumber) : null)}
         />
-        {range && <RangeEditor range={range} onChange={controller.setRange} />}
       </RowGroup>
+      {range && (
+        <RangeEditor
+          range={range}
+          visibility={visibility}
+          revealedLineNumbers={revealedLineNumbers}
+          onChange={controller.setRange}
+        />
+      )}
     </>
   );
 }

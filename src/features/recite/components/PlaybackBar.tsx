@@ -7,43 +7,32 @@ import { BottomBar } from '@/design-system/components/BottomBar';
 import { IconButton } from '@/design-system/components/IconButton';
 import { PlaybackErrorNotice } from '@/speech/components/PlaybackErrorNotice';
 import { RateButton } from '@/speech/components/RateButton';
-import { TransportControls } from '@/speech/components/TransportControls';
 import { VoiceSheet } from '@/speech/components/VoiceSheet';
-import { usePlayback, useSpeechEngine } from '@/speech/SpeechContext';
-import { CLASSIC_LINE_COUNT } from '@/user-data/settings';
 
 import type { ReciteController } from '../createReciteController';
+import { LineTransport } from './LineTransport';
 import { PlaybackOptions } from './PlaybackOptions';
 import { Scrubber } from './Scrubber';
 
 export function PlaybackBar({ controller }: { controller: ReciteController }): ReactElement {
   const { t } = useTranslation('recite');
-  const { ownerId } = controller;
-  const { pausePlayback } = useSpeechEngine();
-  const { lineNumber, isLineLooping, isMuted } = useStore(controller.store);
-  const isPlaying = usePlayback((state) => state.isPlaying && state.item?.ownerId === ownerId);
+  const isLineLooping = useStore(controller.store, (state) => state.isLineLooping);
+  const isMuted = useStore(controller.store, (state) => state.isMuted);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
 
   return (
     <BottomBar>
-      <PlaybackErrorNotice ownerId={ownerId} onShowVoices={openSheet} />
+      <PlaybackErrorNotice ownerId={controller.ownerId} onShowVoices={openSheet} />
       <Scrubber controller={controller} />
       <View className="flex-row items-center justify-between px-2 pb-3 pt-1">
         {/* The two sides have equal width where it fits, which centres the play button. */}
         <View className="w-[88px] shrink items-start pl-2">
           <RateButton onPress={openSheet} />
         </View>
-        <TransportControls
-          unit="line"
-          size="large"
-          index={lineNumber - 1}
-          count={CLASSIC_LINE_COUNT}
-          isPlaying={isPlaying}
-          onPlay={controller.startPlayback}
-          onPause={pausePlayback}
-          onSeek={(index) => controller.seekToLine(index + 1)}
-        />
+        <View className="max-w-60 grow flex-row items-center justify-evenly">
+          <LineTransport controller={controller} />
+        </View>
         <View className="flex-row">
           <IconButton
             role="checkbox"

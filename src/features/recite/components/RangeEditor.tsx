@@ -2,26 +2,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/design-system/components/AppText';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
 import { Overline } from '@/design-system/components/Overline';
 import { SteppedSlider } from '@/design-system/components/SteppedSlider';
+import { useTheme } from '@/design-system/theme/ThemeContext';
 
+import { countVisibleCharacters, formatMaskedLine, type VisibilityOptions } from '../domain/lines';
 import { LINE_NUMBER_RANGE, moveRangeBound, type LoopRange } from '../domain/sequence';
 
 const REPEAT_COUNTS = [1, 3, 5, 10, Infinity];
 
-interface RangeEditorProps {
+interface RangeEditorProps extends VisibilityOptions {
   range: LoopRange;
   onChange: (range: LoopRange) => void;
 }
 
-export function RangeEditor({ range, onChange }: RangeEditorProps): ReactElement {
+export function RangeEditor({
+  range,
+  onChange,
+  ...visibilityOptions
+}: RangeEditorProps): ReactElement {
   const { t } = useTranslation('recite', { keyPrefix: 'memorise' });
+  const { script } = useTheme();
+  const formatLine = (lineNumber: number): string =>
+    formatMaskedLine(lineNumber, countVisibleCharacters(lineNumber, visibilityOptions), script);
+
   return (
-    <View className="gap-3 p-3">
+    <>
       {(['first', 'last'] as const).map((bound) => (
         <View key={bound} className="gap-1">
-          <Overline title={t(`${bound}.label`)} />
+          <Overline
+            title={t(`${bound}.label`)}
+            trailing={<AppText face="serif">{formatLine(range[bound])}</AppText>}
+          />
           <SteppedSlider
             label={t(`${bound}.label`)}
             decrementLabel={t(`${bound}.decrement`)}
@@ -45,6 +59,6 @@ export function RangeEditor({ range, onChange }: RangeEditorProps): ReactElement
           onChange={(repeatCount) => onChange({ ...range, repeatCount })}
         />
       </View>
-    </View>
+    </>
   );
 }

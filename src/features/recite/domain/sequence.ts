@@ -24,13 +24,14 @@ export interface LoopOptions {
   range: LoopRange | null;
 }
 
-/** Returns the cursor that follows `cursor`, or `null` when playback ends there. */
-export function getNextCursor(
-  cursor: Cursor,
-  { isLineLooping, range }: LoopOptions,
-): Cursor | null {
-  const { lineNumber, iteration } = cursor;
-  if (isLineLooping) return cursor;
+/** Returns `null` when playback ends at `lineNumber`. */
+export function getNextCursor({
+  lineNumber,
+  iteration,
+  isLineLooping,
+  range,
+}: Cursor & LoopOptions): Cursor | null {
+  if (isLineLooping) return { lineNumber, iteration };
   if (lineNumber < (range?.last ?? CLASSIC_LINE_COUNT))
     return { lineNumber: lineNumber + 1, iteration };
   if (range && iteration < range.repeatCount)
@@ -40,6 +41,13 @@ export function getNextCursor(
 
 export function isInRange(lineNumber: number, range: LoopRange | null): boolean {
   return range !== null && range.first <= lineNumber && lineNumber <= range.last;
+}
+
+export function isCursorInRange(
+  { lineNumber, iteration }: Cursor,
+  range: LoopRange | null,
+): boolean {
+  return range !== null && isInRange(lineNumber, range) && iteration <= range.repeatCount;
 }
 
 export function createRange(first: number): LoopRange {

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ClassicLine } from '@/catalog/types';
+import { subscribeToForeground } from '@/platform/subscribeToForeground';
 
 import { createAutoScroller, type AutoScroller } from '../createAutoScroller';
 import type { ReciteController } from '../createReciteController';
@@ -26,6 +27,8 @@ export function useAutoScroller({ store }: ReciteController): AutoScroll {
     () =>
       scroller.store.subscribe((state, previous) => {
         if (state.scrollRequestCount === previous.scrollRequestCount) return;
+        // In the background FlashList would record an offset that its scroll view never reaches.
+        if (AppState.currentState === 'background') return;
         void listRef.current?.scrollToIndex({
           index: store.getState().lineNumber - 1,
           viewPosition: VIEW_POSITION,
@@ -44,11 +47,7 @@ export function useAutoScroller({ store }: ReciteController): AutoScroll {
     [store, scroller],
   );
 
-  // A list in the background does not scroll, although playback advances.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', scroller.handleAdvance);
-    return () => subscription.remove();
-  }, [scroller]);
+  useEffect(() => subscribeToForeground(scroller.handleAdvance), [scroller]);
 
   return { listRef, scroller };
 }
