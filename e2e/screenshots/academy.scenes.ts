@@ -9,6 +9,8 @@ import { addKnownCards, createScopeSeed } from '@dev/studySeeds';
 import { defineScenes } from '../support/defineScenes';
 
 const OTHER_ROUND_NAMES = [...'赵钱孙李周吴郑王陈'];
+/** A chain round follows the order of the classic, in which these are last. */
+const OTHER_CHAIN_NAMES = [...'墨哈谯笪年爱阳佟言'];
 
 function addActivity(data, now) {
   const names = SURNAMES.slice(0, 128).map(({ hanzi }) => hanzi);
@@ -29,10 +31,11 @@ function clickButton(page, name) {
 }
 
 /** With `Math.random` fixed at 0, a round follows list order and each first option is correct. */
-function createRoundScene(mode, firstName, playRound) {
+function createRoundScene(mode, firstName, playRound, settings) {
+  const otherNames = mode === 'chain' ? OTHER_CHAIN_NAMES : OTHER_ROUND_NAMES;
   return {
     path: 'academy',
-    ...createScopeSeed([firstName, ...OTHER_ROUND_NAMES]),
+    ...createScopeSeed([firstName, ...otherNames], { settings }),
     prepareScene: async (page, t) => {
       await page.evaluate(() => {
         Math.random = () => 0;
@@ -75,6 +78,8 @@ defineScenes({
     },
   },
   'round-recognition': createRoundScene('recognition', '杨'),
+  'round-recognition-answered': createRoundScene('recognition', '杨', createAnswerSequence([1])),
+  'round-zhuyin': createRoundScene('recognition', '长孙', undefined, { phoneticSystem: 'zhuyin' }),
   'round-pinyin': createRoundScene('pinyin', '单', createAnswerSequence([1])),
   'round-compound': createRoundScene('pinyin', '长孙', createAnswerSequence([1])),
   'round-chain': createRoundScene('chain', '欧阳'),
@@ -89,5 +94,11 @@ defineScenes({
     await clickButton(page, t('academy:round.finish'));
   }),
   'progress-empty': { path: 'progress' },
+  'progress-none-mastered': {
+    path: 'progress',
+    addRecords: (data, now) => addKnownCards(data, OTHER_ROUND_NAMES, now),
+    prepareScene: (page, t) =>
+      page.getByRole('radio', { name: t('academy:progress.filter.mastered') }).click(),
+  },
   progress: { path: 'progress', addRecords: addActivity },
 });

@@ -11,6 +11,20 @@ import type { Content, EntryFile } from '../content/loadContent';
 import { listCommonCharacters } from '../handwriting/characterData';
 import { convertToZhuyin } from '../phonetics/convertToZhuyin';
 
+/** Readings that are standard in Taiwan and missing from pinyin-pro. */
+const TAIWAN_READINGS: Record<string, string[]> = {
+  危: ['wéi'],
+  微: ['wéi'],
+  叔: ['shú'],
+  亚: ['yǎ'],
+  息: ['xí'],
+  昔: ['xí'],
+  锡: ['xí'],
+  夕: ['xì'],
+  法: ['fà'],
+  纵: ['zōng'],
+};
+
 /** Maps a toneless syllable to the toned syllables that common characters have. */
 function indexTonedSyllables(): Map<string, Set<string>> {
   const index = new Map<string, Set<string>>();
@@ -28,23 +42,38 @@ function findEverydayReading({ hanzi, pinyin, alternateReadings }: Surname): str
   return [pinyin, ...alternateReadings].includes(reading) ? null : reading;
 }
 
+/** Returns each reading that differs from `pinyin` in one syllable, by one of its replacements. */
+function listVariants(
+  pinyin: string,
+  listReplacements: (syllable: string, index: number) => Iterable<string>,
+): string[] {
+  const syllables = pinyin.split(' ');
+  const variants = syllables.flatMap((syllable, index) =>
+    [...listReplacements(syllable, index)].map((replacement) =>
+      [...syllables.slice(0, index), replacement, ...syllables.slice(index + 1)].join(' '),
+    ),
+  );
+  return variants.filter((variant) => variant !== pinyin);
+}
+
+function listDictionaryReadings({ hanzi, pinyin }: Pick<Surname, 'hanzi' | 'pinyin'>): string[] {
+  return listVariants(pinyin, (_, index) => [
+    ...polyphonic(hanzi.charAt(index), { type: 'array' }).flat(),
+    ...(TAIWAN_READINGS[hanzi.charAt(index)] ?? []),
+  ]);
+}
+
 /** Excludes each reading that `entry` mentions, because its text may give a historical one. */
 function listToneVariants(
   entry: EntryFile,
   tonedSyllables: ReadonlyMap<string, ReadonlySet<string>>,
 ): string[] {
   const entryText = JSON.stringify(entry).toLowerCase();
-  const syllables = entry.pinyin.split(' ');
-  const variants = syllables.flatMap((syllable, index) => {
-    // A family may use a dictionary reading that its entry does not list.
-    const dictionaryReadings = polyphonic(entry.hanzi.charAt(index), { type: 'array' }).flat();
-    return [...(tonedSyllables.get(removeToneMarks(syllable)) ?? [])]
-      .filter((variant) => !dictionaryReadings.includes(variant))
-      .map((variant) =>
-        [...syllables.slice(0, index), variant, ...syllables.slice(index + 1)].join(' '),
-      );
-  });
-  return variants.filter((variant) => !entryText.includes(variant));
+  const dictionaryReadings = listDictionaryReadings(entry);
+  return listVariants(
+    entry.pinyin,
+    (syllable) => tonedSyllables.get(removeToneMarks(syllable)) ?? [],
+  ).filter((variant) => !dictionaryReadings.includes(variant) && !entryText.includes(variant));
 }
 
 export function buildDistractorIndex(content: Content): DistractorIndex {
@@ -56,6 +85,7 @@ export function buildDistractorIndex(content: Content): DistractorIndex {
 
   const distractors = surnames.map((surname, index) => ({
     everydayReading: findEverydayReading(surname),
+    dictionaryReadings: listDictionaryReadings(surname),
     toneVariants: listToneVariants(content.entries[index]!, tonedSyllables),
     similarSurnameIds: { simplified: simplifiedIds[index]!, traditional: traditionalIds[index]! },
   }));

@@ -30,3 +30,9 @@ test('only a mode with too few eligible surnames has a warning', async () => {
     /Classic chain/,
   );
 });
+
+test('the preview of the top 100 is in order of population', async () => {
+  await renderApp({ path: 'academy' });
+
+  expect(screen.getByText(/^王 李 张 刘 陈/)).toBeVisible();
+});

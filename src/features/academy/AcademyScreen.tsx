@@ -17,6 +17,8 @@ import { ROUND_LENGTH } from '@/user-data/records';
 import { ModeCard } from './components/ModeCard';
 import { ScopeCard } from './components/ScopeCard';
 
+const QUIZ_MODES = ACADEMY_MODES.filter((mode) => mode !== 'flashcard');
+
 export function AcademyScreen({ navigation }: ScreenProps<'Academy'>): ReactElement {
   const { t } = useTranslation(['academy', 'home']);
   const { isWide } = useWindowLayout();
@@ -42,16 +44,14 @@ export function AcademyScreen({ navigation }: ScreenProps<'Academy'>): ReactElem
       <ScrollContent isWide>
         <ScopeCard surnames={surnames} />
         <View className="gap-2">
-          <Overline title={t('modes')} />
+          <Overline title={t('section.review')} />
+          <ModeCard mode="flashcard" surnames={surnames} dueCount={dueCount} />
+        </View>
+        <View className="gap-2">
+          <Overline title={t('section.quizzes')} />
           <Columns columnCount={isWide ? 2 : 1}>
-            {ACADEMY_MODES.map((mode) => (
-              <ModeCard
-                key={mode}
-                mode={mode}
-                surnames={surnames}
-                dueCount={mode === 'flashcard' ? dueCount : 0}
-                onPress={() => navigation.navigate('Round', { mode })}
-              />
+            {QUIZ_MODES.map((mode) => (
+              <ModeCard key={mode} mode={mode} surnames={surnames} />
             ))}
           </Columns>
         </View>

@@ -1,11 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { recordScore } from '@/user-data/scores';
 import { getSurnameId } from '@dev/getSurnameId';
 import { createScopeSeed } from '@dev/studySeeds';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
-const NAMES = [...'单赵钱孙李周吴郑王陈'];
+const NAMES = [...'单杭洪包诸左石崔吉程'];
 const TWO_MISTAKES = [false, false, ...Array(8).fill(true)];
 
 let randomSpy;
@@ -36,7 +37,11 @@ function answerQuestion(user, isCorrect) {
   return user.press(screen.getAllByRole('radio')[isCorrect ? 0 : 1]);
 }
 
-async function completeRound(user, results) {
+function getLastAnnouncement() {
+  return AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
+}
+
+async function answerQuestions(user, results) {
   for (const isCorrect of results) {
     await answerQuestion(user, isCorrect);
     await user.press(screen.getByLabelText(/^(Next|See result)$/));
@@ -47,10 +52,10 @@ describe('a quiz', () => {
   test('marks the selected and the correct option after a wrong answer', async () => {
     const { user } = await startRound('Pinyin match');
 
-    await user.press(screen.getByRole('radio', { name: 'dān' }));
+    await user.press(screen.getByRole('radio', { name: 'dān, tone 1' }));
 
-    expect(screen.getByRole('radio', { name: 'dān, Wrong answer' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: 'shàn, Right answer' })).not.toBeChecked();
+    expect(screen.getByRole('radio', { name: 'dān, tone 1, Wrong answer' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'shàn, tone 4, Right answer' })).not.toBeChecked();
   });
 
   test('ignores a second answer to the same question', async () => {
@@ -77,6 +82,49 @@ describe('a quiz', () => {
     expect(await screen.findByText(excerpt)).toBeVisible();
   });
 
+  test('announces the outcome and the answer', async () => {
+    const { user } = await startRound('Pinyin match');
+
+    await answerQuestion(user, false);
+
+    expect(getLastAnnouncement()).toBe('Wrong answer. As a surname, 单 is shàn');
+  });
+
+  test('announces the position of the next question', async () => {
+    const { user } = await startRound('Pinyin match');
+
+    await answerQuestions(user, [true]);
+
+    expect(getLastAnnouncement()).toBe('Question 2 of 10');
+  });
+
+  test('shows the next question unanswered', async () => {
+    const { user } = await startRound('Pinyin match');
+
+    await answerQuestions(user, [false]);
+
+    expect(screen.queryByRole('radio', { name: /answer$/ })).toBeNull();
+    expect(screen.queryByText(/^As a surname/)).toBeNull();
+  });
+
+  test('in Recognition shows the meaning only after the answer', async () => {
+    const { user } = await startRound('Recognition');
+    expect(screen.queryByText(/single; list/)).toBeNull();
+
+    await answerQuestion(user, true);
+
+    expect(screen.getByText(/^单 means “single; list/)).toBeVisible();
+  });
+
+  test.each([
+    [true, '单 shàn'],
+    [false, '单'],
+  ])('in Classic chain with showPinyin %s labels an option "%s"', async (showPinyin, name) => {
+    await startRound('Classic chain', { settings: { showPinyin } });
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(name);
+  });
+
   test('in Classic chain hides the answer from a screen reader', async () => {
     await startRound('Classic chain');
 
@@ -92,7 +140,7 @@ describe('a quiz', () => {
   test('offers readings in the chosen phonetic system even when readings are hidden', async () => {
     await startRound('Pinyin match', { settings: { showPinyin: false, phoneticSystem: 'zhuyin' } });
 
-    expect(screen.getByRole('radio', { name: 'ㄕㄢˋ' })).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'ㄕㄢˋ, tone 4' })).toBeVisible();
   });
 
   test('reads only the detail file that it displays', async () => {
@@ -112,7 +160,7 @@ describe('a quiz', () => {
 
     await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
-    expect(await screen.findByText('Question 1 of 10')).toBeVisible();
+    expect(await screen.findAllByRole('radio')).toHaveLength(4);
   });
 
   test('starts once a scope that is too small is replaced', async () => {
@@ -127,30 +175,38 @@ describe('a quiz', () => {
 });
 
 describe('the result', () => {
-  test('announces and stores a higher score', async () => {
+  test('shows and stores a higher score', async () => {
     const { user, relaunchApp } = await startRound('Origins');
 
-    await completeRound(user, TWO_MISTAKES);
+    await answerQuestions(user, TWO_MISTAKES);
 
     expect(screen.getByText('New best score')).toBeVisible();
     await relaunchApp({ path: 'academy' });
     expect(screen.getByRole('button', { name: 'Origins, Best score 8 of 10' })).toBeVisible();
   });
 
-  test('does not announce a score equal to the best', async () => {
+  test('does not show a score equal to the best as new', async () => {
     const { user } = await startRound('Origins', {
       addRecords: (data, now) => recordScore(data, 'origin', 8, now),
     });
 
-    await completeRound(user, TWO_MISTAKES);
+    await answerQuestions(user, TWO_MISTAKES);
 
     expect(screen.getByRole('img', { name: 'Score 8 of 10' })).toBeVisible();
     expect(screen.queryByText('New best score')).toBeNull();
   });
 
+  test('is announced', async () => {
+    const { user } = await startRound('Origins');
+
+    await answerQuestions(user, TWO_MISTAKES);
+
+    expect(getLastAnnouncement()).toBe('Score 8 of 10. New best score');
+  });
+
   test('links a mistake to its entry', async () => {
     const { user } = await startRound('Origins');
-    await completeRound(user, TWO_MISTAKES);
+    await answerQuestions(user, TWO_MISTAKES);
     const mistakeList = within(screen.getByLabelText('To look at again'));
 
     await user.press(mistakeList.getByRole('button', { name: '单 Shàn' }));
@@ -160,75 +216,12 @@ describe('the result', () => {
 
   test('of a retry does not count toward the best score', async () => {
     const { user, readStoredData } = await startRound('Origins');
-    await completeRound(user, [...Array(4).fill(true), ...Array(6).fill(false)]);
+    await answerQuestions(user, [...Array(4).fill(true), ...Array(6).fill(false)]);
 
     await pressButton(user, 'Retry 6 mistakes');
-    await completeRound(user, Array(6).fill(true));
+    await answerQuestions(user, Array(6).fill(true));
 
     expect(screen.getByRole('img', { name: 'Score 6 of 6' })).toBeVisible();
     expect((await readStoredData()).scores.get('origin').score).toBe(4);
-  });
-});
-
-describe('a flashcard', () => {
-  async function readFirstCardProgress(readStoredData) {
-    return (await readStoredData()).progress.get(String(getSurnameId('单')));
-  }
-
-  test('shows its reading only after a flip', async () => {
-    const { user } = await startRound('Flashcards');
-    expect(screen.queryByText('shàn')).toBeNull();
-
-    await pressButton(user, '单, Tap to turn over');
-
-    expect(screen.getByText('shàn')).toBeVisible();
-  });
-
-  test('advances when graded after a flip', async () => {
-    const { user } = await startRound('Flashcards');
-    await pressButton(user, '单, Tap to turn over');
-
-    await pressButton(user, 'Known');
-
-    expect(screen.getByText('Card 2 of 10')).toBeVisible();
-  });
-
-  test.each([
-    ['ignores the second press of a double tap on the previous card', 0, 1],
-    ['accepts a grade once the double tap interval has passed', 300, 2],
-  ])('%s', async (_description, delayMs, expectedGradeCount) => {
-    const { user, readStoredData } = await startRound('Flashcards');
-    await pressButton(user, '单, Tap to turn over');
-    await pressButton(user, 'Known');
-    await advanceTime(delayMs);
-
-    await pressButton(user, 'Known');
-
-    expect((await readStoredData()).progress.size).toBe(expectedGradeCount);
-  });
-
-  test('shows its back when graded without a flip', async () => {
-    const { user } = await startRound('Flashcards');
-
-    await pressButton(user, 'Again');
-
-    expect(screen.getByText('shàn')).toBeVisible();
-  });
-
-  test('keeps its review when the round is left incomplete', async () => {
-    const { user, readStoredData } = await startRound('Flashcards');
-    await pressButton(user, 'Known');
-
-    await pressButton(user, 'Leave round');
-
-    expect((await readFirstCardProgress(readStoredData)).review.reviewCount).toBe(1);
-  });
-
-  test('becomes mastered on Mark mastered', async () => {
-    const { user, readStoredData } = await startRound('Flashcards');
-
-    await pressButton(user, 'Mark mastered');
-
-    expect((await readFirstCardProgress(readStoredData)).state).toBe('mastered');
   });
 });

@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
@@ -14,21 +15,24 @@ import { ToolCards } from './components/ToolCards';
 
 export function StudyScreen(): ReactElement {
   const { t } = useTranslation(['study', 'common']);
-  const { isLandscape } = useWindowLayout();
+  const { isWide, isLandscape } = useWindowLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <Screen
       header={
         <ScreenHeader title={t('common:tabs.Study')} subtitle={t('subtitle')} leading={null} />
       }
     >
-      <ScrollContent isWide>
-        <View className={clsx('gap-2', isLandscape && 'flex-row')}>
+      <ScrollContent ref={scrollViewRef} isWide>
+        <View className={isLandscape ? 'flex-row gap-4' : 'gap-2'}>
           <ReciteCard />
-          <View className={clsx('gap-2', isLandscape && 'flex-1')}>
-            <AcademyCards />
+          <View className={clsx('gap-5', isLandscape && 'flex-1 justify-between')}>
+            <AcademyCards columnCount={isWide && !isLandscape ? 2 : 1} />
+            <ToolCards />
           </View>
         </View>
-        <ToolCards />
       </ScrollContent>
     </Screen>
   );

@@ -5,7 +5,7 @@ export const academy = defineMessages({
   en: {
     ...academyRound.en,
     subtitle: '{{total}} questions a round',
-    modes: 'Practise',
+    section: { review: 'Review', quizzes: 'Quizzes' },
     mode: {
       recognition: 'Recognition',
       pinyin: 'Pinyin match',
@@ -18,7 +18,7 @@ export const academy = defineMessages({
       pinyin: 'Pick the surname reading',
       flashcard: 'Review before you forget',
       chain: 'Fill the gap in the line',
-      origin: 'Say where a name began',
+      origin: 'Say how a name began',
     },
     best: 'Best',
     bestScore: 'Best score {{score}} of {{total}}',
@@ -31,7 +31,7 @@ export const academy = defineMessages({
       classic: 'The classic',
       all: 'All surnames',
       markedLines: 'Marked lines',
-      knownCount: '{{count}} known',
+      knownCount: '{{count}}\u00A0known',
       markMoreLines:
         'A round needs {{total}} surnames. Mark more lines in Recite, or choose something else.',
       addMoreFavourites:
@@ -50,6 +50,7 @@ export const academy = defineMessages({
     progress: {
       title: 'Progress',
       subtitle: 'Known and mastered surnames',
+      masteredHint: 'Tap a rosette to mark its surname mastered.',
       knownOfTotal: 'of {{total}} known',
       masteredCount: '{{count}} mastered',
       filterLabel: 'Show',
@@ -72,7 +73,7 @@ export const academy = defineMessages({
   'zh-Hans': {
     ...academyRound['zh-Hans'],
     subtitle: '每轮 {{total}} 题',
-    modes: '练习',
+    section: { review: '复习', quizzes: '测验' },
     mode: {
       recognition: '看音认字',
       pinyin: '拼音配对',
@@ -104,15 +105,16 @@ export const academy = defineMessages({
     tooSmall: {
       status: '姓氏不足：{{count}} / {{total}}',
       title: '姓氏不够一轮',
-      anyMode: '每轮需要 {{total}} 个姓氏，所选范围里有 {{count}} 个。',
-      chain: '每轮需要 {{total}} 个《百家姓》原文中的姓氏，所选范围里有 {{count}} 个。',
-      origin: '每轮需要 {{total}} 个来源可考的姓氏，所选范围里有 {{count}} 个。',
+      anyMode: '每轮需要 {{total}} 个姓氏，目前只有 {{count}} 个。',
+      chain: '每轮需要 {{total}} 个《百家姓》中的姓氏，目前只有 {{count}} 个。',
+      origin: '每轮需要 {{total}} 个来源可考的姓氏，目前只有 {{count}} 个。',
       action: '更换学习范围',
     },
     state: { new: '待学习', known: '已认识', mastered: '已掌握' },
     progress: {
       title: '学习进度',
       subtitle: '已认识和已掌握的姓氏',
+      masteredHint: '点奖章，即可标为已掌握。',
       knownOfTotal: '/ {{total}} 已认识',
       masteredCount: '其中已掌握 {{count}} 个',
       filterLabel: '显示',
@@ -126,14 +128,14 @@ export const academy = defineMessages({
         mastered: '还没有掌握的姓氏',
       },
       howToKnow: '在闪卡上点“认识”，这个姓氏就会列在这里。',
-      howToMaster: '有把握的姓氏可以标为已掌握，它就不再列入待复习。',
+      howToMaster: '有把握的可标为已掌握，之后不必再复习。',
       openFlashcards: '练习闪卡',
     },
   },
   'zh-Hant': {
     ...academyRound['zh-Hant'],
     subtitle: '每回合 {{total}} 題',
-    modes: '練習',
+    section: { review: '複習', quizzes: '測驗' },
     mode: {
       recognition: '看音認字',
       pinyin: '拼音配對',
@@ -165,15 +167,16 @@ export const academy = defineMessages({
     tooSmall: {
       status: '姓氏不足：{{count}} / {{total}}',
       title: '姓氏不夠一回合',
-      anyMode: '每回合需要 {{total}} 個姓氏，所選範圍裡有 {{count}} 個。',
-      chain: '每回合需要 {{total}} 個《百家姓》原文中的姓氏，所選範圍裡有 {{count}} 個。',
-      origin: '每回合需要 {{total}} 個來源可考的姓氏，所選範圍裡有 {{count}} 個。',
+      anyMode: '每回合需要 {{total}} 個姓氏，目前只有 {{count}} 個。',
+      chain: '每回合需要 {{total}} 個《百家姓》中的姓氏，目前只有 {{count}} 個。',
+      origin: '每回合需要 {{total}} 個來源可考的姓氏，目前只有 {{count}} 個。',
       action: '更換學習範圍',
     },
     state: { new: '待學習', known: '已認識', mastered: '已掌握' },
     progress: {
       title: '學習進度',
       subtitle: '已認識和已掌握的姓氏',
+      masteredHint: '點一下獎章，即可標為已掌握。',
       knownOfTotal: '/ {{total}} 已認識',
       masteredCount: '其中已掌握 {{count}} 個',
       filterLabel: '顯示',
@@ -187,7 +190,7 @@ export const academy = defineMessages({
         mastered: '還沒有掌握的姓氏',
       },
       howToKnow: '在字卡上點「認識」，這個姓氏就會列在這裡。',
-      howToMaster: '有把握的姓氏可以標為已掌握，它就不再列入待複習。',
+      howToMaster: '有把握的可標為已掌握，之後不必再複習。',
       openFlashcards: '練習字卡',
     },
   },

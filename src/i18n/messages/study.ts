@@ -7,8 +7,8 @@ export const study = defineMessages({
       position: 'Line {{lineNumber}} of {{total}}',
       start: 'Learn the classic, one line at a time',
       resume: 'Continue reciting',
-      markCount_one: '{{count}} line marked',
-      markCount_other: '{{count}} lines marked',
+      markCount_one: '{{count}}\u00A0line marked',
+      markCount_other: '{{count}}\u00A0lines marked',
     },
     description: {
       academy: 'Quizzes and flashcards',

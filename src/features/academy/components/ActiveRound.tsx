@@ -1,26 +1,25 @@
 import type { ReactElement } from 'react';
 
-import type { Surname } from '@/catalog/types';
 import type { AcademyMode } from '@/routes/academyModes';
+import { ROUND_LENGTH } from '@/user-data/records';
 
-import { FlashcardStep } from './FlashcardStep';
-import { QuizLoader } from './QuizLoader';
+import { FlashcardRound } from './FlashcardRound';
+import { QuizRound } from './QuizRound';
 import { RoundResult } from './RoundResult';
-import { useRound } from '../hooks/useRound';
+import { ScopeTooSmall } from './ScopeTooSmall';
+import { RoundContext } from '../hooks/RoundContext';
+import { useRoundController } from '../hooks/useRoundController';
 
-interface ActiveRoundProps {
-  mode: AcademyMode;
-  eligibleSurnames: readonly Surname[];
-}
+export function ActiveRound({ mode }: { mode: AcademyMode }): ReactElement {
+  const controller = useRoundController(mode);
+  const { eligibleSurnames, surnames, questionIndex } = controller.round;
 
-export function ActiveRound({ mode, eligibleSurnames }: ActiveRoundProps): ReactElement {
-  const controller = useRound(mode, eligibleSurnames);
-  const surname = controller.round.surnames[controller.round.questionIndex];
-
-  if (!surname) return <RoundResult controller={controller} />;
-  return mode === 'flashcard' ? (
-    <FlashcardStep key={surname.id} surname={surname} controller={controller} />
-  ) : (
-    <QuizLoader key={surname.id} mode={mode} surname={surname} controller={controller} />
+  if (eligibleSurnames.length < ROUND_LENGTH)
+    return <ScopeTooSmall mode={mode} eligibleCount={eligibleSurnames.length} />;
+  if (questionIndex === surnames.length) return <RoundResult controller={controller} />;
+  return (
+    <RoundContext value={controller}>
+      {mode === 'flashcard' ? <FlashcardRound /> : <QuizRound mode={mode} />}
+    </RoundContext>
   );
 }

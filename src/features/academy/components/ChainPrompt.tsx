@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ClassicLineGrid } from '@/catalog/components/ClassicLineGrid';
 import { getChineseText } from '@/catalog/localizedText';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { SCREEN_PADDING } from '@/design-system/tokens/layout';
 
 import { locateInClassic } from '../domain/locateInClassic';
 
-const MAX_LINE_WIDTH = 560;
+const MAX_LINE_WIDTH = 530;
+/** Keeps the line inside one pane of a `SplitView`. */
+const LANDSCAPE_WIDTH_RATIO = 0.45;
 
 interface ChainPromptProps {
   surname: Surname;
@@ -22,7 +25,8 @@ interface ChainPromptProps {
 export function ChainPrompt({ surname, isAnswered }: ChainPromptProps): ReactElement {
   const { t } = useTranslation('academy');
   const { script } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, isLandscape } = useWindowLayout();
+  const availableWidth = isLandscape ? width * LANDSCAPE_WIDTH_RATIO : width - 2 * SCREEN_PADDING;
   const { line, previousLine, characterIndexes } = locateInClassic(surname);
   const blankIndexes = isAnswered ? [] : characterIndexes;
   const caption = t('prompt.line', { lineNumber: line.lineNumber });
@@ -45,7 +49,7 @@ export function ChainPrompt({ surname, isAnswered }: ChainPromptProps): ReactEle
       )}
       <ClassicLineGrid
         line={line}
-        width={Math.min(MAX_LINE_WIDTH, width - 2 * SCREEN_PADDING)}
+        width={Math.min(MAX_LINE_WIDTH, availableWidth)}
         accentIndexes={characterIndexes}
         blankIndexes={blankIndexes}
       />

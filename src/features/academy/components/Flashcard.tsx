@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,17 +7,18 @@ import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
 import { Tag } from '@/design-system/components/Tag';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useUserData } from '@/user-data/hooks';
 import { getProgress } from '@/user-data/progress';
 
 import { CharacterPrompt } from './CharacterPrompt';
-import { EntryExcerpt } from './EntryExcerpt';
+import { FlashcardBack } from './FlashcardBack';
 import { FlashcardFace } from './FlashcardFace';
-import { ReadingSummary } from './ReadingSummary';
+import { useFormatAnswer } from '../hooks/useFormatAnswer';
 import { usePromptSize } from '../hooks/usePromptSize';
 
-const GRID_SCALES = { front: 1.2, back: 0.75 };
+const GRID_SCALE = 1.2;
 const STATE_COLORS = { new: 'foregroundMuted', known: 'positive', mastered: 'gold' } as const;
 
 interface FlashcardProps {
@@ -31,6 +32,10 @@ export function Flashcard({ surname, isFlipped, onFlip }: FlashcardProps): React
   const { script } = useTheme();
   const promptSize = usePromptSize();
   const state = useUserData((data) => getProgress(data.progress, surname.id).state);
+  const formatAnswer = useFormatAnswer();
+  const canRenderBack = useDeferredValue(true, false);
+  useAnnouncement(isFlipped ? formatAnswer('flashcard', surname) : null);
+
   const stateTag = (
     <View>
       <Tag label={t(`state.${state}`)} color={STATE_COLORS[state]} />
@@ -47,7 +52,9 @@ export function Flashcard({ surname, isFlipped, onFlip }: FlashcardProps): React
         onPress={onFlip}
       >
         {stateTag}
-        <CharacterPrompt surname={surname} size={promptSize * GRID_SCALES.front} />
+        <View className="grow justify-center">
+          <CharacterPrompt surname={surname} size={promptSize * GRID_SCALE} />
+        </View>
         <View className="flex-row items-center gap-2">
           <Icon name="sync-outline" size="small" color="foregroundSubtle" />
           <AppText variant="label" color="foregroundSubtle" className="shrink">
@@ -57,16 +64,7 @@ export function Flashcard({ surname, isFlipped, onFlip }: FlashcardProps): React
       </FlashcardFace>
       <FlashcardFace side="back" isVisible={isFlipped} onPress={onFlip}>
         {stateTag}
-        <CharacterPrompt surname={surname} size={promptSize * GRID_SCALES.back} />
-        <ReadingSummary surname={surname} />
-        <View className="w-full max-w-md border-t border-outline pt-4">
-          <EntryExcerpt
-            surnameId={surname.id}
-            section="trivia"
-            variant="readingSecondary"
-            className="text-center"
-          />
-        </View>
+        {canRenderBack && <FlashcardBack surname={surname} />}
       </FlashcardFace>
     </View>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,16 +27,17 @@ interface ModeCardProps {
   mode: AcademyMode;
   /** The surnames in the study scope. */
   surnames: readonly Surname[];
-  dueCount: number;
-  onPress: () => void;
+  dueCount?: number;
 }
 
-export function ModeCard({ mode, surnames, dueCount, onPress }: ModeCardProps): ReactElement {
+export function ModeCard({ mode, surnames, dueCount = 0 }: ModeCardProps): ReactElement {
   const { t } = useTranslation('academy');
   const { script } = useTheme();
+  const navigation = useNavigation();
   const score = useUserData((data) => data.scores.get(mode)?.score);
   const eligibleCount = listEligibleSurnames(mode, surnames).length;
-  const isTooSmall = eligibleCount < ROUND_LENGTH;
+  // `ScopeCard` warns of a scope that is too small for every mode.
+  const isTooSmall = eligibleCount < ROUND_LENGTH && surnames.length >= ROUND_LENGTH;
   const dueStatus = dueCount > 0 ? t('dueCount', { count: dueCount }) : undefined;
 
   return (
@@ -63,7 +65,7 @@ export function ModeCard({ mode, surnames, dueCount, onPress }: ModeCardProps): 
           </View>
         ),
       }}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Round', { mode })}
     />
   );
 }

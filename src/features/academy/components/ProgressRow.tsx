@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,15 @@ import { isDue, type Progress } from '@/user-data/progress';
 
 import { useMasteredToggle } from '../hooks/useMasteredToggle';
 
-export function ProgressRow({ progress, now }: { progress: Progress; now: number }): ReactElement {
+interface ProgressRowProps {
+  progress: Progress;
+  now: number;
+}
+
+export const ProgressRow = memo(function ProgressRow({
+  progress,
+  now,
+}: ProgressRowProps): ReactElement {
   const { t } = useTranslation('academy');
   const { script } = useTheme();
   const openDetail = useOpenDetail();
@@ -53,4 +61,4 @@ export function ProgressRow({ progress, now }: { progress: Progress; now: number
       />
     </View>
   );
-}
+});

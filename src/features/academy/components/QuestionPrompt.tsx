@@ -6,7 +6,7 @@ import { AppText } from '@/design-system/components/AppText';
 
 import { ChainPrompt } from './ChainPrompt';
 import { CharacterPrompt } from './CharacterPrompt';
-import { ReadingSummary } from './ReadingSummary';
+import { ReadingPrompt } from './ReadingPrompt';
 import type { Question } from '../domain/buildQuestion';
 import { usePromptSize } from '../hooks/usePromptSize';
 
@@ -26,14 +26,7 @@ export function QuestionPrompt({
       <AppText role="heading" variant="barTitle" face="serif" className="text-center">
         {t(`prompt.${mode}`)}
       </AppText>
-      {mode === 'recognition' && (
-        <View
-          className="justify-center rounded-lg bg-backgroundMuted p-4"
-          style={{ minHeight: size }}
-        >
-          <ReadingSummary surname={surname} />
-        </View>
-      )}
+      {mode === 'recognition' && <ReadingPrompt surname={surname} height={size} />}
       {mode === 'pinyin' && <CharacterPrompt surname={surname} size={size} />}
       {mode === 'chain' && <ChainPrompt surname={surname} isAnswered={isAnswered} />}
       {mode === 'origin' && <CharacterPrompt surname={surname} size={size} showReading />}

@@ -27,7 +27,7 @@ export function ResultList({ title, mode, surnames }: ResultListProps): ReactEle
       <Overline title={title} />
       <View>
         {surnames.map((surname, index) => {
-          const answerText = mode === 'flashcard' ? undefined : formatAnswer(mode, surname);
+          const answerText = formatAnswer(mode, surname);
           return (
             <SurnameRow
               key={surname.id}
@@ -37,11 +37,9 @@ export function ResultList({ title, mode, surnames }: ResultListProps): ReactEle
               accessibilityHint={answerText}
               onPress={openDetail}
             >
-              {answerText && (
-                <AppText variant="label" color="foregroundMuted">
-                  {answerText}
-                </AppText>
-              )}
+              <AppText variant="label" color="foregroundMuted">
+                {answerText}
+              </AppText>
             </SurnameRow>
           );
         })}

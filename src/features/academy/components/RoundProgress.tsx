@@ -1,18 +1,24 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { computeScore, type Round } from '../domain/round';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import { READING_COLUMN_WIDTH, WIDE_COLUMN_WIDTH } from '@/design-system/tokens/layout';
 
-function getSegmentClassName({ results, questionIndex }: Round, index: number): string {
-  if (index < results.length) return results[index] ? 'bg-positive' : 'bg-negative';
-  return index === questionIndex ? 'bg-foregroundSubtle' : 'bg-outline';
+import { ProgressSegment, type SegmentStatus } from './ProgressSegment';
+import { computeScore, type Round } from '../domain/round';
+import { useRound } from '../hooks/RoundContext';
+
+function getSegmentStatus({ results, questionIndex }: Round, index: number): SegmentStatus {
+  if (index < results.length) return results[index] ? 'correct' : 'incorrect';
+  return index === questionIndex ? 'current' : 'pending';
 }
 
 /** One segment for each question, coloured by its result. */
-export function RoundProgress({ round }: { round: Round }): ReactElement {
+export function RoundProgress(): ReactElement {
   const { t } = useTranslation('academy');
+  const { round } = useRound();
+  const isSplit = useWindowLayout().isLandscape && round.mode !== 'flashcard';
   return (
     <View className="items-center px-4 pb-2 pt-4">
       <View
@@ -22,13 +28,11 @@ export function RoundProgress({ round }: { round: Round }): ReactElement {
         aria-valuemin={0}
         aria-valuemax={round.surnames.length}
         aria-valuenow={round.results.length}
-        className="w-full max-w-reading flex-row gap-1"
+        className="w-full flex-row gap-1"
+        style={{ maxWidth: isSplit ? WIDE_COLUMN_WIDTH : READING_COLUMN_WIDTH }}
       >
         {round.surnames.map(({ id }, index) => (
-          <View
-            key={id}
-            className={clsx('h-1.5 flex-1 rounded-full', getSegmentClassName(round, index))}
-          />
+          <ProgressSegment key={id} status={getSegmentStatus(round, index)} />
         ))}
       </View>
     </View>

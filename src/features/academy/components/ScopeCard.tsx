@@ -2,41 +2,33 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getCharacters } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
 import { ChoiceSheet } from '@/design-system/components/ChoiceSheet';
 import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
-import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useUserData } from '@/user-data/hooks';
 import { getProgress } from '@/user-data/progress';
 import { ROUND_LENGTH } from '@/user-data/records';
 
+import { ScopePreview } from './ScopePreview';
 import { useScopeControl } from '../hooks/useScopeControl';
-
-/** Enough to fill one line on a tablet. */
-const PREVIEW_SURNAME_COUNT = 48;
 
 export function ScopeCard({ surnames }: { surnames: readonly Surname[] }): ReactElement {
   const { t } = useTranslation('academy');
-  const { script } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const scopeControl = useScopeControl();
-  const progress = useUserData((data) => data.progress);
+  const knownCount = useUserData(
+    ({ progress }) => surnames.filter(({ id }) => getProgress(progress, id).state !== 'new').length,
+  );
 
   const selectedOption = scopeControl.options.find(({ value }) => value === scopeControl.value)!;
-  const knownCount = surnames.filter(({ id }) => getProgress(progress, id).state !== 'new').length;
   const summary = `${selectedOption.description} · ${t('scope.knownCount', { count: knownCount })}`;
   const warning =
     surnames.length < ROUND_LENGTH &&
     t(scopeControl.value === 'markedLines' ? 'scope.markMoreLines' : 'scope.addMoreFavourites', {
       total: ROUND_LENGTH,
     });
-  const preview = surnames
-    .slice(0, PREVIEW_SURNAME_COUNT)
-    .map((surname) => getCharacters(surname, script))
-    .join('  ');
 
   return (
     <>
@@ -46,25 +38,27 @@ export function ScopeCard({ surnames }: { surnames: readonly Surname[] }): React
         onPress={() => setIsSheetOpen(true)}
         className="gap-3 rounded-lg bg-feature p-4"
       >
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 gap-0.5">
-            <AppText variant="overline" color="onFeatureAccent">
-              {scopeControl.label}
-            </AppText>
-            <AppText
-              variant="title"
-              face={selectedOption.isUserText ? 'system' : undefined}
-              color="onFeature"
-            >
-              {selectedOption.label}
-            </AppText>
-            <AppText variant="label" color="onFeatureMuted">
-              {summary}
-            </AppText>
+        <View className="gap-0.5">
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1 gap-0.5">
+              <AppText variant="overline" color="onFeatureAccent">
+                {scopeControl.label}
+              </AppText>
+              <AppText
+                variant="title"
+                face={selectedOption.isUserText ? 'system' : undefined}
+                color="onFeature"
+              >
+                {selectedOption.label}
+              </AppText>
+            </View>
+            <View className="h-10 w-10 items-center justify-center rounded-full border border-featureOutline">
+              <Icon name="chevron-down" color="onFeatureMuted" />
+            </View>
           </View>
-          <View className="rounded-full border border-featureOutline p-2">
-            <Icon name="chevron-down" color="onFeatureMuted" />
-          </View>
+          <AppText variant="label" color="onFeatureMuted">
+            {summary}
+          </AppText>
         </View>
         <View className="border-t border-featureOutline pt-3">
           {warning ? (
@@ -72,9 +66,7 @@ export function ScopeCard({ surnames }: { surnames: readonly Surname[] }): React
               {warning}
             </AppText>
           ) : (
-            <AppText variant="heading" face="serif" color="onFeatureMuted" numberOfLines={1}>
-              {preview}
-            </AppText>
+            <ScopePreview surnames={surnames} isRanked={scopeControl.value === 'top100'} />
           )}
         </View>
       </Touchable>

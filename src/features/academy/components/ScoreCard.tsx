@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
 import { Icon } from '@/design-system/components/Icon';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useUserData } from '@/user-data/hooks';
 
 import { ScoreRing } from './ScoreRing';
@@ -28,6 +29,9 @@ export function ScoreCard({ round }: { round: Round }): ReactElement {
     return bestScore === undefined ? t('noBestScore') : t('bestScore', { score: bestScore, total });
   }
 
+  const bestScoreText = formatBestScore();
+  useAnnouncement(`${t('result.score', { score, total })}. ${bestScoreText}`);
+
   return (
     <View className="items-center gap-3 rounded-lg bg-feature p-5">
       <ScoreRing score={score} total={total} />
@@ -42,7 +46,7 @@ export function ScoreCard({ round }: { round: Round }): ReactElement {
             color={round.isNewBest ? 'onFeatureAccent' : 'onFeatureMuted'}
             className="shrink text-center"
           >
-            {formatBestScore()}
+            {bestScoreText}
           </AppText>
         </View>
       </View>

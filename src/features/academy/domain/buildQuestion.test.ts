@@ -6,25 +6,35 @@ import { getSurnameId } from '@dev/getSurnameId';
 import { readGeneratedAsset } from '@dev/readGeneratedAsset';
 
 import { buildQuestion } from './buildQuestion';
-import { getZhuyin } from './distractorIndex';
+import { formatReading } from './distractorIndex';
 import { locateInClassic } from './locateInClassic';
 import { listEligibleSurnames } from './selectRoundSurnames';
 import { createRandom } from '../../../../scripts/handwriting/random';
 
 const SEEDS = [1, 2, 3];
+const TOP_100 = SURNAMES.filter(({ popRank }) => popRank !== null && popRank <= 100);
 const distractorIndex = readGeneratedAsset('distractorIndex');
 
-function buildQuestions(mode, script = 'simplified', surnames = SURNAMES) {
+function buildQuestions(mode, { script = 'simplified', scope = SURNAMES, surnames = scope } = {}) {
+  const eligibleSurnames = listEligibleSurnames(mode, scope);
   return SEEDS.flatMap((seed) => {
-    const context = { distractorIndex, script, random: createRandom(seed) };
+    const context = { distractorIndex, eligibleSurnames, script, random: createRandom(seed) };
     return listEligibleSurnames(mode, surnames).map((surname) =>
       buildQuestion(mode, surname, context),
     );
   });
 }
 
-function buildQuestionsAbout(mode, name) {
-  return buildQuestions(mode, 'simplified', [getSurname(getSurnameId(name))]);
+function findSurnames(names) {
+  return names.map((name) => getSurname(getSurnameId(name)));
+}
+
+function buildQuestionsAbout(mode, name, scope = SURNAMES) {
+  return buildQuestions(mode, { scope, surnames: findSurnames(Array(5).fill(name)) });
+}
+
+function listOptions(questions) {
+  return questions.flatMap(({ options }) => options.map((option) => option.hanzi ?? option));
 }
 
 function listFailingNames(questions, predicate) {
@@ -58,7 +68,7 @@ const ANSWER_PREDICATES = {
 describe.each(
   Object.keys(ANSWER_PREDICATES).flatMap((mode) => SCRIPTS.map((script) => [mode, script])),
 )('every %s question in the %s script', (mode, script) => {
-  const questions = buildQuestions(mode, script);
+  const questions = buildQuestions(mode, { script });
 
   test('has exactly one correct option', () => {
     const failingNames = listFailingNames(questions, ({ surname, options, answerIndex }) =>
@@ -91,7 +101,9 @@ test.each(['recognition', 'chain'])('%s options have the length of the answer', 
 test('every pinyin option has one zhuyin syllable for each character', () => {
   const failingNames = listFailingNames(buildQuestions('pinyin'), ({ surname, options }) =>
     options.every(
-      (option) => getZhuyin(distractorIndex, option).match(/\S+/g)?.length === surname.hanzi.length,
+      (option) =>
+        formatReading(distractorIndex, option, 'zhuyin').match(/\S+/g)?.length ===
+        surname.hanzi.length,
     ),
   );
 
@@ -113,16 +125,59 @@ test('a pinyin question offers the answer in another tone', () => {
   expect(options.filter((option) => removeToneMarks(option) === 'yang')).toHaveLength(2);
 });
 
-test('a historical reading that the entry mentions is not a distractor', () => {
-  const options = buildQuestionsAbout('pinyin', '从').flatMap((question) => question.options);
+test('the answer is not the only pinyin option that is also offered in another tone', () => {
+  const [{ options }] = buildQuestionsAbout('pinyin', '单');
 
-  expect(options).not.toContain('cōng');
+  expect(options.filter((option) => removeToneMarks(option) === 'shan')).toEqual(['shàn']);
 });
 
-test('recognition questions offer a character of similar shape', () => {
-  const options = buildQuestionsAbout('recognition', '李').flatMap((question) => question.options);
+test.each([
+  ['a historical reading that the entry mentions', '从', 'cōng'],
+  ['the standard reading in Taiwan', '危', 'wéi'],
+])('%s is not a distractor', (_description, name, reading) => {
+  expect(listOptions(buildQuestionsAbout('pinyin', name))).not.toContain(reading);
+});
 
-  expect(options.map(({ hanzi }) => hanzi)).toContain('季');
+test.each([
+  ['shape', '李', '季'],
+  ['sound', '王', '汪'],
+])('recognition questions offer a character of similar %s', (_feature, name, expectedOption) => {
+  expect(listOptions(buildQuestionsAbout('recognition', name, TOP_100))).toContain(expectedOption);
+});
+
+test('a recognition question omits a character whose everyday reading is the prompt', () => {
+  const questions = buildQuestionsAbout('recognition', '晏', findSurnames(['晏', '燕']));
+
+  expect(listOptions(questions)).not.toContain('燕');
+});
+
+test.each(['recognition', 'chain'])('at least three %s options are in the study scope', (mode) => {
+  const failingNames = listFailingNames(
+    buildQuestions(mode, { scope: TOP_100 }),
+    ({ options }) => options.filter((option) => TOP_100.includes(option)).length >= 3,
+  );
+
+  expect(failingNames).toEqual([]);
+});
+
+test.each(Object.keys(ANSWER_PREDICATES))(
+  'a %s question has four options when the study scope supplies no distractor',
+  (mode) => {
+    const questions = SCRIPTS.flatMap((script) =>
+      buildQuestions(mode, { script, scope: [], surnames: SURNAMES }),
+    );
+
+    expect(listFailingNames(questions, ({ options }) => options.length === 4)).toEqual([]);
+  },
+);
+
+test('a frequent origin is a distractor more often than a rare one', () => {
+  const distractors = buildQuestions('origin', { scope: TOP_100 }).flatMap(
+    ({ options, answerIndex }) => options.filter((_, index) => index !== answerIndex),
+  );
+  const countDistractors = (tag) => distractors.filter((option) => option === tag).length;
+
+  expect(countDistractors('ancestorName')).toBeGreaterThan(countDistractors('occupation'));
 });
 
 test('no origin question has an uncertain origin among its options', () => {

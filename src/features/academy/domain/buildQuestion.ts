@@ -1,3 +1,4 @@
+import { removeToneMarks } from '@/catalog/pinyin';
 import { getSurname, SURNAMES } from '@/catalog/surnames';
 import type { Surname } from '@/catalog/types';
 import { ORIGIN_TAGS, type OriginTag } from '@/catalog/vocabulary';
@@ -8,10 +9,12 @@ import { locateInClassic } from './locateInClassic';
 import { sampleItems, type Random } from './sampleItems';
 
 const DISTRACTOR_COUNT = 3;
-/** A recognition question samples its distractors from this many of the most similar surnames. */
+/** Distractors are sampled from this many of the surnames that are closest in shape or in sound. */
 const SIMILAR_POOL_SIZE = 4;
 /** A chain question samples its distractors from this many of the nearest surnames in the classic. */
 const NEARBY_POOL_SIZE = 8;
+/** An origin question prefers the origins of this many random surnames as its distractors. */
+const ORIGIN_SAMPLE_SIZE = 20;
 
 /** Pairs of origins that can describe the same account, as when a state is granted as a fief. */
 const OVERLAPPING_ORIGINS: readonly (readonly OriginTag[])[] = [
@@ -20,6 +23,9 @@ const OVERLAPPING_ORIGINS: readonly (readonly OriginTag[])[] = [
   ['fief', 'residence'],
   ['office', 'title'],
   ['office', 'occupation'],
+  ['ancientClan', 'state'],
+  ['ancientClan', 'ancestorName'],
+  ['nonHan', 'adopted'],
 ];
 
 interface Choices<Option> {
@@ -36,6 +42,8 @@ export type QuizMode = Question['mode'];
 
 interface QuestionContext {
   distractorIndex: DistractorIndex;
+  /** Supplies distractors, or the answer would be the only option that the user has studied. */
+  eligibleSurnames: readonly Surname[];
   script: Script;
   random: Random;
 }
@@ -73,51 +81,102 @@ function selectDistinctSurnames(
   return selection;
 }
 
-function sampleSimilarSurnames(
+/** Returns the `candidates` of the same length as `surname`, the closest to it in `key` first. */
+function sortByDistance(
   surname: Surname,
-  { distractorIndex, script, random }: QuestionContext,
+  candidates: readonly Surname[],
+  key: 'id' | 'pinyinOrder',
+): Surname[] {
+  const target = surname[key];
+  return candidates
+    .filter(({ isCompound }) => isCompound === surname.isCompound)
+    .sort((first, second) => Math.abs(first[key] - target) - Math.abs(second[key] - target));
+}
+
+/** The most similar comes first. */
+function listSimilarShapes(
+  surname: Surname,
+  { distractorIndex, script }: QuestionContext,
 ): Surname[] {
   const similarIds = getDistractors(distractorIndex, surname.id).similarSurnameIds[script];
-  const pool = selectDistinctSurnames(surname, similarIds.map(getSurname), SIMILAR_POOL_SIZE);
-  return sampleItems(pool, random);
+  return selectDistinctSurnames(surname, similarIds.map(getSurname), SIMILAR_POOL_SIZE);
 }
 
-/** In order of preference: the everyday reading, another tone, the readings of similar surnames. */
+function sampleSimilarSounds(
+  surname: Surname,
+  { eligibleSurnames, random }: QuestionContext,
+): Surname[] {
+  const candidates = sortByDistance(surname, eligibleSurnames, 'pinyinOrder');
+  return sampleItems(selectDistinctSurnames(surname, candidates, SIMILAR_POOL_SIZE), random);
+}
+
+/** One surname of similar shape and two of similar sound. None can be read as `surname` is. */
+function listConfusableSurnames(surname: Surname, context: QuestionContext): Surname[] {
+  const similarShapes = listSimilarShapes(surname, context);
+  const candidates = [
+    ...similarShapes.slice(0, 1),
+    ...sampleSimilarSounds(surname, context),
+    ...similarShapes.slice(1),
+  ].filter(
+    ({ id }) =>
+      !getDistractors(context.distractorIndex, id).dictionaryReadings.includes(surname.pinyin),
+  );
+  return selectDistinctSurnames(surname, candidates, DISTRACTOR_COUNT);
+}
+
+/** The everyday reading, or else another tone; then the readings of surnames of similar shape. */
 function listWrongReadings(surname: Surname, context: QuestionContext): string[] {
-  const { everydayReading, toneVariants } = getDistractors(context.distractorIndex, surname.id);
-  const similarSurnames = sampleSimilarSurnames(surname, context);
-  // With only one pair of options that differ in tone, the answer would always be in that pair.
-  const similarReadings = similarSurnames.flatMap(({ id, pinyin }) => [
-    pinyin,
-    ...sampleItems(getDistractors(context.distractorIndex, id).toneVariants, context.random, 1),
-  ]);
-  return [
-    ...(everydayReading === null ? [] : [everydayReading]),
-    ...sampleItems(toneVariants, context.random, 1),
-    ...similarReadings,
-  ].filter((reading) => !listReadings(surname).includes(reading));
+  const { distractorIndex, random } = context;
+  const sampleToneVariant = ({ id }: Surname): string[] =>
+    sampleItems(getDistractors(distractorIndex, id).toneVariants, random, 1);
+  const hasAnswerSyllables = (reading: string): boolean =>
+    removeToneMarks(reading) === removeToneMarks(surname.pinyin);
+
+  const { everydayReading, dictionaryReadings } = getDistractors(distractorIndex, surname.id);
+  const misreadings = everydayReading === null ? sampleToneVariant(surname) : [everydayReading];
+  // The options form two pairs that differ only in tone, or none: one pair would hold the answer.
+  const hasTonePairs = misreadings.some(hasAnswerSyllables);
+  const validReadings = [...listReadings(surname), ...dictionaryReadings];
+  const otherReadings = sampleItems(listSimilarShapes(surname, context), random)
+    .filter(({ pinyin }) => !hasAnswerSyllables(pinyin))
+    .flatMap((other) => [other.pinyin, ...(hasTonePairs ? sampleToneVariant(other) : [])])
+    .filter((reading) => !validReadings.includes(reading));
+  return [...misreadings, ...otherReadings];
 }
 
-/** Excludes the surnames of the two lines that the question displays. */
-function sampleNearbySurnames(surname: Surname, random: Random): Surname[] {
+/** Excludes the two displayed lines. Uses the whole classic if too few eligible surnames remain. */
+function sampleNearbySurnames(
+  surname: Surname,
+  { eligibleSurnames, random }: QuestionContext,
+): Surname[] {
   const { line, previousLine } = locateInClassic(surname);
-  const displayedIds = [...line.surnameIds, ...(previousLine?.surnameIds ?? [])];
-  const candidates = SURNAMES.filter(
-    ({ id, classicIndex, isCompound }) =>
-      classicIndex !== null && isCompound === surname.isCompound && !displayedIds.includes(id),
-  ).sort((first, second) => Math.abs(first.id - surname.id) - Math.abs(second.id - surname.id));
-  return sampleItems(selectDistinctSurnames(surname, candidates, NEARBY_POOL_SIZE), random);
+  const displayedText = `${previousLine?.hans ?? ''} ${line.hans}`;
+  const selectPool = (surnames: readonly Surname[]): Surname[] => {
+    const candidates = sortByDistance(surname, surnames, 'id').filter(
+      ({ hanzi, classicIndex }) => classicIndex !== null && !displayedText.includes(hanzi),
+    );
+    return selectDistinctSurnames(surname, candidates, NEARBY_POOL_SIZE);
+  };
+  const pool = selectPool(eligibleSurnames);
+  return sampleItems(pool.length >= DISTRACTOR_COUNT ? pool : selectPool(SURNAMES), random);
 }
 
 /** Excludes each origin of the surname and of its homograph. Overlapping origins come last. */
-function listWrongOrigins(surname: Surname, random: Random): OriginTag[] {
+function listWrongOrigins(
+  surname: Surname,
+  { eligibleSurnames, random }: QuestionContext,
+): OriginTag[] {
   const recordedTags = SURNAMES.filter(({ hanzi }) => hanzi === surname.hanzi).flatMap(
     ({ originTag, otherOriginTags }) => [originTag, ...otherOriginTags],
   );
   const overlappingTags = OVERLAPPING_ORIGINS.filter((pair) =>
     pair.includes(surname.originTag),
   ).flat();
-  const wrongTags = sampleItems(ORIGIN_TAGS, random).filter(
+  // A frequent origin must be a frequent distractor, or it would be correct whenever it is offered.
+  const weightedTags = sampleItems(eligibleSurnames, random, ORIGIN_SAMPLE_SIZE).map(
+    ({ originTag }) => originTag,
+  );
+  const wrongTags = [...weightedTags, ...sampleItems(ORIGIN_TAGS, random)].filter(
     (tag) => tag !== 'uncertain' && !recordedTags.includes(tag),
   );
   return [
@@ -135,7 +194,7 @@ export function buildQuestion(
   const { random } = context;
   switch (mode) {
     case 'recognition': {
-      const candidates = sampleSimilarSurnames(surname, context);
+      const candidates = listConfusableSurnames(surname, context);
       return { mode, surname, ...buildChoices(surname, candidates, random) };
     }
     case 'pinyin': {
@@ -143,11 +202,11 @@ export function buildQuestion(
       return { mode, surname, ...buildChoices(surname.pinyin, candidates, random) };
     }
     case 'chain': {
-      const candidates = sampleNearbySurnames(surname, random);
+      const candidates = sampleNearbySurnames(surname, context);
       return { mode, surname, ...buildChoices(surname, candidates, random) };
     }
     case 'origin': {
-      const candidates = listWrongOrigins(surname, random);
+      const candidates = listWrongOrigins(surname, context);
       return { mode, surname, ...buildChoices(surname.originTag, candidates, random) };
     }
   }

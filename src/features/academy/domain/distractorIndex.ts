@@ -1,9 +1,12 @@
 import type { Script } from '@/i18n/languages';
+import type { Settings } from '@/user-data/settings';
 
 export interface SurnameDistractors {
   /** The usual reading of the characters in other words, or `null` if it is a surname reading. */
   everydayReading: string | null;
-  /** The surname's reading with one tone changed. None is a dictionary reading of its character. */
+  /** The other readings of the characters. A family may use one that its entry does not list. */
+  dictionaryReadings: string[];
+  /** The surname's reading with one tone changed. None is in `dictionaryReadings`. */
   toneVariants: string[];
   /** Surnames of the same length, the most similar in shape first. */
   similarSurnameIds: Record<Script, number[]>;
@@ -21,7 +24,12 @@ export function getDistractors(index: DistractorIndex, surnameId: number): Surna
   return index.surnames[surnameId - 1]!;
 }
 
-export function getZhuyin({ zhuyinBySyllable }: DistractorIndex, pinyin: string): string {
+export function formatReading(
+  { zhuyinBySyllable }: DistractorIndex,
+  pinyin: string,
+  phoneticSystem: Settings['phoneticSystem'],
+): string {
+  if (phoneticSystem === 'pinyin') return pinyin;
   return pinyin
     .split(' ')
     .map((syllable) => zhuyinBySyllable[syllable])

@@ -4,13 +4,13 @@ import { getChineseText } from '@/catalog/localizedText';
 import { getUniqueName } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { useTheme } from '@/design-system/theme/ThemeContext';
+import type { AcademyMode } from '@/routes/academyModes';
 import { useSetting } from '@/user-data/hooks';
 
-import type { QuizMode } from '../domain/buildQuestion';
 import { locateInClassic } from '../domain/locateInClassic';
 
 /** Returns a function that states the correct answer to a question in one sentence. */
-export function useFormatAnswer(): (mode: QuizMode, surname: Surname) => string {
+export function useFormatAnswer(): (mode: AcademyMode, surname: Surname) => string {
   const { t } = useTranslation(['academy', 'vocabulary']);
   const { script } = useTheme();
   const phoneticSystem = useSetting('phoneticSystem');

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { getStudyScope, listScopeSurnames, type StudyScope } from '@/catalog/studyScope';
+import { getStudyScope, listScopeSurnames } from '@/catalog/studyScope';
 import { useStudyScopeData } from '@/catalog/useStudySurnames';
 import type { RadioGroupProps } from '@/design-system/components/radioGroup';
 import { useSetSetting, useUserData } from '@/user-data/hooks';
 import { DEFAULT_LIST_ID } from '@/user-data/records';
 import { useFavouriteLists } from '@/user-data/useFavouriteLists';
 
-const BUILT_IN_SCOPE_KINDS = ['top100', 'classic', 'all', 'markedLines'] as const;
+import { getScopeKey } from '../domain/getScopeKey';
 
-function getScopeKey(scope: StudyScope): string {
-  return scope.kind === 'list' ? `list:${scope.listId}` : scope.kind;
-}
+const BUILT_IN_SCOPE_KINDS = ['top100', 'classic', 'all', 'markedLines'] as const;
 
 /** Returns the props of a radio group that edits the study scope. */
 export function useScopeControl(): RadioGroupProps<string> {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDueCardCount } from '@/catalog/useStudySurnames';
+import { Columns } from '@/design-system/components/Columns';
 import { Icon } from '@/design-system/components/Icon';
 import { TouchableCard } from '@/design-system/components/TouchableCard';
 import { ProgressSummary } from '@/user-data/components/ProgressSummary';
@@ -12,17 +13,18 @@ import { SURNAME_COUNT } from '@/user-data/settings';
 
 import { StudyCard } from './StudyCard';
 
-export function AcademyCards(): ReactElement {
+export function AcademyCards({ columnCount }: { columnCount: number }): ReactElement {
   const { t } = useTranslation(['study', 'academy']);
   const navigation = useNavigation();
   const dueCount = useDueCardCount();
-  const knownCount = countKnownSurnames(useUserData((data) => data.progress));
+  const knownCount = useUserData((data) => countKnownSurnames(data.progress));
 
   return (
-    <>
+    <Columns columnCount={columnCount}>
       <StudyCard
         activity="academy"
         status={dueCount > 0 ? t('academy:dueCount', { count: dueCount }) : t('noCardsDue')}
+        isStatusMuted={dueCount === 0}
       />
       <TouchableCard
         aria-label={t('progressLabel', { knownCount, total: SURNAME_COUNT })}
@@ -32,6 +34,6 @@ export function AcademyCards(): ReactElement {
         <ProgressSummary />
         <Icon name="chevron-forward" size="small" color="foregroundSubtle" />
       </TouchableCard>
-    </>
+    </Columns>
   );
 }

@@ -12,19 +12,21 @@ import { useSetting, useUserData } from '@/user-data/hooks';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 /** The card's share of the content width in a two-column layout. */
-const WIDE_LAYOUT_RATIO = 0.55;
+const WIDE_LAYOUT_RATIO = 0.62;
 
 export function ReciteCard(): ReactElement {
   const { t } = useTranslation(['study', 'home']);
   const { script } = useReadingPreferences();
   const navigation = useNavigation();
-  const { width, isLandscape } = useWindowLayout();
+  const { width, isWide, isLandscape } = useWindowLayout();
   const lineNumber = useSetting('reciteLine');
   const markCount = useUserData((data) => data.marks.size);
 
   const line = CLASSIC_LINES[lineNumber - 1]!;
+  const nextLine = CLASSIC_LINES[lineNumber];
   const contentWidth = Math.min(WIDE_COLUMN_WIDTH, width - 2 * SCREEN_PADDING);
   const cardWidth = isLandscape ? contentWidth * WIDE_LAYOUT_RATIO : contentWidth;
+  const lineWidth = cardWidth - 2 * SCREEN_PADDING;
   const positionText = t('recite.position', { lineNumber, total: CLASSIC_LINES.length });
   const actionText = [
     t(lineNumber === 1 ? 'recite.start' : 'recite.resume'),
@@ -43,7 +45,10 @@ export function ReciteCard(): ReactElement {
       onPress={() => navigation.navigate('Recite')}
       style={{ width: cardWidth, padding: SCREEN_PADDING }}
     >
-      <ClassicLineGrid line={line} width={cardWidth - 2 * SCREEN_PADDING} variant="feature" />
+      <ClassicLineGrid line={line} width={lineWidth} variant="feature" />
+      {isWide && nextLine && (
+        <ClassicLineGrid line={nextLine} width={lineWidth} variant="feature" />
+      )}
     </FeatureCard>
   );
 }

@@ -17,9 +17,14 @@ const ACTIVITIES = {
 interface StudyCardProps {
   activity: keyof typeof ACTIVITIES;
   status: string;
+  isStatusMuted?: boolean;
 }
 
-export function StudyCard({ activity, status }: StudyCardProps): ReactElement {
+export function StudyCard({
+  activity,
+  status,
+  isStatusMuted = false,
+}: StudyCardProps): ReactElement {
   const { t } = useTranslation(['study', 'home']);
   const { script } = useTheme();
   const navigation = useNavigation();
@@ -31,6 +36,7 @@ export function StudyCard({ activity, status }: StudyCardProps): ReactElement {
       title={t(`home:shortcut.${activity}`)}
       description={t(`description.${activity}`)}
       status={status}
+      statusColor={isStatusMuted ? 'foregroundSubtle' : tint}
       onPress={() => navigation.navigate(routeName)}
     />
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getSurname } from '@/catalog/surnames';
 import { formatRank, getUniqueName } from '@/catalog/surnameText';
 import { Columns } from '@/design-system/components/Columns';
 import { Overline } from '@/design-system/components/Overline';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useSetting, useUserData } from '@/user-data/hooks';
 import { SURNAME_COUNT } from '@/user-data/settings';
@@ -18,7 +19,8 @@ const THREE_COLUMN_MIN_WIDTH = 800;
 export function ToolCards(): ReactElement {
   const { t, i18n } = useTranslation(['study', 'catalog']);
   const { script, textScale } = useTheme();
-  const fitsOneRow = useWindowDimensions().width / textScale >= THREE_COLUMN_MIN_WIDTH;
+  const { width, isLandscape } = useWindowLayout();
+  const fitsOneRow = !isLandscape && width / textScale >= THREE_COLUMN_MIN_WIDTH;
   const mySurnameId = useSetting('mySurnameId');
   const nameCount = useUserData((data) => data.shortlist.size);
 
@@ -36,6 +38,7 @@ export function ToolCards(): ReactElement {
         <StudyCard
           activity="naming"
           status={nameCount > 0 ? t('shortlistCount', { count: nameCount }) : t('emptyShortlist')}
+          isStatusMuted={nameCount === 0}
         />
       </Columns>
     </View>
