@@ -7,13 +7,12 @@ const MESSAGE_KEY_PATTERN = /^[a-z]+([A-Z]\w*|[.:]\w+)+$/;
 
 /** Returns each text and accessibility label of `page` that shows a message key or a placeholder. */
 export async function listUnresolvedMessages(page: Page) {
-  const texts = await page
-    .locator('#root *')
-    .evaluateAll((elements) =>
-      elements.flatMap((element) => [
-        element.getAttribute('aria-label') ?? '',
-        ...Array.from(element.childNodes, (node) => node.nodeValue ?? ''),
-      ]),
-    );
-  return texts.filter((text) => PLACEHOLDER_PATTERN.test(text) || MESSAGE_KEY_PATTERN.test(text));
+  // react-native-web sets `dir` on each outermost Text, and not on the font runs inside it.
+  const texts = await page.locator('#root [dir="auto"]').allTextContents();
+  const labels = await page
+    .locator('#root [aria-label]')
+    .evaluateAll((elements) => elements.map((element) => element.ariaLabel ?? ''));
+  return [...texts, ...labels].filter(
+    (text) => PLACEHOLDER_PATTERN.test(text) || MESSAGE_KEY_PATTERN.test(text),
+  );
 }
