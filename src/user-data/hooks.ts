@@ -15,7 +15,7 @@ export function useUserDataStore(): UserDataStore {
   return useRequiredContext(UserDataContext, 'UserDataContext');
 }
 
-/** `selector` must return a primitive or a stored reference; derive new objects with useMemo. */
+/** `selector` must return a primitive or a stored reference; derive new objects outside it. */
 export function useUserData<Selection>(selector: (data: UserData) => Selection): Selection {
   return useStore(useUserDataStore(), (state) => selector(state.data));
 }

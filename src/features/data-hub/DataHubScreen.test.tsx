@@ -155,6 +155,12 @@ describe('import', () => {
       expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
     });
 
+    test('reports a failed "Save again"', async () => {
+      await app.user.press(await screen.findByRole('button', { name: 'Save again' }));
+
+      expect(await screen.findByText(/Your latest changes are not saved/)).toBeVisible();
+    });
+
     test('completes after a successful "Save again"', async () => {
       app.services.storage.remainingWriteCount = Infinity;
 

@@ -18,7 +18,7 @@ export const credits = defineMessages({
       classic: 'The Hundred Family Surnames, from the early Song dynasty.',
       cedict: 'English meanings, adapted from the dictionary by MDBG and its contributors.',
       wikipedia:
-        'Population ranks, regional spellings and later figures, adapted from the work of its contributors.',
+        'Population ranks, regional spellings and later figures, adapted from its contributors’ work.',
       strokes:
         'Glyphs, stroke order and the handwriting model. Modified in January 2027: a subset, with some stroke orders corrected.',
       fonts: 'The typefaces, reduced to the characters in use.',
@@ -45,7 +45,7 @@ export const credits = defineMessages({
     factsOnlyFootnote: '只引用这些资料中的事实，未采用其文字。',
     role: {
       classic: '宋初成书的姓氏蒙学读本。',
-      cedict: '英文释义，据 MDBG 及各位贡献者编写的词典改写。',
+      cedict: '英文释义，据 MDBG 及贡献者的词典改写。',
       wikipedia: '人口排名、各地拼写与后世人物，据维基百科贡献者的条目改写。',
       strokes: '字形、笔顺与手写识别模型。2027 年 1 月修改：选取部分汉字，并修正了一些笔顺。',
       fonts: '应用字体，只保留用到的字符。',
@@ -72,7 +72,7 @@ export const credits = defineMessages({
     factsOnlyFootnote: '只引用這些資料中的事實，未採用其文字。',
     role: {
       classic: '宋初成書的姓氏蒙學讀本。',
-      cedict: '英文釋義，據 MDBG 及各位貢獻者編寫的詞典改寫。',
+      cedict: '英文釋義，據 MDBG 及貢獻者的詞典改寫。',
       wikipedia: '人口排名、各地拼寫與後世人物，據維基百科貢獻者的條目改寫。',
       strokes: '字形、筆順與手寫辨識模型。2027 年 1 月修改：選取部分漢字，並修正了一些筆順。',
       fonts: 'App 的字型，只保留用到的字元。',
