@@ -7,10 +7,12 @@
 翱: { pinyin: áo, element: metal }
 傲: { pinyin: ào, element: earth }
 奥: { traditional: 奧, pinyin: ào, element: earth }
+遨: { pinyin: áo, element: earth }
 白: { pinyin: bái, element: water }
 柏: { pinyin: bǎi, element: wood }
 邦: { pinyin: bāng, element: water }
 北: { pinyin: běi, element: water }
+蓓: { pinyin: bèi, element: wood }
 本: { pinyin: běn, element: wood }
 彬: { pinyin: bīn, element: wood }
 斌: { pinyin: bīn, element: water }
@@ -20,10 +22,14 @@
 采: { variants: 採, pinyin: cǎi, element: fire }
 灿: { traditional: 燦, pinyin: càn, element: fire }
 璨: { pinyin: càn, element: metal }
+策: { pinyin: cè, element: wood }
 婵: { traditional: 嬋, pinyin: chán, element: metal }
 裳: { pinyin: cháng, element: fire }
 长: { traditional: 長, pinyin: cháng, element: fire }
 昶: { pinyin: chǎng, element: earth }
+昌: { pinyin: chāng, element: metal }
+畅: { traditional: 暢, pinyin: chàng, element: fire }
+超: { pinyin: chāo, element: metal }
 澈: { pinyin: chè, element: water }
 辰: { pinyin: chén, element: earth }
 晨: { pinyin: chén, element: metal }
@@ -41,13 +47,19 @@
 楚: { pinyin: chǔ, element: metal }
 初: { pinyin: chū, element: metal }
 川: { pinyin: chuān, element: metal }
+传: { traditional: 傳, pinyin: chuán, element: fire }
+钏: { traditional: 釧, pinyin: chuàn, element: metal }
 纯: { traditional: 純, pinyin: chún, element: metal }
 淳: { pinyin: chún, element: water }
 春: { pinyin: chūn, element: metal }
 慈: { pinyin: cí, element: metal }
 聪: { traditional: 聰, pinyin: cōng, element: metal }
+琮: { pinyin: cóng, element: metal }
+翠: { pinyin: cuì, element: metal }
+璀: { pinyin: cuǐ, element: metal }
 存: { pinyin: cún, element: metal }
 达: { traditional: 達, pinyin: dá, element: fire }
+大: { pinyin: dà, element: fire }
 岱: { pinyin: dài, element: fire }
 黛: { pinyin: dài, element: fire }
 丹: { pinyin: dān, element: fire }
@@ -61,10 +73,13 @@
 冬: { pinyin: dōng, element: fire }
 笃: { traditional: 篤, pinyin: dǔ, element: wood }
 铎: { traditional: 鐸, pinyin: duó, element: metal }
+朵: { pinyin: duǒ, element: wood }
+峨: { pinyin: é, element: earth }
 恩: { pinyin: ēn, element: earth }
 尔: { traditional: 爾, pinyin: ěr, element: fire }
 凡: { pinyin: fán, element: water }
 帆: { pinyin: fān, element: water }
+繁: { pinyin: fán, element: water }
 芳: { pinyin: fāng, element: wood }
 方: { pinyin: fāng, element: water }
 斐: { pinyin: fěi, element: water }
@@ -88,6 +103,8 @@
 贯: { traditional: 貫, pinyin: guàn, element: wood }
 观: { traditional: 觀, pinyin: guān, element: wood }
 光: { pinyin: guāng, element: fire }
+广: { traditional: 廣, pinyin: guǎng, element: wood }
+国: { traditional: 國, pinyin: guó, element: wood }
 海: { pinyin: hǎi, element: water }
 含: { pinyin: hán, element: water }
 寒: { pinyin: hán, element: water }
@@ -96,6 +113,7 @@
 汉: { traditional: 漢, pinyin: hàn, element: water }
 翰: { pinyin: hàn, element: water }
 瀚: { pinyin: hàn, element: water }
+菡: { pinyin: hàn, element: wood }
 航: { pinyin: háng, element: water }
 杭: { pinyin: háng, element: wood }
 豪: { pinyin: háo, element: water }
@@ -117,6 +135,8 @@
 泓: { pinyin: hóng, element: water }
 鸿: { traditional: 鴻, pinyin: hóng, element: water }
 宏: { pinyin: hóng, element: water }
+洪: { pinyin: hóng, element: water }
+厚: { pinyin: hòu, element: water }
 华: { traditional: 華, pinyin: huá, element: water }
 画: { traditional: 畫, pinyin: huà, element: earth }
 桦: { traditional: 樺, pinyin: huà, element: wood }
@@ -131,11 +151,14 @@
 辉: { traditional: 輝, pinyin: huī, element: water }
 既: { pinyin: jì, element: wood }
 霁: { traditional: 霽, pinyin: jì, element: water }
+继: { traditional: 繼, pinyin: jì, element: wood }
 嘉: { pinyin: jiā, element: wood }
 家: { pinyin: jiā, element: wood }
 葭: { pinyin: jiā, element: wood }
 佳: { pinyin: jiā, element: wood }
 健: { pinyin: jiàn, element: wood }
+建: { pinyin: jiàn, element: wood }
+坚: { traditional: 堅, pinyin: jiān, element: wood }
 江: { pinyin: jiāng, element: water }
 捷: { pinyin: jié, element: metal }
 杰: { traditional: 傑, pinyin: jié, element: wood }
@@ -154,6 +177,7 @@
 璟: { pinyin: jǐng, element: wood }
 晶: { pinyin: jīng, element: fire }
 娟: { pinyin: juān, element: wood }
+珏: { pinyin: jué, element: fire }
 俊: { pinyin: jùn, element: fire }
 峻: { pinyin: jùn, element: metal }
 骏: { traditional: 駿, pinyin: jùn, element: metal }
@@ -171,6 +195,8 @@
 可: { pinyin: kě, element: wood }
 珂: { pinyin: kē, element: wood }
 柯: { pinyin: kē, element: wood }
+克: { pinyin: kè, element: wood }
+魁: { pinyin: kuí, element: wood }
 坤: { pinyin: kūn, element: earth }
 阔: { traditional: 闊, pinyin: kuò, element: water }
 兰: { traditional: 蘭, pinyin: lán, element: wood }
@@ -186,9 +212,11 @@
 立: { pinyin: lì, element: fire }
 礼: { traditional: 禮, pinyin: lǐ, element: fire }
 里: { variants: 裡裏, pinyin: lǐ, element: fire }
+丽: { traditional: 麗, pinyin: lì, element: fire }
 莲: { traditional: 蓮, pinyin: lián, element: wood }
 良: { pinyin: liáng, element: fire }
 亮: { pinyin: liàng, element: fire }
+梁: { pinyin: liáng, element: fire }
 琳: { pinyin: lín, element: wood }
 林: { pinyin: lín, element: wood }
 麟: { pinyin: lín, element: fire }
@@ -232,9 +260,11 @@
 沐: { pinyin: mù, element: water }
 木: { pinyin: mù, element: wood }
 牧: { pinyin: mù, element: water }
+娜: { pinyin: nà, element: fire }
 南: { pinyin: nán, element: fire }
 楠: { pinyin: nán, element: wood }
 霓: { pinyin: ní, element: water }
+妮: { pinyin: nī, element: fire }
 年: { pinyin: nián, element: fire }
 念: { pinyin: niàn, element: fire }
 宁: { traditional: 寧, variants: 甯, pinyin: níng, element: fire }
@@ -264,12 +294,14 @@
 起: { pinyin: qǐ, element: wood }
 绮: { traditional: 綺, pinyin: qǐ, element: wood }
 启: { traditional: 啟, variants: 啓, pinyin: qǐ, element: wood }
+岐: { pinyin: qí, element: earth }
 倩: { pinyin: qiàn, element: metal }
 浅: { traditional: 淺, pinyin: qiǎn, element: water }
 千: { pinyin: qiān, element: metal }
 谦: { traditional: 謙, pinyin: qiān, element: wood }
 骞: { traditional: 騫, pinyin: qiān, element: wood }
 芊: { pinyin: qiān, element: wood }
+蔷: { traditional: 薔, pinyin: qiáng, element: wood }
 乔: { traditional: 喬, pinyin: qiáo, element: wood }
 桥: { traditional: 橋, pinyin: qiáo, element: wood }
 峤: { traditional: 嶠, pinyin: qiáo, element: earth }
@@ -278,10 +310,12 @@
 琴: { pinyin: qín, element: wood }
 沁: { pinyin: qìn, element: water }
 钦: { traditional: 欽, pinyin: qīn, element: metal }
+勤: { pinyin: qín, element: wood }
 晴: { pinyin: qíng, element: fire }
 清: { pinyin: qīng, element: water }
 青: { pinyin: qīng, element: metal }
 轻: { traditional: 輕, pinyin: qīng, element: wood }
+庆: { traditional: 慶, pinyin: qìng, element: wood }
 琼: { traditional: 瓊, pinyin: qióng, element: wood }
 求: { pinyin: qiú, element: fire }
 秋: { pinyin: qiū, element: metal }
@@ -350,7 +384,9 @@
 素: { pinyin: sù, element: metal }
 岁: { traditional: 歲, pinyin: suì, element: metal }
 泰: { pinyin: tài, element: water }
+坦: { pinyin: tǎn, element: earth }
 棠: { pinyin: táng, element: wood }
+堂: { pinyin: táng, element: earth }
 陶: { pinyin: táo, element: fire }
 涛: { traditional: 濤, pinyin: tāo, element: water }
 韬: { traditional: 韜, pinyin: tāo, element: fire }
@@ -404,6 +440,8 @@
 贤: { traditional: 賢, pinyin: xián, element: wood }
 娴: { traditional: 嫻, variants: 嫺, pinyin: xián, element: earth }
 羡: { traditional: 羨, pinyin: xiàn, element: metal }
+宪: { traditional: 憲, pinyin: xiàn, element: water }
+显: { traditional: 顯, pinyin: xiǎn, element: fire }
 祥: { pinyin: xiáng, element: metal }
 向: { pinyin: xiàng, element: water }
 想: { pinyin: xiǎng, element: metal }
@@ -415,6 +453,7 @@
 霄: { pinyin: xiāo, element: water }
 骁: { traditional: 驍, pinyin: xiāo, element: metal }
 潇: { traditional: 瀟, pinyin: xiāo, element: water }
+孝: { pinyin: xiào, element: water }
 信: { pinyin: xìn, element: metal }
 新: { pinyin: xīn, element: metal }
 欣: { pinyin: xīn, element: wood }
@@ -425,6 +464,7 @@
 馨: { pinyin: xīn, element: metal }
 行: { pinyin: xíng, element: water }
 星: { pinyin: xīng, element: metal }
+兴: { traditional: 興, pinyin: xīng, element: water }
 琇: { pinyin: xiù, element: metal }
 秀: { pinyin: xiù, element: metal }
 袖: { pinyin: xiù, element: metal }
@@ -505,8 +545,10 @@
 漪: { pinyin: yī, element: water }
 伊: { pinyin: yī, element: earth }
 怿: { traditional: 懌, pinyin: yì, element: earth }
+义: { traditional: 義, pinyin: yì, element: wood }
 音: { pinyin: yīn, element: earth }
 茵: { pinyin: yīn, element: wood }
+垠: { pinyin: yín, element: earth }
 莹: { traditional: 瑩, pinyin: yíng, element: wood }
 盈: { pinyin: yíng, element: water }
 映: { pinyin: yìng, element: fire }
@@ -518,6 +560,8 @@
 璎: { traditional: 瓔, pinyin: yīng, element: earth }
 迎: { pinyin: yíng, element: earth }
 滢: { traditional: 瀅, pinyin: yíng, element: water }
+应: { traditional: 應, pinyin: yìng, element: earth }
+莺: { traditional: 鶯, pinyin: yīng, element: wood }
 永: { pinyin: yǒng, element: earth }
 咏: { traditional: 詠, pinyin: yǒng, element: earth }
 勇: { pinyin: yǒng, element: earth }
@@ -555,6 +599,7 @@
 远: { traditional: 遠, pinyin: yuǎn, element: earth }
 渊: { traditional: 淵, pinyin: yuān, element: water }
 鸢: { traditional: 鳶, pinyin: yuān, element: earth }
+元: { pinyin: yuán, element: wood }
 月: { pinyin: yuè, element: wood }
 跃: { traditional: 躍, pinyin: yuè, element: earth }
 悦: { traditional: 悅, pinyin: yuè, element: metal }
@@ -584,6 +629,7 @@
 桢: { traditional: 楨, pinyin: zhēn, element: wood }
 真: { pinyin: zhēn, element: metal }
 臻: { pinyin: zhēn, element: fire }
+珍: { pinyin: zhēn, element: fire }
 正: { pinyin: zhèng, element: metal }
 峥: { traditional: 崢, pinyin: zhēng, element: earth }
 铮: { traditional: 錚, pinyin: zhēng, element: metal }
@@ -595,9 +641,11 @@
 知: { pinyin: zhī, element: fire }
 中: { pinyin: zhōng, element: fire }
 钟: { traditional: 鍾, variants: 鐘, pinyin: zhōng, element: metal }
+忠: { pinyin: zhōng, element: fire }
 舟: { pinyin: zhōu, element: metal }
 洲: { pinyin: zhōu, element: water }
 竹: { pinyin: zhú, element: wood }
+珠: { pinyin: zhū, element: metal }
 灼: { pinyin: zhuó, element: fire }
 琢: { pinyin: zhuó, element: fire }
 卓: { pinyin: zhuó, element: fire }
@@ -606,3 +654,6 @@
 子: { pinyin: zǐ, element: water }
 紫: { pinyin: zǐ, element: metal }
 梓: { pinyin: zǐ, element: wood }
+姿: { pinyin: zī, element: metal }
+宗: { pinyin: zōng, element: metal }
+祖: { pinyin: zǔ, element: metal }

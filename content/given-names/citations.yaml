@@ -387,11 +387,6 @@
   names: [振飞, 于飞]
 - source: 楚辞
   title: 九歌·东皇太一
-  line: 吉日兮辰良，穆将愉兮上皇
-  en: On a lucky day, at a good hour, we gladden the Lord on High.
-  names: [辰良]
-- source: 楚辞
-  title: 九歌·东皇太一
   line: 璆锵鸣兮琳琅
   en: The pendants of fine jade ring and chime.
   names: [琳琅]
@@ -435,11 +430,6 @@
   line: 后皇嘉树，橘徕服兮
   en: Fair tree of heaven and earth, the orange is at home here.
   names: [嘉树]
-- source: 楚辞
-  title: 九章·橘颂
-  line: 青黄杂糅，文章烂兮
-  en: Green and gold mingle in a brilliant pattern.
-  names: [青文]
 - source: 楚辞
   title: 九章·橘颂
   line: 秉德无私，参天地兮
@@ -594,7 +584,7 @@
   title: 学而
   line: 有朋自远方来，不亦乐乎
   en: 'To have friends come from afar: is that not a joy?'
-  names: [亦乐, 远朋]
+  names: [亦乐]
 - source: 论语
   title: 颜渊
   line: 君子以文会友，以友辅仁
@@ -769,7 +759,7 @@
   title: 中庸
   line: 博学之，审问之，慎思之，明辨之，笃行之
   en: Study widely, ask closely, think carefully, judge clearly, act earnestly.
-  names: [笃行, 慎思, 行之]
+  names: [笃行, 行之]
 - source: 礼记
   title: 中庸
   line: 致中和，天地位焉，万物育焉
@@ -1239,7 +1229,7 @@
   title: 行香子
   line: 一叶轻舟，双桨鸿惊。水天清、影湛波平
   en: A leaf of a boat, two oars like wings; sky and water clear, the ripples still.
-  names: [一舟, 湛平]
+  names: [一舟]
 - source: 苏轼
   title: 饮湖上初晴后雨
   line: 水光潋滟晴方好，山色空蒙雨亦奇
@@ -1275,11 +1265,6 @@
   line: 新春十日雨，雨晴门始开
   en: After ten days of spring rain the sky clears, and I open my door.
   names: [雨晴]
-- source: 王安石
-  title: 登飞来峰
-  line: 不畏浮云遮望眼，自缘身在最高层
-  en: I fear no clouds before my eyes, for I stand on the highest level.
-  names: [云望]
 - source: 王安石
   title: 梅花
   line: 墙角数枝梅，凌寒独自开
@@ -1471,11 +1456,6 @@
   en: First sun dries the rain on the leaves; round and fresh, each lotus lifts in the wind.
   names: [初阳, 清圆, 清荷, 雨荷]
 - source: 欧阳修
-  title: 采桑子
-  line: 无风水面琉璃滑，不觉船移。微动涟漪
-  en: The windless water is smooth as glass; the boat barely moves, stirring ripples.
-  names: [微漪]
-- source: 欧阳修
   title: 枨子
   line: 压枝秋实渐斓斑
   en: The boughs are heavy with ripening autumn fruit.
@@ -1490,11 +1470,6 @@
   line: 清流涵白石，静见千峰影
   en: The clear stream holds white stones, and quietly mirrors a thousand peaks.
   names: [涵清, 静涵]
-- source: 陈与义
-  title: 襄邑道中
-  line: 卧看满天云不动，不知云与我俱东
-  en: I lie watching still clouds, unaware that they travel east with me.
-  names: [云东]
 - source: 徐玑
   title: 新凉
   line: 水满田畴稻叶齐，日光穿树晓烟低

@@ -6,24 +6,39 @@
 - name: 艾
   zh: 美好，也是清香的艾草
   en: Fair, and a fragrant herb
+- name: 蓓
+  zh: 含苞待放的花蕾
+  en: A tender flower bud
 - name: 冰
   zh: 冰雪聪明
   en: Bright and clear as ice
 - name: 婵
   zh: 如明月般美好
   en: Lovely as the moon
+- name: 钏
+  zh: 精巧的玉镯
+  en: A delicate jade bracelet
 - name: 纯
   zh: 纯真无邪
   en: Pure and innocent
 - name: 慈
   zh: 慈爱善良
   en: Loving and kind
+- name: 璀
+  zh: 光彩璀璨
+  en: Sparkling like a gem
+- name: 翠
+  zh: 青翠鲜亮
+  en: Fresh kingfisher green
 - name: 黛
   zh: 远山般的青黛色
   en: The dark blue of distant hills
 - name: 丹
   zh: 一片赤诚
   en: Cinnabar red, the colour of a true heart
+- name: 朵
+  zh: 像花朵一样可爱
+  en: Sweet as a blossom
 - name: 菲
   zh: 花草芳香
   en: The scent of flowers
@@ -33,9 +48,21 @@
 - name: 馥
   zh: 香气馥郁
   en: Richly fragrant
+- name: 菡
+  zh: 初开的荷花
+  en: A lotus just opening
+- name: 荷
+  zh: 亭亭的荷花
+  en: A tall and graceful lotus
+- name: 虹
+  zh: 雨后的彩虹
+  en: A rainbow after rain
 - name: 画
   zh: 眉目如画
   en: Pretty as a picture
+- name: 惠
+  zh: 仁爱而温和
+  en: Kind and gracious
 - name: 慧
   zh: 聪慧明理
   en: Intelligent
@@ -60,15 +87,24 @@
 - name: 静
   zh: 文静沉着
   en: Quiet and composed
+- name: 珏
+  zh: 成双的美玉
+  en: A matched pair of jades
 - name: 珺
   zh: 温润的美玉
   en: Mellow jade
+- name: 兰
+  zh: 幽香的兰花
+  en: A sweet-scented orchid
 - name: 岚
   zh: 山间的轻雾
   en: Mist in the mountains
 - name: 蕾
   zh: 含苞待放
   en: A bud about to open
+- name: 丽
+  zh: 明丽动人
+  en: Bright and beautiful
 - name: 琳
   zh: 青碧色的美玉
   en: Blue-green jade
@@ -90,12 +126,18 @@
 - name: 露
   zh: 晶莹的晨露
   en: Morning dew
+- name: 鹭
+  zh: 洁白的鹭鸟
+  en: A snow-white egret
 - name: 珞
   zh: 珠玉串成的璎珞
   en: A necklace of jade beads
 - name: 曼
   zh: 柔美曼妙
   en: Soft and graceful
+- name: 梦
+  zh: 怀着美好的梦想
+  en: Full of lovely dreams
 - name: 萌
   zh: 草木初生
   en: A new shoot
@@ -108,6 +150,12 @@
 - name: 敏
   zh: 聪敏勤勉
   en: Quick and diligent
+- name: 娜
+  zh: 婀娜多姿
+  en: Lithe and graceful
+- name: 妮
+  zh: 惹人疼爱的女孩
+  en: A darling girl
 - name: 凝
   zh: 沉静专注
   en: Still and attentive
@@ -132,18 +180,27 @@
 - name: 芊
   zh: 草木青翠茂盛
   en: Lush and green
+- name: 蔷
+  zh: 明艳的蔷薇
+  en: A bright rambling rose
 - name: 沁
   zh: 沁人心脾
   en: Refreshing to the heart
 - name: 晴
   zh: 晴朗明媚
   en: Clear and sunny
+- name: 琼
+  zh: 晶莹的琼玉
+  en: Lustrous red jade
 - name: 柔
   zh: 外柔内刚
   en: Gentle yet resilient
 - name: 如
   zh: 万事如意
   en: All as she wishes
+- name: 茹
+  zh: 柔和而包容
+  en: Gentle and accepting
 - name: 芮
   zh: 初生的柔嫩小草
   en: Tender young grass
@@ -219,6 +276,9 @@
 - name: 湘
   zh: 秀美的湘江
   en: The beautiful River Xiang
+- name: 心
+  zh: 真诚的心
+  en: A true heart
 - name: 欣
   zh: 欣欣向荣
   en: Glad and thriving
@@ -318,6 +378,9 @@
 - name: 莹
   zh: 晶莹透亮
   en: Clear and sparkling
+- name: 莺
+  zh: 歌声婉转的黄莺
+  en: A sweet-voiced oriole
 - name: 迎
   zh: 欣然迎接新生
   en: A glad welcome
@@ -345,18 +408,36 @@
 - name: 悦
   zh: 喜悦常伴
   en: Delight
+- name: 月
+  zh: 皎洁如月
+  en: Bright as the moon
 - name: 玥
   zh: 传说中的神珠
   en: A pearl of legend
+- name: 芸
+  zh: 书香般的芸草
+  en: The herb that scents old books
 - name: 韫
   zh: 才华内蕴
   en: Talent held quietly within
 - name: 韵
   zh: 富有韵味
   en: Full of melody and charm
+- name: 珍
+  zh: 被珍爱的宝贝
+  en: Dearly treasured
+- name: 蓁
+  zh: 草木繁盛
+  en: Lush as summer leaves
 - name: 芷
   zh: 清香的白芷
   en: Sweet angelica
+- name: 珠
+  zh: 掌上明珠
+  en: The pearl of the family
+- name: 姿
+  zh: 风姿美好
+  en: Poised and lovely
 - name: 安琪
   zh: 平安而珍贵
   en: Safe and treasured
@@ -387,6 +468,9 @@
 - name: 采芹
   zh: 学业有成
   en: Gathering cress, an emblem of success in study
+- name: 昌琳
+  zh: 如美玉般光彩昌明
+  en: Splendid as fine jade
 - name: 晨露
   zh: 清晨的露珠
   en: A dewdrop in the morning
@@ -414,6 +498,12 @@
 - name: 楚瑶
   zh: 楚地的美玉
   en: Jade of the southern land
+- name: 传芳
+  zh: 美名流传
+  en: A good name, handed on
+- name: 传慧
+  zh: 把智慧传下去
+  en: Passing wisdom on
 - name: 春华
   zh: 春天的光华
   en: The splendour of spring
@@ -432,6 +522,9 @@
 - name: 丹桐
   zh: 丹山桐花，前程锦绣
   en: Paulownia in flower on the phoenix’s hill
+- name: 德馨
+  zh: 德行芬芳
+  en: Fragrant with virtue
 - name: 恩慈
   zh: 感恩而慈爱
   en: Grateful and loving
@@ -441,15 +534,27 @@
 - name: 恩熙
   zh: 蒙恩而和乐
   en: Blessed and happy
+- name: 繁锦
+  zh: 繁花似锦
+  en: Flowers as rich as brocade
 - name: 芳菲
   zh: 花草芬芳繁盛
   en: Fragrant and in full bloom
 - name: 芳华
   zh: 芬芳的年华
   en: The flowering of the year
+- name: 福媛
+  zh: 有福气的好姑娘
+  en: A fortunate and lovely girl
 - name: 甘棠
   zh: 德泽如树荫，受人爱戴
   en: A sweet pear tree, loved for its shade
+- name: 广慧
+  zh: 智慧广大
+  en: Wide in wisdom
+- name: 国英
+  zh: 一国的英华
+  en: The flower of the land
 - name: 海蓝
   zh: 大海般的蔚蓝
   en: Blue as the sea
@@ -528,6 +633,12 @@
 - name: 嘉悦
   zh: 美善带来喜悦
   en: The joy that goodness brings
+- name: 家慧
+  zh: 家中聪慧的孩子
+  en: The bright child of the house
+- name: 家宜
+  zh: 使家庭和顺
+  en: Bringing harmony to the home
 - name: 瑾萱
   zh: 怀瑾而忘忧
   en: Virtuous and carefree
@@ -636,6 +747,15 @@
 - name: 乐仪
   zh: 快乐而有礼
   en: Cheerful and courteous
+- name: 丽华
+  zh: 美丽而有光彩
+  en: Lovely and radiant
+- name: 丽雯
+  zh: 美丽的云纹
+  en: Beautifully patterned clouds
+- name: 丽萱
+  zh: 明丽的忘忧草
+  en: A bright daylily
 - name: 莲舟
   zh: 莲叶间的小舟
   en: A boat among the lotuses
@@ -822,6 +942,9 @@
 - name: 沁怡
   zh: 沁人心脾的愉悦
   en: Refreshingly cheerful
+- name: 庆琳
+  zh: 如得美玉般可喜
+  en: As welcome as fine jade
 - name: 晴方
   zh: 晴光正好
   en: Sunshine at its best
@@ -975,6 +1098,9 @@
 - name: 若英
   zh: 如花般美好
   en: Lovely as a flower
+- name: 世妍
+  zh: 一生美好
+  en: Lovely all her life
 - name: 诗涵
   zh: 胸中有诗，含蓄有致
   en: Full of quiet poetry
@@ -1140,9 +1266,6 @@
 - name: 莞尔
   zh: 微微一笑
   en: A gentle smile
-- name: 微漪
-  zh: 水面轻柔的波纹
-  en: The gentlest ripple
 - name: 微雨
   zh: 细雨般轻柔
   en: Soft as fine rain
@@ -1191,6 +1314,9 @@
 - name: 娴雅
   zh: 文静而高雅
   en: Demure and elegant
+- name: 宪英
+  zh: 端正而出众
+  en: Principled and outstanding
 - name: 想容
   zh: 容颜如花
   en: A face that flowers call to mind
@@ -1200,6 +1326,12 @@
 - name: 相宜
   zh: 怎样都恰到好处
   en: Just right in every way
+- name: 祥云
+  zh: 吉祥的云彩
+  en: A cloud of good omen
+- name: 孝慈
+  zh: 孝顺而慈爱
+  en: Devoted and tender
 - name: 小荷
   zh: 初露才华
   en: A lotus just emerging
@@ -1320,6 +1452,9 @@
 - name: 馨月
   zh: 芬芳的月夜
   en: A fragrant moonlit night
+- name: 兴怡
+  zh: 兴旺而和悦
+  en: Thriving and cheerful
 - name: 星妍
   zh: 如星辰般美丽
   en: Beautiful as the stars
@@ -1335,6 +1470,12 @@
 - name: 琇莹
   zh: 如美石般晶莹
   en: Gleaming like a fine gem
+- name: 学敏
+  zh: 好学而聪敏
+  en: Studious and quick
+- name: 学雅
+  zh: 好学而文雅
+  en: Studious and refined
 - name: 雪梅
   zh: 兼有雪的洁白与梅的清香
   en: White as snow, fragrant as plum
@@ -1482,6 +1623,12 @@
 - name: 咏诗
   zh: 吟咏诗篇
   en: Reciting poems
+- name: 永芳
+  zh: 芬芳长存
+  en: Lastingly fragrant
+- name: 永晴
+  zh: 心中常是晴天
+  en: Always sunny at heart
 - name: 有仪
   zh: 举止大方得体
   en: Poised and well mannered
@@ -1557,6 +1704,9 @@
 - name: 雨遥
   zh: 细雨中远远的春色
   en: Spring glimpsed through fine rain
+- name: 元熙
+  zh: 新的开始，光明和乐
+  en: A bright and happy beginning
 - name: 悦涵
   zh: 愉悦而包容
   en: Cheerful and tolerant
@@ -1719,3 +1869,9 @@
 - name: 紫嫣
   zh: 如紫花盛开，明艳动人
   en: Vivid as a garden in bloom
+- name: 宗慧
+  zh: 家族中聪慧的人
+  en: The family’s bright one
+- name: 祖仪
+  zh: 承继先人的风仪
+  en: Graceful, as her forebears were

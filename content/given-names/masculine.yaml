@@ -1,11 +1,17 @@
 # Names mostly given to boys, by length and then pinyin.
 
+- name: 昂
+  zh: 昂首向前
+  en: Head held high
 - name: 奥
   zh: 学识精深
   en: Profound
 - name: 翱
   zh: 在高空自在盘旋
   en: Wheeling high in the sky
+- name: 遨
+  zh: 遨游四方
+  en: Roaming far and free
 - name: 柏
   zh: 经冬不凋的柏树
   en: A cypress, green all winter
@@ -18,9 +24,15 @@
 - name: 博
   zh: 博学多才
   en: Widely learned
+- name: 策
+  zh: 善于谋划
+  en: Good at making plans
 - name: 昶
   zh: 白昼悠长，心境舒畅
   en: A long, bright day
+- name: 超
+  zh: 超群出众
+  en: Surpassing the rest
 - name: 城
   zh: 坚固可靠
   en: Dependable as a city wall
@@ -45,6 +57,9 @@
 - name: 聪
   zh: 耳聪目明
   en: Quick to understand
+- name: 达
+  zh: 通达顺遂
+  en: Open-minded and successful
 - name: 岱
   zh: 泰山的别称
   en: An old name for Mount Tai
@@ -57,6 +72,9 @@
 - name: 铎
   zh: 古时宣教的大铃
   en: A great bell that calls people to learn
+- name: 飞
+  zh: 自由地飞翔
+  en: Free as a bird in flight
 - name: 峰
   zh: 勇攀高峰
   en: A mountain peak
@@ -102,9 +120,15 @@
 - name: 晖
   zh: 温暖的阳光
   en: Warm sunshine
+- name: 辉
+  zh: 光辉四射
+  en: Full of splendour
 - name: 健
   zh: 健康强壮
   en: Healthy and strong
+- name: 坚
+  zh: 意志坚定
+  en: Firm of purpose
 - name: 杰
   zh: 才能出众
   en: A person of distinction
@@ -138,6 +162,9 @@
 - name: 康
   zh: 健康安乐
   en: Healthy and content
+- name: 魁
+  zh: 出类拔萃的魁首
+  en: First among peers
 - name: 坤
   zh: 如大地般厚德
   en: Generous as the earth
@@ -150,6 +177,9 @@
 - name: 亮
   zh: 光明坦荡
   en: Bright and candid
+- name: 梁
+  zh: 撑起屋宇的大梁
+  en: The beam that holds up the house
 - name: 麟
   zh: 麒麟，祥瑞而仁厚
   en: The qilin, a kind and lucky creature
@@ -162,6 +192,15 @@
 - name: 鹏
   zh: 鹏程万里
   en: The great roc, bound far
+- name: 启
+  zh: 开启新局
+  en: Opening the way
+- name: 岐
+  zh: 聪慧早成
+  en: Bright from an early age
+- name: 骐
+  zh: 矫健的骏马
+  en: A fine swift horse
 - name: 麒
   zh: 麒麟，杰出而吉祥
   en: The qilin, sign of a gifted child
@@ -171,6 +210,9 @@
 - name: 骞
   zh: 高飞远举
   en: Flying high
+- name: 勤
+  zh: 勤勉不懈
+  en: Tireless
 - name: 钦
   zh: 令人钦佩
   en: Worthy of respect
@@ -180,6 +222,9 @@
 - name: 荣
   zh: 草木繁茂，事业兴旺
   en: Thriving and honoured
+- name: 儒
+  zh: 温文儒雅
+  en: A gentle scholar
 - name: 锐
   zh: 敏锐进取
   en: Sharp and enterprising
@@ -207,12 +252,21 @@
 - name: 松
   zh: 四季常青的松树
   en: An evergreen pine
+- name: 坦
+  zh: 胸怀坦荡
+  en: Frank and open
+- name: 堂
+  zh: 堂堂正正
+  en: Upright and dignified
 - name: 涛
   zh: 气势如波涛
   en: A great wave
 - name: 韬
   zh: 胸有韬略
   en: Quietly resourceful
+- name: 腾
+  zh: 奔腾向上
+  en: Galloping ahead
 - name: 廷
   zh: 端正稳重，堪当大任
   en: Dignified and fit for office
@@ -231,6 +285,9 @@
 - name: 贤
   zh: 德才兼备
   en: Virtuous and able
+- name: 祥
+  zh: 祥瑞相伴
+  en: Attended by good omens
 - name: 骁
   zh: 勇健果敢
   en: Brave and dashing
@@ -261,6 +318,9 @@
 - name: 尧
   zh: 高远，也是古代贤君之名
   en: Lofty, the name of a sage king
+- name: 曜
+  zh: 日光照耀
+  en: Shining like the sun
 - name: 耀
   zh: 光彩夺目
   en: Resplendent
@@ -279,6 +339,12 @@
 - name: 熠
   zh: 熠熠生辉
   en: Sparkling
+- name: 翼
+  zh: 振翅高飞的羽翼
+  en: Wings to fly with
+- name: 勇
+  zh: 勇敢无畏
+  en: Brave and fearless
 - name: 宇
   zh: 气度如天宇般开阔
   en: Wide as the sky
@@ -321,6 +387,9 @@
 - name: 铮
   zh: 铁骨铮铮
   en: Ringing with integrity
+- name: 智
+  zh: 聪明有智慧
+  en: Clever and wise
 - name: 洲
   zh: 胸怀五洲
   en: Broad as a continent
@@ -351,6 +420,9 @@
 - name: 北辰
   zh: 如北极星般坚定
   en: Steady as the Pole Star
+- name: 本源
+  zh: 不忘根本
+  en: Never forgetting the source
 - name: 彬然
   zh: 温文有礼
   en: Courteous by nature
@@ -396,6 +468,15 @@
 - name: 博约
   zh: 博览而能守要
   en: Broad in study, focused in practice
+- name: 昌霖
+  zh: 得甘霖而昌盛
+  en: Thriving in timely rain
+- name: 昌睿
+  zh: 事业昌盛，见识通达
+  en: Prosperous and far-sighted
+- name: 昌远
+  zh: 昌盛而长久
+  en: Prospering for generations
 - name: 宸瑞
   zh: 高天降下的祥瑞
   en: A blessing from on high
@@ -417,9 +498,6 @@
 - name: 晨阳
   zh: 清晨的太阳
   en: The early sun
-- name: 辰良
-  zh: 生逢吉时
-  en: Born at a good hour
 - name: 辰逸
   zh: 如星辰般超逸
   en: Free as the stars
@@ -462,6 +540,15 @@
 - name: 崇文
   zh: 崇尚文化
   en: Honouring learning
+- name: 传铭
+  zh: 把教诲铭记并传下去
+  en: Remembering, and handing on
+- name: 传文
+  zh: 传承文脉
+  en: Handing on the love of letters
+- name: 传泽
+  zh: 把恩泽传给后人
+  en: Passing kindness on
 - name: 春江
   zh: 春水浩荡，生机无限
   en: A river in spring
@@ -471,6 +558,12 @@
 - name: 存朴
   zh: 保持质朴
   en: Keeping a plain, honest nature
+- name: 大成
+  zh: 有大的成就
+  en: Great in achievement
+- name: 大川
+  zh: 胸怀如大江大河
+  en: Broad as a great river
 - name: 道远
   zh: 担当重任，行稳致远
   en: Ready for a long road
@@ -501,12 +594,39 @@
 - name: 丰年
   zh: 年年丰足
   en: A year of plenty
+- name: 福安
+  zh: 有福而平安
+  en: Blessed and safe
+- name: 福霖
+  zh: 福泽如甘霖
+  en: Blessings like timely rain
 - name: 高朗
   zh: 志趣高远，心地明朗
   en: High-minded and open-hearted
 - name: 贯之
   zh: 坚持到底
   en: Following one thread to the end
+- name: 广源
+  zh: 源头宽广，流之不竭
+  en: A broad spring that never runs dry
+- name: 广泽
+  zh: 恩泽广布
+  en: Generous far and wide
+- name: 国安
+  zh: 家国平安
+  en: Peace for home and country
+- name: 国栋
+  zh: 国家的栋梁
+  en: A pillar of the country
+- name: 国豪
+  zh: 一国的豪杰
+  en: A hero of the land
+- name: 国梁
+  zh: 能担大任的栋梁之材
+  en: A beam that can bear the roof
+- name: 国轩
+  zh: 气宇轩昂，心怀家国
+  en: Of noble bearing, and loyal to home
 - name: 海川
   zh: 海纳百川
   en: The sea that takes in every river
@@ -618,6 +738,12 @@
 - name: 泓宇
   zh: 深沉而开阔
   en: Deep and wide
+- name: 洪涛
+  zh: 胸怀如浩荡的波涛
+  en: A heart as wide as great waves
+- name: 洪毅
+  zh: 志向宏大而坚毅
+  en: Great in aim and firm in will
 - name: 鸿飞
   zh: 如鸿雁高飞
   en: A wild goose in high flight
@@ -627,6 +753,12 @@
 - name: 鸿煊
   zh: 事业盛大，光彩照人
   en: Great and glowing
+- name: 厚德
+  zh: 德行宽厚，能容万物
+  en: Deep in virtue
+- name: 厚泽
+  zh: 宽厚而惠及他人
+  en: Large-hearted and giving
 - name: 怀德
   zh: 心中常存德行
   en: Cherishing virtue
@@ -645,6 +777,15 @@
 - name: 既明
   zh: 心中已然明澈
   en: Already seeing clearly
+- name: 继航
+  zh: 接过船桨，继续远航
+  en: Sailing on where others led
+- name: 继贤
+  zh: 继承先贤的风范
+  en: Following the worthies of old
+- name: 继扬
+  zh: 继承并发扬家风
+  en: Carrying the family’s ways further
 - name: 霁林
   zh: 雪霁林明
   en: Woods in the light after snow
@@ -687,6 +828,15 @@
 - name: 家铭
   zh: 铭记家风
   en: Keeping the family’s values
+- name: 建安
+  zh: 建业而安居
+  en: Building a peaceful life
+- name: 建霖
+  zh: 有所建树，惠泽他人
+  en: Achieving much for the good of others
+- name: 建勋
+  zh: 建立功业
+  en: Achieving great things
 - name: 江城
   zh: 江山如画，气象明朗
   en: A bright town on the river
@@ -837,6 +987,12 @@
 - name: 康睿
   zh: 健康而聪慧
   en: Healthy and bright
+- name: 克明
+  zh: 能够明察事理
+  en: Able to see things clearly
+- name: 克勤
+  zh: 能够勤勉
+  en: Capable of hard work
 - name: 可为
   zh: 大有可为
   en: Full of promise
@@ -861,6 +1017,9 @@
 - name: 磊然
   zh: 坦荡磊落
   en: Frank and above board
+- name: 礼谦
+  zh: 知礼而谦让
+  en: Courteous and unassuming
 - name: 立本
   zh: 根基扎实
   en: Firm at the root
@@ -885,6 +1044,9 @@
 - name: 立言
   zh: 留下有价值的言论
   en: Leaving words worth keeping
+- name: 良翰
+  zh: 贤良的栋梁
+  en: A good and steady mainstay
 - name: 临风
   zh: 风度翩翩
   en: Standing graceful in the wind
@@ -1041,6 +1203,15 @@
 - name: 钦文
   zh: 敬重学问
   en: Respecting learning
+- name: 庆安
+  zh: 喜庆平安
+  en: Joyful and safe
+- name: 庆丰
+  zh: 喜庆丰收
+  en: Rejoicing in a rich harvest
+- name: 庆霖
+  zh: 喜逢甘霖
+  en: Rejoicing in timely rain
 - name: 清川
   zh: 心境如清流般恬淡
   en: Calm as a clear river
@@ -1056,6 +1227,12 @@
 - name: 日新
   zh: 每天都有进步
   en: Better every day
+- name: 荣轩
+  zh: 荣显而有气度
+  en: Honoured and dignified
+- name: 荣泽
+  zh: 草木繁荣，雨露润泽
+  en: Flourishing and well watered
 - name: 如川
   zh: 如江河奔来，源源不绝
   en: Abundant as a rising river
@@ -1128,18 +1305,24 @@
 - name: 绍文
   zh: 承续文脉
   en: Continuing a line of learning
-- name: 慎思
-  zh: 思虑周密
-  en: A careful thinker
 - name: 声远
   zh: 品格高洁，声名自远
   en: A good name that travels by itself
 - name: 晟睿
   zh: 兴盛而睿智
   en: Thriving and wise
+- name: 世安
+  zh: 一世平安
+  en: Safe for a lifetime
+- name: 世豪
+  zh: 当世的豪杰
+  en: A hero of the age
 - name: 世杰
   zh: 当世的俊杰
   en: A great talent of his time
+- name: 世霖
+  zh: 惠及世人的甘霖
+  en: Timely rain for the world
 - name: 时远
   zh: 芬芳随时光远播
   en: Carried far by time
@@ -1233,6 +1416,12 @@
 - name: 听松
   zh: 静听松涛，志趣高雅
   en: Listening to the pines
+- name: 廷睿
+  zh: 端正而睿智
+  en: Upright and perceptive
+- name: 廷轩
+  zh: 端正而轩昂
+  en: Upright and stately
 - name: 图南
   zh: 志向远大，如鹏南飞
   en: Bound south, like the great roc
@@ -1299,12 +1488,39 @@
 - name: 温良
   zh: 温和善良
   en: Warm and good-natured
+- name: 宪明
+  zh: 明理守正
+  en: Clear about what is right
+- name: 宪哲
+  zh: 以贤哲为榜样
+  en: Taking the wise as a model
+- name: 显扬
+  zh: 声名显扬
+  en: Widely known and honoured
+- name: 显哲
+  zh: 才智出众
+  en: Distinguished for wisdom
 - name: 向荣
   zh: 欣欣向荣，蒸蒸日上
   en: Growing and flourishing
 - name: 向阳
   zh: 永远朝着阳光
   en: Always facing the sun
+- name: 祥麟
+  zh: 带来吉祥的麒麟
+  en: A qilin that brings good fortune
+- name: 祥泰
+  zh: 祥和而安泰
+  en: Blessed and at ease
+- name: 祥宇
+  zh: 吉祥而有气度
+  en: Fortunate and broad-minded
+- name: 孝谦
+  zh: 孝顺而谦和
+  en: Devoted to family, and modest
+- name: 孝文
+  zh: 孝顺而有文采
+  en: Devoted to family, and cultured
 - name: 晓光
   zh: 破晓的光芒
   en: The light of dawn
@@ -1320,6 +1536,15 @@
 - name: 信之
   zh: 为朋友所信赖
   en: Trusted by friends
+- name: 兴邦
+  zh: 使家国兴盛
+  en: Making the country thrive
+- name: 兴泽
+  zh: 家业兴旺，惠及他人
+  en: Thriving, to the good of others
+- name: 兴哲
+  zh: 以智慧兴业
+  en: Prospering through wisdom
 - name: 星航
   zh: 向着星辰远航
   en: Sailing for the stars
@@ -1359,6 +1584,15 @@
 - name: 旭尧
   zh: 如朝阳般高远
   en: High and bright as the new sun
+- name: 学诚
+  zh: 以诚心求学
+  en: Sincere in learning
+- name: 学谦
+  zh: 好学而谦逊
+  en: Studious and modest
+- name: 学勤
+  zh: 勤奋向学
+  en: Diligent in study
 - name: 彦博
   zh: 才德兼备，学识广博
   en: Accomplished and learned
@@ -1398,6 +1632,12 @@
 - name: 一鸣
   zh: 一鸣惊人
   en: One song that makes all listen
+- name: 义诚
+  zh: 重义守诚
+  en: Just and sincere
+- name: 义轩
+  zh: 重情义，有气度
+  en: Loyal, with a noble bearing
 - name: 以成
   zh: 有始有终
   en: Seeing things through
@@ -1452,9 +1692,18 @@
 - name: 逸舟
   zh: 一叶扁舟，自在远行
   en: A boat drifting freely
+- name: 应麟
+  zh: 应祥瑞而生
+  en: Born with a happy omen
+- name: 永昌
+  zh: 长久昌盛
+  en: Flourishing for ever
 - name: 永康
   zh: 永远健康
   en: Healthy all his life
+- name: 永泽
+  zh: 恩泽绵长
+  en: Kindness without end
 - name: 佑安
   zh: 护佑平安
   en: Kept safe
@@ -1515,12 +1764,15 @@
 - name: 雨泽
   zh: 雨水的恩泽
   en: The blessing of rain
+- name: 元博
+  zh: 根基深厚，学识广博
+  en: Well grounded and widely read
+- name: 元恺
+  zh: 善良而和乐
+  en: Good and genial
 - name: 远航
   zh: 驶向远方
   en: Bound on a long voyage
-- name: 远朋
-  zh: 朋友遍天下
-  en: With friends far and wide
 - name: 远山
   zh: 沉静而高远
   en: Calm as distant hills
@@ -1533,9 +1785,6 @@
 - name: 云川
   zh: 云淡风轻，悠然自得
   en: Light clouds over a stream
-- name: 云东
-  zh: 与云同行，悠然自在
-  en: Travelling east with the clouds
 - name: 云帆
   zh: 高挂云帆，乘风破浪
   en: A sail as high as the clouds
@@ -1566,9 +1815,6 @@
 - name: 云涛
   zh: 云海波涛，气势雄浑
   en: Billowing clouds
-- name: 云望
-  zh: 站得高，看得远
-  en: Seeing beyond the clouds
 - name: 云霄
   zh: 志在云霄
   en: Aiming for the sky
@@ -1617,12 +1863,12 @@
 - name: 展鹏
   zh: 大鹏展翅
   en: A roc spreading its wings
-- name: 湛平
-  zh: 清澈而平和
-  en: Clear and untroubled
 - name: 昭明
   zh: 光明而通达
   en: Bright and discerning
+- name: 朝晖
+  zh: 朝阳的光辉
+  en: The light of the morning sun
 - name: 朝阳
   zh: 如初升的太阳
   en: The morning sun
@@ -1719,6 +1965,12 @@
 - name: 致远
   zh: 踏实前行，抵达远方
   en: Going the distance
+- name: 忠翰
+  zh: 忠诚而有文才
+  en: Loyal and well read
+- name: 忠毅
+  zh: 忠诚而坚毅
+  en: Loyal and resolute
 - name: 倬云
   zh: 高远而显明
   en: Lofty and luminous
@@ -1785,3 +2037,24 @@
 - name: 自远
   zh: 凭自己走得长远
   en: Going far on one’s own merit
+- name: 宗翰
+  zh: 家族中有文才的人
+  en: The family’s gifted writer
+- name: 宗霖
+  zh: 如甘霖般泽被家族
+  en: Welcome rain for the whole clan
+- name: 宗彦
+  zh: 家族里的俊才
+  en: The pride of the family’s young men
+- name: 宗耀
+  zh: 为家族增光
+  en: Bringing honour to the clan
+- name: 祖恩
+  zh: 感念先人的恩德
+  en: Grateful to those who came before
+- name: 祖铭
+  zh: 铭记先人的教诲
+  en: Mindful of the ancestors’ teaching
+- name: 祖望
+  zh: 承载先人的期望
+  en: Bearing the ancestors’ hopes

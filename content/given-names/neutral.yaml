@@ -3,12 +3,21 @@
 - name: 安
   zh: 平安从容
   en: Safe and at peace
+- name: 傲
+  zh: 有傲雪的风骨
+  en: Unbowed by frost and snow
 - name: 灿
   zh: 灿烂夺目
   en: Brilliant
 - name: 璨
   zh: 璀璨如珠玉
   en: Glittering like a gem
+- name: 畅
+  zh: 心情舒畅
+  en: Carefree at heart
+- name: 澈
+  zh: 清澈见底
+  en: Clear to the very bottom
 - name: 宸
   zh: 北极星所在之处
   en: The seat of the Pole Star
@@ -33,9 +42,15 @@
 - name: 淳
   zh: 淳朴厚道
   en: Simple and honest
+- name: 琮
+  zh: 礼敬大地的玉器
+  en: The ritual jade that honours the earth
 - name: 迪
   zh: 启迪智慧
   en: Enlightening
+- name: 峨
+  zh: 如高山般巍峨
+  en: Lofty as a mountain
 - name: 恩
   zh: 懂得感恩
   en: Kindness and gratitude
@@ -45,6 +60,9 @@
 - name: 帆
   zh: 一帆风顺
   en: A sail in a fair wind
+- name: 斐
+  zh: 富有文采
+  en: Gifted with words
 - name: 枫
   zh: 经霜愈红的枫树
   en: A maple in autumn colour
@@ -120,6 +138,9 @@
 - name: 霖
   zh: 久旱后的甘霖
   en: Welcome rain
+- name: 凌
+  zh: 志向高远，不畏险阻
+  en: Rising above every obstacle
 - name: 岭
   zh: 高远的山岭
   en: A far mountain ridge
@@ -228,6 +249,9 @@
 - name: 杉
   zh: 笔直的杉树
   en: A straight fir
+- name: 尚
+  zh: 志趣高尚
+  en: Noble in aim
 - name: 韶
   zh: 美好的年华
   en: Life at its finest
@@ -366,6 +390,9 @@
 - name: 逸
   zh: 飘逸出众
   en: Free-spirited and exceptional
+- name: 垠
+  zh: 胸怀直到天边
+  en: A heart that reaches the horizon
 - name: 咏
   zh: 吟诗歌唱
   en: Singing verses
@@ -441,6 +468,9 @@
 - name: 舟
   zh: 乘舟远航
   en: A boat setting out
+- name: 竹
+  zh: 虚心而有节的竹子
+  en: "Bamboo: modest and upright"
 - name: 安歌
   zh: 从容而歌
   en: Singing serenely
@@ -498,6 +528,9 @@
 - name: 初阳
   zh: 初升的阳光
   en: The first sunlight
+- name: 传熙
+  zh: 把光明传下去
+  en: Passing the light on
 - name: 春晖
   zh: 如春阳般温暖，懂得感恩
   en: Spring sunshine, and gratitude for it
@@ -516,6 +549,9 @@
 - name: 恩佑
   zh: 蒙恩得佑
   en: Blessed and protected
+- name: 繁星
+  zh: 满天的星光
+  en: Countless stars
 - name: 斐然
   zh: 文采斐然
   en: Strikingly accomplished
@@ -534,6 +570,9 @@
 - name: 观澜
   zh: 眼界开阔，善察根本
   en: Watching the great waves
+- name: 广宁
+  zh: 心胸宽广而安宁
+  en: Broad-minded and calm
 - name: 海澄
   zh: 本性如海天般澄清
   en: Clear as the sea after a storm
@@ -552,6 +591,9 @@
 - name: 怀之
   zh: 心怀关爱
   en: Full of care
+- name: 继安
+  zh: 平安代代相继
+  en: Peace from one generation to the next
 - name: 嘉禾
   zh: 茁壮的禾苗，丰收的吉兆
   en: Fine grain, a sign of plenty
@@ -576,6 +618,9 @@
 - name: 嘉懿
   zh: 美好的言行与品德
   en: Admirable in word and deed
+- name: 建宁
+  zh: 建立安宁的生活
+  en: Building a tranquil home
 - name: 瑾言
   zh: 言语如玉般珍贵
   en: Words as precious as jade
@@ -744,9 +789,6 @@
 - name: 青岚
   zh: 青山间的雾气
   en: Mist on green hills
-- name: 青文
-  zh: 朝气与文采兼具
-  en: Youthful and brilliant
 - name: 青阳
   zh: 春天的别称
   en: An old name for spring
@@ -951,6 +993,9 @@
 - name: 行云
   zh: 如行云般自在
   en: Free as a drifting cloud
+- name: 学思
+  zh: 学而能思
+  en: Learning, and thinking it over
 - name: 言蹊
   zh: 桃李不言，下自成蹊
   en: Quiet merit that draws a path to its door
@@ -1014,6 +1059,9 @@
 - name: 咏沂
   zh: 春风里自在歌咏
   en: Singing by the river in spring
+- name: 永宁
+  zh: 长久安宁
+  en: Lasting calm
 - name: 永言
   zh: 言行有恒
   en: Constant in word and deed
@@ -1071,6 +1119,9 @@
 - name: 雨润
   zh: 如春雨般滋润
   en: Gentle as spring rain
+- name: 元嘉
+  zh: 美好的开端
+  en: A fine beginning
 - name: 月恒
   zh: 如新月渐盈，日益圆满
   en: Growing fuller, like the moon

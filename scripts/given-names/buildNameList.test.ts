@@ -35,6 +35,7 @@ test.each([
   ['a repeated syllable', addName({ name: '安安' }), 'The syllable "ān" is repeated'],
   ['a line without the name', addCitation({ line: '山水' }), '"山水" lacks "安"'],
   ['an unknown source', addCitation({ source: '无名' }), '"无名" is not in sources.yaml'],
+  ['an untranslated title', addCitation({ title: '无题' }), '"无题" is not in sources.yaml'],
   ['a second citation of a name', addCitation(firstCitation), 'already has a citation'],
   ['a line that converts differently from the name', { traditionalOverrides: {} }, 'lacks "岳"'],
   ['too few citations', { citations: [] }, 'Expected at least 400, found 0'],

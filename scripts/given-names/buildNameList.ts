@@ -6,6 +6,7 @@ import type {
   SyllableSound,
 } from '@/features/naming/domain/types';
 
+import { buildTraditionalCodePoints } from './buildTraditionalCodePoints';
 import { getHomophoneKey } from './getHomophoneKey';
 import type { NameContent } from './loadNameContent';
 import { validateNameContent } from './validateNameContent';
@@ -35,7 +36,7 @@ function buildCitations({ citations, sources }: NameContent, localizer: Localize
     line: localizer.localizeText({ zh: line, en }),
     source: localizer.localizeText({ zh: source, en: sources[source]!.en }),
     era: sources[source]!.era,
-    title: localizer.localizeChinese(title),
+    title: localizer.localizeText({ zh: title, en: sources[source]!.titles[title]! }),
   }));
 }
 
@@ -57,6 +58,17 @@ function buildExcludedPrefixes({ exclusions }: NameContent): string[] {
   return [
     ...new Set([...Object.values(exclusions.homophones), ...negatedQualities].map(getHomophoneKey)),
   ];
+}
+
+function buildExcludedFullNames({ exclusions, names, characters }: NameContent): string[] {
+  const negatedNames = names
+    .filter(({ name }) => name.length === 2 && name[1]! in exclusions.qualities)
+    .map(({ name }) => [...name].map((character) => characters[character]!.pinyin).join(' '))
+    .flatMap((sound) =>
+      Object.values(exclusions.negations).map((negation) => `${negation} ${sound}`),
+    );
+  const words = Object.values({ ...exclusions.everydayWords, ...exclusions.namesakes });
+  return [...new Set([...words, ...negatedNames].map(getHomophoneKey))];
 }
 
 /** Throws a `ContentError` when `content` is invalid. */
@@ -82,6 +94,8 @@ export function buildNameList(content: NameContent, surnames: readonly Surname[]
     citations: buildCitations(content, localizer),
     syllables: buildSyllables([...surnames, ...Object.values(content.characters)]),
     excludedPrefixes: buildExcludedPrefixes(content),
-    excludedFullNames: Object.values(content.exclusions.namesakes).map(getHomophoneKey),
+    excludedFullNames: buildExcludedFullNames(content),
+    excludedHanzi: content.exclusions.exactNames,
+    traditionalCodePoints: buildTraditionalCodePoints(content, localizer),
   };
 }

@@ -45,14 +45,20 @@ const citationsSchema = z.array(
 
 const sourcesSchema = z.record(
   chineseSchema,
-  z.strictObject({ en: englishSchema, era: z.enum(ERAS).optional() }),
+  z.strictObject({
+    en: englishSchema,
+    era: z.enum(ERAS).optional(),
+    titles: z.record(chineseSchema, englishSchema),
+  }),
 );
 
 const exclusionsSchema = z.strictObject({
   homophones: soundsByWordSchema,
+  everydayWords: soundsByWordSchema,
   negations: soundsByWordSchema,
   qualities: soundsByWordSchema,
   namesakes: soundsByWordSchema,
+  exactNames: z.array(chineseSchema),
 });
 
 export interface NameContent {

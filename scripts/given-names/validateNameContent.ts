@@ -49,9 +49,11 @@ function* validateNames({ directory, names, characters }: NameContent): Generato
 function* validateCitations(content: NameContent, localizer: Localizer): Generator<ContentIssue> {
   const file = path.join(content.directory, 'citations.yaml');
   const uncitedNames = new Set(content.names.map(({ name }) => name));
-  for (const [index, { source, line, names }] of content.citations.entries()) {
+  for (const [index, { source, title, line, names }] of content.citations.entries()) {
     if (!(source in content.sources)) {
       yield { file, field: `${index}.source`, message: `"${source}" is not in sources.yaml` };
+    } else if (!(title in content.sources[source]!.titles)) {
+      yield { file, field: `${index}.title`, message: `"${title}" is not in sources.yaml` };
     }
     for (const name of names) {
       if (!uncitedNames.has(name)) {

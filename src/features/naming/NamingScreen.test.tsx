@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getSurnameId } from '@dev/getSurnameId';
 import { createTestServices } from '@dev/testing/createTestServices';
@@ -73,6 +74,20 @@ test('a generation character with fewer than 20 names says so', async () => {
   await user.paste(screen.getByLabelText('Generation character'), '鶴');
 
   expect(screen.getByText(`Only ${listDisplayedNames().length} names match`)).toBeVisible();
+});
+
+test('the number of matches is announced when it changes', async () => {
+  const { user } = await openOptions();
+
+  await user.paste(screen.getByLabelText('Generation character'), '鶴');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 names');
+});
+
+test('Options reports that it is expanded', async () => {
+  await openOptions();
+
+  expect(screen.getByRole('button', { name: 'Options' })).toBeExpanded();
 });
 
 test('Reset options recovers from an empty result', async () => {

@@ -63,6 +63,12 @@ test('an imported name that the list lacks can be removed', async () => {
   expect((await readStoredData()).shortlist.size).toBe(0);
 });
 
+test('an imported name that the list lacks follows the script', async () => {
+  await openShortlist(['宝龙'], { uiLanguage: 'zh-Hant' });
+
+  expect(screen.getByRole('heading', { name: '陳寶龍' })).toBeVisible();
+});
+
 test('Find names returns to Naming with its surname', async () => {
   const { user } = await renderApp({ path: `naming?surnameId=${surnameId}` });
   await user.press(screen.getByRole('button', { name: 'Shortlist' }));

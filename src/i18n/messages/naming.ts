@@ -7,8 +7,7 @@ export const naming = defineMessages({
     loadFailed: 'Names unavailable',
     noSurname: {
       title: 'Start with a surname',
-      message:
-        'Choose the child’s surname to see given names that sound good with it, each with its meaning.',
+      message: 'See given names that sound good with your child’s surname, and what they mean.',
       action: 'Choose a surname',
     },
     surname: 'Surname',
@@ -26,14 +25,14 @@ export const naming = defineMessages({
       label: 'Generation character',
       hint: 'One character that brothers, sisters and cousins share',
       placeholder: 'For example, 嘉',
-      position: 'Its position in the given name',
+      position: 'Position in the given name',
       first: 'First',
       second: 'Second',
     },
     avoided: {
       label: 'Characters to avoid',
       hint: 'Such as those in the names of parents and grandparents',
-      placeholder: 'For example, 明 华',
+      placeholder: 'For example, 明 文',
     },
     error: {
       noCharacter: 'Type in Chinese characters, simplified or traditional.',
@@ -47,8 +46,7 @@ export const naming = defineMessages({
     fewResults: {
       title_one: 'Only one name matches',
       title_other: 'Only {{count}} names match',
-      message:
-        'Names come from a fixed list and are never made up from random characters. Change or reset your options to see more.',
+      message: 'Names come from a fixed list, minus any that sound unfortunate with this surname.',
     },
     noResults: 'No name matches',
     disclaimer:
@@ -63,7 +61,7 @@ export const naming = defineMessages({
       emptyTitle: 'No names yet',
       emptyMessage: 'Tap the bookmark beside a name to keep it here and compare it later.',
       emptyAction: 'Find names',
-      unlisted: 'This version of the app has no details for this name.',
+      unlisted: 'This app version has no details for this name.',
     },
     share: {
       title: 'Share {{name}}',
@@ -115,7 +113,7 @@ export const naming = defineMessages({
     more: '更多名字',
     fewResults: {
       title_other: '只有 {{count}} 个名字符合条件',
-      message: '名字都来自固定的名单，不用单字随机拼凑。更改或重置条件，可以看到更多。',
+      message: '名字来自固定名单，连姓读来不雅的已略去。',
     },
     noResults: '没有符合条件的名字',
     disclaimer:
@@ -128,7 +126,7 @@ export const naming = defineMessages({
       add: '将{{name}}加入备选',
       remove: '将{{name}}移出备选',
       emptyTitle: '还没有备选的名字',
-      emptyMessage: '点一下名字旁的书签，就能把它留在这里慢慢比较。',
+      emptyMessage: '点名字旁的书签，把它留在这里慢慢比较。',
       emptyAction: '去找名字',
       unlisted: '当前版本没有这个名字的详细资料。',
     },
@@ -182,7 +180,7 @@ export const naming = defineMessages({
     more: '更多名字',
     fewResults: {
       title_other: '只有 {{count}} 個名字符合條件',
-      message: '名字都來自固定的名單，不用單字隨機拼湊。更改或重設條件，可以看到更多。',
+      message: '名字來自固定名單，連姓讀來不雅的已略去。',
     },
     noResults: '沒有符合條件的名字',
     disclaimer:
@@ -195,7 +193,7 @@ export const naming = defineMessages({
       add: '將{{name}}加入備選',
       remove: '將{{name}}移出備選',
       emptyTitle: '還沒有備選的名字',
-      emptyMessage: '點一下名字旁的書籤，就能把它留在這裡慢慢比較。',
+      emptyMessage: '點名字旁的書籤，把它留在這裡慢慢比較。',
       emptyAction: '去找名字',
       unlisted: '目前的版本沒有這個名字的詳細資料。',
     },

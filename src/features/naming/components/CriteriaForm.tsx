@@ -5,19 +5,23 @@ import { View } from 'react-native';
 import { Button } from '@/design-system/components/Button';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
 
-import { CriteriaOptions } from './CriteriaOptions';
-import type { CriteriaProps } from './criteriaProps';
+import { CriteriaOptions, type CriteriaOptionsProps } from './CriteriaOptions';
 import { countActiveOptions, type NameCriteria } from '../domain/criteria';
+import { useCriteria } from '../hooks/useCriteria';
 
-interface CriteriaFormProps extends CriteriaProps {
+interface CriteriaFormProps extends CriteriaOptionsProps {
   /** Hides each control but the gender behind an Options button. */
   isCollapsible: boolean;
 }
 
-export function CriteriaForm({ isCollapsible, ...criteriaProps }: CriteriaFormProps): ReactElement {
+export function CriteriaForm({
+  surname,
+  isCollapsible,
+  onChange,
+}: CriteriaFormProps): ReactElement {
   const { t } = useTranslation('naming');
   const [isExpanded, setIsExpanded] = useState(false);
-  const { criteria, onChange } = criteriaProps;
+  const criteria = useCriteria();
   const optionCount = countActiveOptions(criteria);
 
   return (
@@ -45,7 +49,7 @@ export function CriteriaForm({ isCollapsible, ...criteriaProps }: CriteriaFormPr
           />
         )}
       </View>
-      {(isExpanded || !isCollapsible) && <CriteriaOptions {...criteriaProps} />}
+      {(isExpanded || !isCollapsible) && <CriteriaOptions surname={surname} onChange={onChange} />}
     </View>
   );
 }

@@ -1,22 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import type { Surname } from '@/catalog/types';
 import { ELEMENTS } from '@/catalog/vocabulary';
 import { Card } from '@/design-system/components/Card';
 
 import { CharacterField } from './CharacterField';
-import type { CriteriaProps } from './criteriaProps';
 import { OptionalChoice } from './OptionalChoice';
 import {
   extractHanCharacters,
   validateAvoidedText,
   validateGenerationText,
+  type NameCriteria,
 } from '../domain/criteria';
+import { useCriteria } from '../hooks/useCriteria';
 
 const GIVEN_NAME_LENGTHS = [1, 2] as const;
 
-export function CriteriaOptions({ surname, criteria, onChange }: CriteriaProps): ReactElement {
+export interface CriteriaOptionsProps {
+  surname: Surname;
+  onChange: (changes: Partial<NameCriteria>) => void;
+}
+
+export function CriteriaOptions({ surname, onChange }: CriteriaOptionsProps): ReactElement {
   const { t } = useTranslation(['naming', 'vocabulary']);
+  const criteria = useCriteria();
   return (
     <Card className="gap-4 p-4">
       <CharacterField
@@ -46,12 +55,15 @@ export function CriteriaOptions({ surname, criteria, onChange }: CriteriaProps):
         value={criteria.avoidedText}
         onChangeText={(avoidedText) => onChange({ avoidedText })}
       />
-      <OptionalChoice
-        label={t('element')}
-        options={ELEMENTS.map((value) => ({ value, label: t(`vocabulary:element.${value}`) }))}
-        value={criteria.element}
-        onChange={(element) => onChange({ element })}
-      />
+      {/* In a wider row, the last of the six chips would wrap alone. */}
+      <View className="max-w-[280px]">
+        <OptionalChoice
+          label={t('element')}
+          options={ELEMENTS.map((value) => ({ value, label: t(`vocabulary:element.${value}`) }))}
+          value={criteria.element}
+          onChange={(element) => onChange({ element })}
+        />
+      </View>
       <OptionalChoice
         label={t('length')}
         options={GIVEN_NAME_LENGTHS.map((value) => ({

@@ -6,6 +6,7 @@ import { Button } from '@/design-system/components/Button';
 import { Callout } from '@/design-system/components/Callout';
 import { Overline } from '@/design-system/components/Overline';
 import { StateMessage } from '@/design-system/components/StateMessage';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 
 import { PAGE_SIZE } from '../domain/selectCandidates';
@@ -19,12 +20,13 @@ interface MatchSummaryProps {
 export function MatchSummary({ matchCount, onReset }: MatchSummaryProps): ReactElement {
   const { t } = useTranslation('naming');
   const isCompact = useIsCompact();
-  const resetButton = <Button variant="secondary" label={t('resetOptions')} onPress={onReset} />;
+  const countText = t('nameCount', { count: matchCount });
+  useAnnouncement(matchCount === 0 ? t('noResults') : countText);
 
   if (matchCount === 0) {
     return (
-      <StateMessage title={t('noResults')} message={t('fewResults.message')}>
-        {resetButton}
+      <StateMessage character="名" title={t('noResults')} message={t('fewResults.message')}>
+        <Button label={t('resetOptions')} onPress={onReset} />
       </StateMessage>
     );
   }
@@ -32,13 +34,18 @@ export function MatchSummary({ matchCount, onReset }: MatchSummaryProps): ReactE
     return (
       <Callout title={t('fewResults.title', { count: matchCount })}>
         <AppText variant="label">{t('fewResults.message')}</AppText>
-        {resetButton}
+        <Button
+          variant="text"
+          label={t('resetOptions')}
+          onPress={onReset}
+          className="-m-2 self-start"
+        />
       </Callout>
     );
   }
   return (
     <Overline
-      title={t('nameCount', { count: matchCount })}
+      title={countText}
       trailing={
         !isCompact && (
           <AppText variant="caption" color="foregroundSubtle">

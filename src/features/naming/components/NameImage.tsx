@@ -5,6 +5,7 @@ import { View, type TextStyle } from 'react-native';
 import { getChineseText } from '@/catalog/localizedText';
 import { AppText } from '@/design-system/components/AppText';
 import { CharacterCell } from '@/design-system/components/CharacterCell';
+import { PracticeGrid } from '@/design-system/components/PracticeGrid';
 import { Seal } from '@/design-system/components/Seal';
 import { ThemeContext } from '@/design-system/theme/ThemeContext';
 import { resolveColors } from '@/design-system/tokens/colors';
@@ -18,7 +19,8 @@ export const NAME_IMAGE_SIZE = { width: 1080, height: 1350 };
 
 const COLORS = resolveColors('light', 'red');
 const CONTENT_WIDTH = 880;
-const MAX_CELL_SIZE = 300;
+const MAX_CELL_SIZE = 340;
+const CELL_GAP = 20;
 const MAX_LINE_FONT_SIZE = 46;
 
 /** Keeps the cited line on one row, with a margin of one character. */
@@ -40,7 +42,7 @@ export function NameImage({ name, scale }: NameImageProps): ReactElement {
   const { meaning, citation } = name.givenName;
   const characters = [...formatFullName(name, script)];
   const reading = formatReading(name, preferences);
-  const cellSize = Math.min(MAX_CELL_SIZE, CONTENT_WIDTH / characters.length);
+  const cellSize = Math.min(MAX_CELL_SIZE, CONTENT_WIDTH / characters.length - CELL_GAP);
 
   const createTextStyle = (fontSize: number): TextStyle => ({
     fontSize: fontSize * scale,
@@ -66,15 +68,12 @@ export function NameImage({ name, scale }: NameImageProps): ReactElement {
             className="flex-1 justify-center"
             style={{ width: CONTENT_WIDTH * scale, gap: 44 * scale }}
           >
-            <View>
-              <View className="flex-row justify-center">
+            <View style={{ gap: 24 * scale }}>
+              <View className="flex-row justify-center" style={{ gap: CELL_GAP * scale }}>
                 {characters.map((character, index) => (
-                  <CharacterCell
-                    key={index}
-                    character={character}
-                    size={cellSize * scale}
-                    face="serifBold"
-                  />
+                  <PracticeGrid key={index} size={cellSize * scale}>
+                    <CharacterCell character={character} size={cellSize * scale} face="serifBold" />
+                  </PracticeGrid>
                 ))}
               </View>
               {reading !== null && (
@@ -97,6 +96,7 @@ export function NameImage({ name, scale }: NameImageProps): ReactElement {
             </View>
             {citation && (
               <View
+                className="items-center"
                 style={{
                   borderTopWidth: 3 * scale,
                   borderColor: COLORS.goldOutline,

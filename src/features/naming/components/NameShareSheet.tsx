@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/design-system/components/Button';
-import { Sheet } from '@/design-system/components/Sheet';
+import { Sheet, type SheetVisibilityProps } from '@/design-system/components/Sheet';
 import { ImageExportHost } from '@/design-system/image-export/ImageExportHost';
 import { useImageExport } from '@/design-system/image-export/useImageExport';
 import { useShowToast } from '@/design-system/toast/ToastContext';
@@ -17,13 +17,11 @@ import type { FullName } from '../domain/types';
 /** The largest fractions of the window that the preview occupies. */
 const PREVIEW_RATIOS = { width: 0.8, height: 0.45 };
 
-interface NameShareSheetProps {
-  /** `null` closes the sheet. */
-  name: FullName | null;
-  onClose: () => void;
+interface NameShareSheetProps extends SheetVisibilityProps {
+  name: FullName;
 }
 
-export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNode {
+export function NameShareSheet({ name, isOpen, onClose }: NameShareSheetProps): ReactElement {
   const { t, i18n } = useTranslation('naming');
   const preferences = useReadingPreferences();
   const { width, height } = useWindowDimensions();
@@ -31,12 +29,7 @@ export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNod
   const showToast = useShowToast();
   const { captureRequest, shareImage } = useImageExport();
 
-  // The sheet keeps its content during the closing animation.
-  const [displayedName, setDisplayedName] = useState(name);
-  if (name !== null && name !== displayedName) setDisplayedName(name);
-  if (displayedName === null) return null;
-
-  const text = formatShareText(i18n, displayedName, preferences);
+  const text = formatShareText(i18n, name, preferences);
   const previewScale = Math.min(
     (width * PREVIEW_RATIOS.width) / NAME_IMAGE_SIZE.width,
     (height * PREVIEW_RATIOS.height) / NAME_IMAGE_SIZE.height,
@@ -47,11 +40,13 @@ export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNod
     void shareImage({
       pixelSize: NAME_IMAGE_SIZE,
       fileName: 'xingyuan-name.png',
-      renderImage: (scale) => <NameImage name={displayedName} scale={scale} />,
+      renderImage: (scale) => <NameImage name={name} scale={scale} />,
     });
   };
 
   const shareAsText = (): void => {
+    // The button stays on screen while the sheet closes, so a double tap calls this twice.
+    if (!isOpen) return;
     onClose();
     shareText(text).catch(() => showToast({ message: t('share.textFailed') }));
   };
@@ -59,12 +54,12 @@ export function NameShareSheet({ name, onClose }: NameShareSheetProps): ReactNod
   return (
     <>
       <Sheet
-        title={t('share.title', { name: formatFullName(displayedName, preferences.script) })}
-        isOpen={name !== null}
+        title={t('share.title', { name: formatFullName(name, preferences.script) })}
+        isOpen={isOpen}
         onClose={onClose}
       >
         <View accessible role="img" aria-label={text} className="self-center border border-outline">
-          <NameImage name={displayedName} scale={previewScale} />
+          <NameImage name={name} scale={previewScale} />
         </View>
         <Button icon="image-outline" label={t('share.image')} onPress={shareAsImage} />
         <Button

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getSurname } from '@/catalog/surnames';
 import { VirtualList } from '@/design-system/components/VirtualList';
+import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useUserData } from '@/user-data/hooks';
 import { getRecordKey, type Records } from '@/user-data/records';
@@ -16,20 +17,21 @@ import type { FullName, NameList } from '../domain/types';
 /** The shortlisted names of all surnames, newest first. */
 export function ShortlistCards({ list }: { list: NameList }): ReactElement {
   const { isWide } = useWindowLayout();
-  const [sharedName, setSharedName] = useState<FullName | null>(null);
+  const { selection: sharedName, isOpen, openSheet, closeSheet } = useSheetSelection<FullName>();
   const shortlist = useUserData((data) => data.shortlist);
-  const records = useMemo(
-    () => [...shortlist.values()].sort((first, second) => second.addedAt - first.addedAt),
-    [shortlist],
-  );
+  const records = [...shortlist.values()].sort((first, second) => second.addedAt - first.addedAt);
 
-  function renderCard(record: Records['shortlist']): ReactElement {
+  function renderRecord({ item: record }: { item: Records['shortlist'] }): ReactElement {
     const surname = getSurname(record.surnameId);
     const givenName = list.names.get(record.givenName);
-    return givenName ? (
-      <SuggestionCard name={{ surname, givenName }} onShare={setSharedName} />
-    ) : (
-      <UnlistedNameCard surname={surname} givenName={record.givenName} />
+    return (
+      <View className={clsx('pb-3', isWide && 'px-1.5')}>
+        {givenName ? (
+          <SuggestionCard name={{ surname, givenName }} onShare={openSheet} />
+        ) : (
+          <UnlistedNameCard list={list} surname={surname} givenName={record.givenName} />
+        )}
+      </View>
     );
   }
 
@@ -37,14 +39,13 @@ export function ShortlistCards({ list }: { list: NameList }): ReactElement {
     <>
       <VirtualList
         isWide={isWide}
+        masonry
         numColumns={isWide ? 2 : 1}
         data={records}
         keyExtractor={(record) => getRecordKey('shortlist', record)}
-        renderItem={({ item }) => (
-          <View className={clsx('grow pb-3', isWide && 'px-1.5')}>{renderCard(item)}</View>
-        )}
+        renderItem={renderRecord}
       />
-      <NameShareSheet name={sharedName} onClose={() => setSharedName(null)} />
+      {sharedName && <NameShareSheet name={sharedName} isOpen={isOpen} onClose={closeSheet} />}
     </>
   );
 }

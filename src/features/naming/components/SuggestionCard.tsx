@@ -28,7 +28,7 @@ export function SuggestionCard({ name, onShare }: SuggestionCardProps): ReactEle
   const reading = formatReading(name, preferences);
 
   return (
-    <Card className="grow gap-3 p-4">
+    <Card className="gap-3 p-4">
       <View>
         <View className="-mr-2 flex-row items-center">
           <AppText role="heading" variant="display" accessibilityLanguage="zh" className="flex-1">
@@ -50,9 +50,9 @@ export function SuggestionCard({ name, onShare }: SuggestionCardProps): ReactEle
         )}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {characters.map((character) => (
+        {characters.map((character, index) => (
           <Tag
-            key={character.hans}
+            key={index}
             label={`${getChineseText(character, preferences.script)} · ${t(`vocabulary:element.${character.element}`)}`}
             color={character.element}
             outlineColor={character.element}

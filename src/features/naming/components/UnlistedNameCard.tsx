@@ -9,20 +9,35 @@ import { Card } from '@/design-system/components/Card';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 
 import { ShortlistButton } from './ShortlistButton';
+import { formatUnlistedName } from '../domain/nameText';
+import type { NameList } from '../domain/types';
 
 interface UnlistedNameCardProps {
+  list: NameList;
   surname: Surname;
+  /** In simplified characters. */
   givenName: string;
 }
 
 /** A shortlisted name that the list lacks, such as one imported from another app version. */
-export function UnlistedNameCard({ surname, givenName }: UnlistedNameCardProps): ReactElement {
+export function UnlistedNameCard({
+  list,
+  surname,
+  givenName,
+}: UnlistedNameCardProps): ReactElement {
   const { t } = useTranslation('naming');
-  const fullName = getCharacters(surname, useTheme().script) + givenName;
+  const { script } = useTheme();
+  const fullName = getCharacters(surname, script) + formatUnlistedName(list, givenName, script);
   return (
-    <Card className="grow gap-1 p-4">
+    <Card className="gap-1 p-4">
       <View className="-mr-2 flex-row items-center">
-        <AppText role="heading" variant="display" face="system" className="flex-1">
+        <AppText
+          role="heading"
+          variant="display"
+          face="system"
+          accessibilityLanguage="zh"
+          className="flex-1"
+        >
           {fullName}
         </AppText>
         <ShortlistButton surnameId={surname.id} givenName={givenName} fullName={fullName} />

@@ -3,7 +3,13 @@ import { createI18n } from '@/i18n/createI18n';
 import { getSurnameId } from '@dev/getSurnameId';
 import { readNameList } from '@dev/readNameList';
 
-import { formatFullName, formatReading, formatShareText } from './nameText';
+import {
+  formatAttribution,
+  formatFullName,
+  formatReading,
+  formatShareText,
+  formatUnlistedName,
+} from './nameText';
 
 const list = readNameList();
 const i18n = createI18n('en');
@@ -36,6 +42,23 @@ test.each([
   expect(formatFullName(getFullName(surname, givenName), 'traditional')).toBe(expected);
 });
 
+test.each([
+  ['宝龙', '寶龍'],
+  ['岳里', '岳里'],
+  ['郁郁', '郁郁'],
+  ['𠮷祥', '𠮷祥'],
+])('the traditional form of the unlisted name %s is %s', (givenName, expected) => {
+  expect(formatUnlistedName(list, givenName, 'traditional')).toBe(expected);
+});
+
+test('an English attribution translates the title of the poem', () => {
+  const { citation } = list.names.get('轻舟');
+
+  expect(formatAttribution(i18n, citation, { primaryLanguage: 'en', script: 'simplified' })).toBe(
+    'Li Bai (Tang), “Leaving Baidi at Dawn”',
+  );
+});
+
 test('bilingual share text has the meaning and the line in both languages', () => {
   const preferences = {
     mode: 'bilingual',
@@ -50,7 +73,7 @@ test('bilingual share text has the meaning and the line in both languages', () =
     'Eager to match the best',
     '见贤思齐焉',
     'When you meet a worthy person, think how to equal them.',
-    'Analects, 里仁',
+    'Analects, Book 4',
   ]);
 });
 

@@ -10,7 +10,7 @@ import {
   type ReadingPreferences,
 } from '@/user-data/readingPreferences';
 
-import type { Citation, FullName } from './types';
+import type { Citation, FullName, NameList } from './types';
 
 export function formatGivenName({ givenName }: FullName, script: Script): string {
   return givenName.characters.map((character) => getChineseText(character, script)).join('');
@@ -18,6 +18,15 @@ export function formatGivenName({ givenName }: FullName, script: Script): string
 
 export function formatFullName(name: FullName, script: Script): string {
   return getCharacters(name.surname, script) + formatGivenName(name, script);
+}
+
+/** Converts a given name that is not in `list.names` from simplified characters to `script`. */
+export function formatUnlistedName(list: NameList, hanzi: string, script: Script): string {
+  if (script === 'simplified') return hanzi;
+  const codePoints = [...hanzi].map((character) => character.codePointAt(0)!);
+  return String.fromCodePoint(
+    ...codePoints.map((codePoint) => list.traditionalCodePoints[codePoint] ?? codePoint),
+  );
 }
 
 /** Returns the reading of the full name (Zēng Lè), or `null` when readings are hidden. */
@@ -43,7 +52,7 @@ export function formatAttribution(
   const values = {
     lng,
     source: getLocalizedText(source, primaryLanguage, script),
-    title: getChineseText(title, script),
+    title: getLocalizedText(title, primaryLanguage, script),
   };
   return era === undefined
     ? i18n.t('naming:bookAttribution', values)

@@ -16,10 +16,5 @@ export function parseNameList(data: NameListData): NameList {
       citation: citationIndex === null ? null : data.citations[citationIndex]!,
     });
   }
-  return {
-    names,
-    syllables: data.syllables,
-    excludedPrefixes: data.excludedPrefixes,
-    excludedFullNames: data.excludedFullNames,
-  };
+  return { ...data, names };
 }

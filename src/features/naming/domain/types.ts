@@ -25,7 +25,8 @@ export interface Citation {
   /** A book, or a poet when `era` is present. */
   source: LocalizedText;
   era?: Era;
-  title: ChineseText;
+  /** The English form includes its quotation marks. */
+  title: LocalizedText;
 }
 
 /** A tuple, so that the asset does not repeat property names. */
@@ -45,6 +46,10 @@ export interface NameListData {
   syllables: Record<string, SyllableSound>;
   excludedPrefixes: string[];
   excludedFullNames: string[];
+  /** Full names that are excluded by their simplified characters, not by their sound. */
+  excludedHanzi: string[];
+  /** Simplified to traditional. As numbers, these characters stay out of the font subsets. */
+  traditionalCodePoints: Record<number, number>;
 }
 
 export interface GivenName {
@@ -60,10 +65,7 @@ export interface GivenName {
   citation: Citation | null;
 }
 
-export interface NameList extends Pick<
-  NameListData,
-  'syllables' | 'excludedPrefixes' | 'excludedFullNames'
-> {
+export interface NameList extends Omit<NameListData, 'names'> {
   /** Keyed by `hanzi`. */
   names: ReadonlyMap<string, GivenName>;
 }

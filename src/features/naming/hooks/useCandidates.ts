@@ -13,17 +13,23 @@ interface Candidates {
   showNextPage: () => void;
 }
 
-/** Starts again from one page whenever `surname` or `criteria` changes. */
+/**
+ * Returns to one page whenever `surname` or `criteria` changes. There are no candidates while
+ * `criteria` is `null`.
+ */
 export function useCandidates(
   list: NameList,
   surname: Surname,
-  criteria: NameCriteria,
+  criteria: NameCriteria | null,
 ): Candidates {
-  const rankedNames = useMemo(() => rankNames(list, surname, criteria), [list, surname, criteria]);
+  const rankedNames = useMemo(
+    () => (criteria ? rankNames(list, surname, criteria) : []),
+    [list, surname, criteria],
+  );
   const [paging, setPaging] = useState({ rankedNames, pageCount: 1 });
   const pageCount = paging.rankedNames === rankedNames ? paging.pageCount : 1;
   return {
-    candidates: useMemo(() => selectCandidates(rankedNames, pageCount), [rankedNames, pageCount]),
+    candidates: selectCandidates(rankedNames, pageCount),
     matchCount: rankedNames.length,
     showNextPage: () => setPaging({ rankedNames, pageCount: pageCount + 1 }),
   };
