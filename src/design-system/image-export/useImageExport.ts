@@ -46,15 +46,13 @@ export function useImageExport(): ImageExport {
   /** Resolves to `null` after it has reported a failure. */
   async function captureImage(image: ExportableImage): Promise<CapturedImage | null> {
     const { pixelSize, fileName } = image;
-    try {
-      const view = await new Promise<View>((onMount) => setCaptureRequest({ image, onMount }));
-      return await services.captureImage(view, { pixelSize, fileName });
-    } catch {
-      showToast({ message: t('export.captureFailed') });
-      return null;
-    } finally {
-      setCaptureRequest(null);
-    }
+    const view = await new Promise<View>((onMount) => setCaptureRequest({ image, onMount }));
+    const capturedImage = await services
+      .captureImage(view, { pixelSize, fileName })
+      .catch(() => null);
+    setCaptureRequest(null);
+    if (!capturedImage) showToast({ message: t('export.captureFailed') });
+    return capturedImage;
   }
 
   async function runAction(
@@ -63,13 +61,8 @@ export function useImageExport(): ImageExport {
   ): Promise<void> {
     if (pendingAction !== null) return;
     setPendingAction(action);
-    try {
-      await performExport();
-    } catch {
-      showToast({ message: t(`export.${action}Failed`) });
-    } finally {
-      setPendingAction(null);
-    }
+    await performExport().catch(() => showToast({ message: t(`export.${action}Failed`) }));
+    setPendingAction(null);
   }
 
   async function saveImage(image: ExportableImage): Promise<void> {

@@ -38,6 +38,16 @@ test('the preview follows the selected style and ratio', async () => {
   expect(within(getPreview()).getByText('No. 10 in the Hundred Surnames')).toBeVisible();
 });
 
+test('the selected style is checked', async () => {
+  const { user } = await openShareCard();
+
+  await user.press(screen.getByRole('radio', { name: 'Poster' }));
+
+  expect(
+    within(screen.getByLabelText('Style')).getByRole('radio', { checked: true }),
+  ).toHaveAccessibleName('Poster');
+});
+
 describe('family spelling', () => {
   test('a known spelling appears on the card beside the reading', async () => {
     const { user } = await openShareCard();

@@ -32,7 +32,7 @@ const LAYOUTS: Record<CardRatio, CardLayout & { plaque: Bounds; leftScroll: Boun
     plaque: createBounds(340, 80, 400, 140),
     leftScroll: createBounds(60, 200, 164, 970),
     figure: createSquare(540, 570, 560),
-    caption: createBounds(260, 865, 560, 420),
+    caption: createBounds(275, 865, 530, 420),
   },
   '9:16': {
     plaque: createBounds(300, 190, 480, 168),

@@ -1,4 +1,4 @@
-import { memo, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BookCard } from './BookCard';
@@ -31,12 +31,7 @@ export interface ShareCardProps extends Omit<CardProps, 'captionProps'> {
 }
 
 /** One card. The thumbnail, the preview and the exported image differ only in `scale`. */
-export const ShareCard = memo(function ShareCard({
-  cardStyle,
-  content,
-  ratio,
-  scale,
-}: ShareCardProps): ReactElement {
+export function ShareCard({ cardStyle, content, ratio, scale }: ShareCardProps): ReactElement {
   const CardComponent = CARD_COMPONENTS[cardStyle];
   const palette = PALETTES[cardStyle];
   const { width, height } = CARD_SIZES[ratio];
@@ -56,4 +51,4 @@ export const ShareCard = memo(function ShareCard({
       />
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,10 +34,7 @@ export function CardEditor({ surname, detail, glyphs }: CardEditorProps): ReactE
   const savedSpelling = useFamilySpelling(surname.id);
   const [familySpelling, setFamilySpelling] = useState(savedSpelling ?? '');
 
-  const content = useMemo(
-    () => createCardContent({ i18n, surname, detail, glyphs, preferences, familySpelling }),
-    [i18n, surname, detail, glyphs, preferences, familySpelling],
-  );
+  const content = createCardContent({ i18n, surname, detail, glyphs, preferences, familySpelling });
   const cardProps = { cardStyle, content, ratio };
   const image: ExportableImage = {
     pixelSize: CARD_SIZES[ratio],

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,12 +8,10 @@ import { CARD_SIZES } from '../domain/cardFormats';
 const MIN_HEIGHT = 220;
 
 /** Shows the card at the largest size that fits the remaining space. */
-export function CardPreview({
-  cardStyle,
-  content,
-  ratio,
-}: Omit<ShareCardProps, 'scale'>): ReactElement {
+export function CardPreview(props: Omit<ShareCardProps, 'scale'>): ReactElement {
   const { t } = useTranslation('shareCard');
+  // The card renders after the frame that shows the selected option.
+  const { cardStyle, content, ratio } = useDeferredValue(props);
   const [availableSize, setAvailableSize] = useState({ width: MIN_HEIGHT, height: MIN_HEIGHT });
   const { width, height } = CARD_SIZES[ratio];
   const scale = Math.min(availableSize.width / width, availableSize.height / height);

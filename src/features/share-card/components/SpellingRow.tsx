@@ -67,7 +67,7 @@ export function SpellingRow({ knownSpellings, value, onChange }: SpellingRowProp
         />
         <SheetTextField
           label={t('spelling.field')}
-          placeholder={knownSpellings[0]!}
+          placeholder={t('spelling.placeholder', { spelling: knownSpellings[0]! })}
           initialText={draft}
           errorMessage={hasLengthError ? t('spelling.tooLong', { max: MAX_SPELLING_LENGTH }) : null}
           counter={<CharacterCounter count={countCharacters(draft)} max={MAX_SPELLING_LENGTH} />}

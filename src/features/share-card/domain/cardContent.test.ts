@@ -36,9 +36,9 @@ function listTexts(lines) {
 }
 
 test.each([
-  ['bilingual', ['以国为氏', 'A surname from a state']],
+  ['bilingual', ['以国为氏', 'Named after an ancient state']],
   ['zh', ['以国为氏']],
-  ['en', ['A surname from a state']],
+  ['en', ['Named after an ancient state']],
 ])('the %s reading mode selects the languages', (mode, expectedTexts) => {
   expect(listTexts(createContent({ preferences: { mode } }).origin)).toEqual(expectedTexts);
 });
@@ -47,7 +47,7 @@ test('the traditional script applies to names, messages and the stroke count', (
   expect(createContent({ preferences: { script: 'traditional', mode: 'zh' } })).toMatchObject({
     plaque: '潁川堂',
     bookTitle: '陳氏源流',
-    strokeCount: [{ text: '共10畫' }],
+    strokeCount: [{ text: '共 10 畫' }],
   });
 });
 
@@ -76,6 +76,16 @@ test('a typed spelling is not converted to the script', () => {
   expect(title.text).toBe('陈家');
 });
 
+test('regional spellings that would wrap are omitted', () => {
+  const spellings = ['Au Yeung', 'Ou-yang', 'Âu Dương', 'Au Yong', 'Au Yeong'].map((text) => ({
+    text,
+  }));
+
+  expect(listTexts(createContent({ detail: { spellings } }).spellings)).toEqual([
+    'Au Yeung · Ou-yang · Âu Dương · Au Yong',
+  ]);
+});
+
 test('a sparse entry gets no invented facts', () => {
   const content = createContent({
     surname: { ...CHEN, classicIndex: null, popRank: null },
@@ -91,8 +101,13 @@ test('a sparse entry gets no invented facts', () => {
   });
 });
 
-test('the population rank includes its year', () => {
-  expect(createContent({}).populationRank[1].text).toBe('China’s 5th surname by population (2013)');
+test.each([
+  ['王', 'China’s most common surname (2013)'],
+  ['陈', 'China’s 5th most common surname (2013)'],
+])('the population rank of %s is "%s"', (hanzi, expectedText) => {
+  const { populationRank } = createContent({ surname: getSurname(getSurnameId(hanzi)) });
+
+  expect(populationRank[1].text).toBe(expectedText);
 });
 
 test.each([

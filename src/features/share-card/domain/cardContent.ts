@@ -11,10 +11,12 @@ import {
 
 import { listKnownSpellings } from './familySpelling';
 
-const MAX_SPELLING_COUNT = 5;
+/** The number of characters that fit one row of a caption. */
+const MAX_SPELLINGS_LENGTH = 40;
+const SPELLING_SEPARATOR = ' · ';
 const MAX_COUPLET_TRANSLATION_LENGTH = 150;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
-const NAMESPACES = ['shareCard', 'catalog', 'vocabulary'] as const;
+const NAMESPACES = ['shareCard', 'catalog'] as const;
 
 export interface CardGlyph {
   character: string;
@@ -118,19 +120,14 @@ function createCouplet(source: CardSource): CardContent['couplet'] {
   };
 }
 
-function formatOrigin(t: TFunction<typeof NAMESPACES>, { originTag }: Surname): string {
-  if (originTag === 'uncertain') return t('card.chineseSurname');
-  const label = t(`vocabulary:origin.${originTag}`);
-  return t('card.origin', { origin: label.charAt(0).toLowerCase() + label.slice(1) });
-}
-
 function formatSpellings({ detail, familySpelling }: CardSource): CardLine[] | null {
-  const text = detail.spellings
+  const spellings = detail.spellings
     .map((spelling) => spelling.text)
-    .filter((spelling) => spelling !== familySpelling)
-    .slice(0, MAX_SPELLING_COUNT)
-    .join(' · ');
-  return text === '' ? null : [{ language: 'en', text }];
+    .filter((spelling) => spelling !== familySpelling);
+  while (spellings.join(SPELLING_SEPARATOR).length > MAX_SPELLINGS_LENGTH) spellings.pop();
+  return spellings.length === 0
+    ? null
+    : [{ language: 'en', text: spellings.join(SPELLING_SEPARATOR) }];
 }
 
 export function createCardContent(source: CardSource): CardContent {
@@ -151,7 +148,7 @@ export function createCardContent(source: CardSource): CardContent {
     strokeCount: formatLines(source, (t) =>
       t('card.strokeCount', { count: getStrokeCount(surname, script) }),
     ),
-    origin: formatLines(source, (t) => formatOrigin(t, surname)),
+    origin: formatLines(source, (t) => t(`card.origin.${surname.originTag}`)),
     commandery: commandery
       ? formatLines(source, (t, language) =>
           t('card.commandery', { name: getLocalizedText(commandery.name, language, script) }),
@@ -165,6 +162,7 @@ export function createCardContent(source: CardSource): CardContent {
       popRank && rankYear
         ? formatLines(source, (t) =>
             t('card.populationRank', {
+              count: popRank,
               position: t('catalog:position', { count: popRank, ordinal: true }),
               year: rankYear,
             }),

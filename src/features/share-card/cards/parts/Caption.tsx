@@ -4,13 +4,14 @@ import { View, type TextStyle } from 'react-native';
 import { AppText } from '@/design-system/components/AppText';
 
 import type { CardLine, CardTitle } from '../../domain/cardContent';
-import { estimateTextWidth } from '../../domain/estimateTextWidth';
 import type { Bounds } from '../../domain/geometry';
+import { computeBalancedWidth, estimateTextWidth } from '../../domain/textWidth';
 import type { CardPalette } from '../palettes';
 
 const TITLE_LINE_HEIGHT = 1.36;
 const ANNOTATION_SCALE = 0.5;
 const ANNOTATION_GAP = '  ';
+const NOTE_GAP = 12;
 const TEXT_METRICS = {
   fact: {
     zh: { fontSize: 42, lineHeight: 66, letterSpacing: 5 },
@@ -59,11 +60,16 @@ export function Caption({
 
   function renderLine({ language, text }: CardLine, kind: keyof typeof TEXT_METRICS): ReactElement {
     const { fontSize, lineHeight, letterSpacing } = TEXT_METRICS[kind][language];
+    const width =
+      kind === 'note' && language === 'zh'
+        ? computeBalancedWidth(text, fontSize + letterSpacing, bounds.width)
+        : bounds.width;
     return (
       <AppText
         key={text}
         face="serif"
         style={{
+          width: width * scale,
           color: palette.text,
           fontSize: fontSize * scale,
           lineHeight: lineHeight * scale,
@@ -104,12 +110,20 @@ export function Caption({
           style={{
             width: 72 * scale,
             height: 3 * scale,
-            marginVertical: 34 * scale,
+            marginTop: 34 * scale,
+            marginBottom: 22 * scale,
             backgroundColor: palette.text,
           }}
         />
       )}
-      <View style={{ gap: 12 * scale }}>{notes.map((line) => renderLine(line, 'note'))}</View>
+      {notes.length > 0 && (
+        <View
+          className="items-center"
+          style={{ marginTop: NOTE_GAP * scale, gap: NOTE_GAP * scale }}
+        >
+          {notes.map((line) => renderLine(line, 'note'))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { CARD_SIZES, type CardRatio } from '../../domain/cardFormats';
@@ -24,11 +24,7 @@ function hashToFraction(seed: number): number {
 }
 
 /** Irregular flecks over the whole card. */
-export const Speckles = memo(function Speckles({
-  ratio,
-  texture,
-  color,
-}: SpecklesProps): ReactElement {
+export function Speckles({ ratio, texture, color }: SpecklesProps): ReactElement {
   const { countPerMegapixel, maxSize, opacity } = TEXTURES[texture];
   const { width, height } = CARD_SIZES[ratio];
   const speckleCount = Math.round((countPerMegapixel * width * height) / PIXELS_PER_MEGAPIXEL);
@@ -40,4 +36,4 @@ export const Speckles = memo(function Speckles({
     return `M${x} ${y}l${offsets.map((offset) => 2 * offset - maxSize - 1).join(' ')}z`;
   });
   return <Path d={paths.join('')} fill={color} fillOpacity={opacity} />;
-});
+}

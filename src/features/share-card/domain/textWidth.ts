@@ -11,3 +11,16 @@ export function estimateTextWidth(text: string): number {
     0,
   );
 }
+
+/**
+ * Returns the width at which Chinese `text` wraps into rows of about equal length. It includes one
+ * spare character, because a row cannot start with punctuation.
+ */
+export function computeBalancedWidth(
+  text: string,
+  characterWidth: number,
+  maxWidth: number,
+): number {
+  const rowCount = Math.ceil(text.length / (Math.floor(maxWidth / characterWidth) - 1));
+  return (Math.ceil(text.length / rowCount) + 1) * characterWidth;
+}
