@@ -3,11 +3,10 @@ import { dirname, join } from 'node:path';
 
 import { z } from 'zod';
 
+import { convertToCanvasPoints } from '@/catalog/glyphGeometry';
 import type { Point } from '@/design-system/drawing/geometry';
 
 const DATA_DIRECTORY = dirname(require.resolve('hanzi-writer-data/package.json'));
-/** hanzi-writer-data has y pointing up, with the top of the em square at this value. */
-const EM_SQUARE_TOP = 900;
 
 /** The level 1 (frequently used) ranges of GB 2312 and Big5, as two-byte codes. */
 const COMMON_CHARACTER_RANGES = [
@@ -30,7 +29,7 @@ export function listCharacters(): string[] {
 export function readMedians(character: string): Point[][] {
   const json = readFileSync(join(DATA_DIRECTORY, `${character}.json`), 'utf8');
   const { medians } = characterFileSchema.parse(JSON.parse(json));
-  return medians.map((median) => median.map(([x, y]) => [x, EM_SQUARE_TOP - y]));
+  return medians.map(convertToCanvasPoints);
 }
 
 export function listCommonCharacters(): Set<string> {

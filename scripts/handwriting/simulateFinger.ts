@@ -1,4 +1,9 @@
-import { measureLength, resamplePolyline, type Point } from '@/design-system/drawing/geometry';
+import {
+  convertToPolyline,
+  measureLength,
+  resamplePolyline,
+  type Point,
+} from '@/design-system/drawing/geometry';
 
 import { sampleGaussian, type Random } from './random';
 
@@ -20,7 +25,7 @@ export function simulateFinger(strokes: readonly (readonly Point[])[], random: R
     Math.max(measureRange(points.map(([x]) => x)), measureRange(points.map(([, y]) => y))) || 1;
   return strokes.map((stroke) => {
     if (stroke.length < 2) return [...stroke];
-    const polyline = stroke.map(([x, y]) => ({ x, y }));
+    const polyline = convertToPolyline(stroke);
     const pointCount = 2 + Math.floor(measureLength(polyline) / (POINT_SPACING * size));
     let driftX = 0;
     let driftY = 0;

@@ -1,10 +1,11 @@
-import type { Point } from '@/design-system/drawing/geometry';
+import { CANVAS_EXTENT, CANVAS_VIEW_BOX, type Point } from '@/design-system/drawing/geometry';
 
-export const GLYPH_SIZE = 1024;
+/** A glyph fills the drawing canvas, so that the tracer compares strokes without scaling them. */
+export const GLYPH_SIZE = CANVAS_EXTENT;
 /** The y of a glyph's top edge. Glyph coordinates have y up. */
 const GLYPH_TOP = 900;
 
-export const GLYPH_VIEW_BOX = `0 0 ${GLYPH_SIZE} ${GLYPH_SIZE}`;
+export const GLYPH_VIEW_BOX = CANVAS_VIEW_BOX;
 /** Maps glyph coordinates to those of `GLYPH_VIEW_BOX`. */
 export const GLYPH_TRANSFORM = `translate(0 ${GLYPH_TOP}) scale(1 -1)`;
 

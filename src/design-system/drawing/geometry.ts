@@ -1,3 +1,7 @@
+/** Canvas coordinates run from 0 to this value, y down, at any size on screen. */
+export const CANVAS_EXTENT = 1024;
+export const CANVAS_VIEW_BOX = `0 0 ${CANVAS_EXTENT} ${CANVAS_EXTENT}`;
+
 /** A touch position at any scale and offset, with y pointing down. */
 export type Point = readonly [x: number, y: number];
 
@@ -10,10 +14,18 @@ export interface Vector {
 /** A non-empty list of vertices. */
 export type Polyline = readonly Vector[];
 
-export function measureDistance(start: Vector, end: Vector): number {
+export function convertToPolyline(points: readonly Point[]): Polyline {
+  return points.map((point) => ({ x: point[0], y: point[1] }));
+}
+
+export function measureSquaredDistance(start: Vector, end: Vector): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  return deltaX * deltaX + deltaY * deltaY;
+}
+
+export function measureDistance(start: Vector, end: Vector): number {
+  return Math.sqrt(measureSquaredDistance(start, end));
 }
 
 export function measureLength(polyline: Polyline): number {

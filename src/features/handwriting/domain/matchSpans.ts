@@ -1,4 +1,4 @@
-import { measureDistance } from '@/design-system/drawing/geometry';
+import { measureSquaredDistance } from '@/design-system/drawing/geometry';
 
 import type { Segment, Segmentation, Span } from './segmentation';
 import type { FindNearbySpans } from './spanLookup';
@@ -54,11 +54,10 @@ function createPair(inputSpan: Span, templateSpan: Span): SpanPair | null {
   const cosine = correlation / (input.norm * template.norm || 1);
   if (cosine < MIN_SHAPE_COSINE) return null;
 
-  const distance = measureDistance(input.centroid, template.centroid);
   const squaredError = input.norm * input.norm + template.norm * template.norm - 2 * correlation;
   const weight = (inputSpan.weight + templateSpan.weight) / 2;
   const unitCost =
-    POSITION_COST * distance * distance +
+    POSITION_COST * measureSquaredDistance(input.centroid, template.centroid) +
     SHAPE_COST * Math.sqrt(Math.max(0, squaredError)) +
     DIRECTION_COST * (1 - cosine);
   const cost =

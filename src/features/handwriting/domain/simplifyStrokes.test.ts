@@ -21,7 +21,7 @@ describe('simplifyStrokes', () => {
     ]);
   });
 
-  it('reduces a shaky corner to three vertices', () => {
+  it('reduces a noisy corner to three vertices', () => {
     const [stroke] = simplifyStrokes(simulateFinger([CORNER], createRandom(1)));
     expect(stroke).toHaveLength(3);
   });

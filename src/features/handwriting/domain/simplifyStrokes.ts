@@ -1,4 +1,5 @@
 import {
+  convertToPolyline,
   measureDistance,
   measureLength,
   simplifyPolyline,
@@ -23,11 +24,10 @@ function subsampleStrokes(strokes: readonly (readonly Point[])[]): Polyline[] {
   const stride = Math.ceil(pointCount / MAX_POINT_COUNT);
   return strokes
     .map((stroke) =>
-      stroke
-        .filter((_, index) => index % stride === 0 || index === stroke.length - 1)
-        .map((point) => ({ x: point[0], y: point[1] }))
-        .filter(({ x, y }) => Number.isFinite(x) && Number.isFinite(y)),
+      stroke.filter((_, index) => index % stride === 0 || index === stroke.length - 1),
     )
+    .map(convertToPolyline)
+    .map((stroke) => stroke.filter(({ x, y }) => Number.isFinite(x) && Number.isFinite(y)))
     .filter((stroke) => stroke.length > 0);
 }
 

@@ -1,15 +1,15 @@
-import { measureDistance, type Vector } from '@/design-system/drawing/geometry';
+import { measureSquaredDistance, type Vector } from '@/design-system/drawing/geometry';
 
 import type { Span } from './segmentation';
 
 const CELL_SIZE = 0.1;
 /** Exceeds the number of columns that a normalised drawing can cover, so cell keys are unique. */
 const ROW_STRIDE = 1000;
-const SEARCH_RADIUS = 0.23;
+const SQUARED_SEARCH_RADIUS = 0.23 ** 2;
 
 export type FindNearbySpans = (point: Vector) => readonly Span[];
 
-/** Creates a memoised lookup of the spans within `SEARCH_RADIUS` of a point's grid cell. */
+/** Creates a memoised lookup of the spans near a point's grid cell. */
 export function createSpanLookup(spans: readonly Span[]): FindNearbySpans {
   const spansByCell = new Map<number, Span[]>();
   return ({ x, y }) => {
@@ -20,7 +20,7 @@ export function createSpanLookup(spans: readonly Span[]): FindNearbySpans {
     if (!nearbySpans) {
       const center = { x: column * CELL_SIZE, y: row * CELL_SIZE };
       nearbySpans = spans.filter(
-        ({ shape }) => measureDistance(shape.centroid, center) < SEARCH_RADIUS,
+        ({ shape }) => measureSquaredDistance(shape.centroid, center) < SQUARED_SEARCH_RADIUS,
       );
       spansByCell.set(cellKey, nearbySpans);
     }

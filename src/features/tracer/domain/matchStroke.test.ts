@@ -10,7 +10,7 @@ function matchCharacterStroke(stroke, character, expectedIndex) {
 describe('over all surname glyphs with finger noise', () => {
   const acceptedPercent = measureTracerAcceptance(1);
 
-  test('at least 98% of right strokes are accepted', () => {
+  test('at least 98% of correct strokes are accepted', () => {
     expect(acceptedPercent.right).toBeGreaterThanOrEqual(98);
   });
 
@@ -46,16 +46,9 @@ test('a tap on a long stroke is not accepted', () => {
 });
 
 test('stroke 5 of 盖 is the vertical', () => {
-  expect(
-    matchCharacterStroke(
-      [
-        [480, 290],
-        [485, 500],
-      ],
-      '盖',
-      4,
-    ),
-  ).toBe('correct');
+  const verticalStroke = [290, 500].map((y) => [480, y]);
+
+  expect(matchCharacterStroke(verticalStroke, '盖', 4)).toBe('correct');
 });
 
 test('in 翰, the two strokes of 人 start above each stroke of 羽', () => {

@@ -1,5 +1,6 @@
 import {
   computeCentroid,
+  convertToPolyline,
   measureDistance,
   measureLength,
   resamplePolyline,
@@ -35,7 +36,7 @@ interface StrokeFit {
 
 export function createStrokeShape(stroke: readonly Point[]): StrokeShape {
   // Repeating the last point gives a tap the two vertices that resampling requires.
-  const polyline = [...stroke, stroke.at(-1)!].map(([x, y]) => ({ x, y }));
+  const polyline = convertToPolyline([...stroke, stroke.at(-1)!]);
   const points = resamplePolyline(polyline, SAMPLE_COUNT);
   const centroid = computeCentroid(points);
   return {
