@@ -1,18 +1,15 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path, Svg } from 'react-native-svg';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { createInkPath } from './createInkPath';
-import type { Point } from './geometry';
+import { CANVAS_VIEW_BOX, type Point } from './geometry';
+import { useInkGesture } from './useInkGesture';
 import { PracticeGrid } from '../components/PracticeGrid';
 import { useTheme } from '../theme/ThemeContext';
 
-/** Canvas coordinates run from 0 to this value, y down, at any size on screen. */
-const CANVAS_EXTENT = 1024;
-const VIEW_BOX = `0 0 ${CANVAS_EXTENT} ${CANVAS_EXTENT}`;
 const INK_PROPS = {
   fill: 'none',
   strokeWidth: 28,
@@ -33,7 +30,6 @@ interface DrawingCanvasProps {
   children?: ReactNode;
 }
 
-/** The stroke in progress is drawn on the UI thread, so work in `onStrokeEnd` never delays ink. */
 export function DrawingCanvas({
   label,
   size,
@@ -42,62 +38,27 @@ export function DrawingCanvas({
   children,
 }: DrawingCanvasProps): ReactElement {
   const { colors } = useTheme();
-  const activePoints = useSharedValue<Point[]>([]);
-  const isDrawing = useSharedValue(false);
-  const finishedPath = useMemo(() => strokes?.map(createInkPath).join(''), [strokes]);
-  const activePathProps = useAnimatedProps(() => ({
+  const { gesture, pendingPath } = useInkGesture(size, onStrokeEnd);
+  const finishedPath = strokes?.map(createInkPath).join('');
+  const pendingPathProps = useAnimatedProps(() => ({
     // An empty path would leave the previous native path in place.
-    d: createInkPath(activePoints.get()) || 'M-100 -100',
+    d: pendingPath.get() || 'M-100 -100',
   }));
-
-  function addPoint({ x, y }: { x: number; y: number }): void {
-    'worklet';
-    const scale = CANVAS_EXTENT / size;
-    activePoints.set([...activePoints.get(), [Math.round(x * scale), Math.round(y * scale)]]);
-  }
-
-  function clearFinishedInk(): void {
-    'worklet';
-    if (!isDrawing.get()) activePoints.set([]);
-  }
-
-  function finishStroke(stroke: Point[]): void {
-    onStrokeEnd?.(stroke);
-    requestAnimationFrame(() => scheduleOnUI(clearFinishedInk));
-  }
-
-  const gesture = Gesture.Pan()
-    .withTestId('drawing')
-    .enabled(onStrokeEnd !== undefined)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((event) => {
-      isDrawing.set(true);
-      activePoints.set([]);
-      addPoint(event);
-    })
-    .onStart(addPoint)
-    .onUpdate(addPoint)
-    .onFinalize(() => {
-      if (!isDrawing.get()) return;
-      isDrawing.set(false);
-      scheduleOnRN(finishStroke, activePoints.get());
-    });
 
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={label} collapsable={false}>
         <PracticeGrid size={size}>
-          <Svg width={size} height={size} viewBox={VIEW_BOX}>
+          <Svg width={size} height={size} viewBox={CANVAS_VIEW_BOX}>
             {children}
             {finishedPath ? (
               <Path d={finishedPath} stroke={colors.foreground} {...INK_PROPS} />
             ) : null}
           </Svg>
           {/* A separate Svg, because each change redraws all the elements of its Svg. */}
-          <Svg width={size} height={size} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
+          <Svg width={size} height={size} viewBox={CANVAS_VIEW_BOX} style={StyleSheet.absoluteFill}>
             <AnimatedPath
-              animatedProps={activePathProps}
+              animatedProps={pendingPathProps}
               stroke={colors.foreground}
               {...INK_PROPS}
             />
