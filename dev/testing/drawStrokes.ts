@@ -2,10 +2,12 @@ import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { CANVAS_EXTENT } from '@/design-system/drawing/geometry';
+
 import { advanceTime } from './renderApp';
 
-/** Points per canvas unit: the canvas is 354 pt wide in the 390 × 844 test window. */
-const CANVAS_SCALE = 354 / 1024;
+/** Points per canvas unit: the canvas is 358 pt wide in the 390 × 844 test window. */
+const CANVAS_SCALE = 358 / CANVAS_EXTENT;
 
 export async function drawStrokes(strokes) {
   for (const stroke of strokes) {

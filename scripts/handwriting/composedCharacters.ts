@@ -15,8 +15,11 @@ interface Component {
 }
 
 const CITY_RADICAL: Component = { source: '邬', strokeRange: [-2], x: [66, 95], y: [10, 100] };
+const GOLD_RADICAL: Component = { source: '鐘', strokeRange: [0, 8], x: [0, 38], y: [0, 85] };
+const SILK_RADICAL: Component = { source: '紅', strokeRange: [0, 6], x: [0, 30], y: [4, 85] };
+const PRIVATE_RADICAL: Component = { source: '台', strokeRange: [0, 2], x: [26, 76], y: [0, 28] };
 
-/** The traditional surname characters that hanzi-writer-data lacks. */
+/** The traditional and variant surname characters that hanzi-writer-data lacks. */
 const COMPONENTS_BY_CHARACTER: Record<string, readonly Component[]> = {
   鄔: [{ source: '烏', x: [0, 56], y: [0, 88] }, CITY_RADICAL],
   鄶: [{ source: '會', x: [0, 62], y: [0, 88] }, CITY_RADICAL],
@@ -38,21 +41,39 @@ const COMPONENTS_BY_CHARACTER: Record<string, readonly Component[]> = {
     { source: '颍', strokeRange: [0, 6], x: [0, 48], y: [0, 90] },
     { source: '頁', x: [48, 100], y: [6, 100] },
   ],
-  緱: [
-    { source: '紅', strokeRange: [0, 6], x: [0, 30], y: [4, 85] },
-    { source: '侯', x: [33, 100], y: [0, 95] },
-  ],
+  緱: [SILK_RADICAL, { source: '侯', x: [33, 100], y: [0, 95] }],
   萇: [
     { source: '苌', strokeRange: [0, 3], x: [12, 88], y: [0, 22] },
     { source: '長', x: [0, 100], y: [27, 100] },
   ],
-  鐔: [
-    { source: '鐘', strokeRange: [0, 8], x: [0, 38], y: [0, 85] },
-    { source: '覃', x: [40, 100], y: [4, 100] },
-  ],
+  鐔: [GOLD_RADICAL, { source: '覃', x: [40, 100], y: [4, 100] }],
+  鐸: [GOLD_RADICAL, { source: '澤', strokeRange: [3], x: [42, 100], y: [4, 100] }],
   閆: [
     { source: '門', x: [5, 95], y: [0, 100] },
     { source: '三', x: [25, 75], y: [52, 82] },
+  ],
+  凃: [
+    { source: '冷', strokeRange: [0, 2], x: [0, 20], y: [18, 82] },
+    { source: '涂', strokeRange: [3], x: [22, 100], y: [0, 100] },
+  ],
+  栢: [
+    { source: '柏', strokeRange: [0, 4], x: [0, 42], y: [0, 100] },
+    { source: '陌', strokeRange: [2], x: [44, 100], y: [12, 92] },
+  ],
+  缐: [
+    { source: '线', strokeRange: [0, 3], x: [0, 28], y: [8, 82] },
+    { source: '腺', strokeRange: [4], x: [33, 100], y: [0, 100] },
+  ],
+  綫: [SILK_RADICAL, { source: '淺', strokeRange: [3], x: [36, 100], y: [0, 100] }],
+  贠: [PRIVATE_RADICAL, { source: '员', strokeRange: [3], x: [15, 85], y: [40, 100] }],
+  貟: [PRIVATE_RADICAL, { source: '員', strokeRange: [3], x: [15, 85], y: [36, 100] }],
+  朶: [
+    { source: '孕', strokeRange: [0, 2], x: [15, 80], y: [0, 42] },
+    { source: '朵', strokeRange: [2], x: [0, 100], y: [40, 100] },
+  ],
+  疎: [
+    { source: '疏', strokeRange: [0, 5], x: [0, 40], y: [15, 82] },
+    { source: '束', x: [40, 100], y: [0, 100] },
   ],
 };
 

@@ -1,17 +1,18 @@
 import type { Polyline } from '@/design-system/drawing/geometry';
 import {
   HEADER_BYTE_LENGTH,
-  MAX_PINYIN_LENGTH,
   MODEL_MAGIC,
   MODEL_VERSION,
+  READING_LENGTH,
   TEMPLATE_SCALE,
+  type Reading,
 } from '@/features/handwriting/domain/model';
 
 export const MAX_INT8 = 127;
 
 export interface TrainedCharacter {
   readonly character: string;
-  readonly pinyin: string;
+  readonly reading: Reading;
   readonly isCommon: boolean;
   readonly prototype: Int32Array;
   readonly template: readonly Polyline[];
@@ -24,7 +25,7 @@ export interface Cluster {
 
 export interface TrainedModel {
   readonly inkTable: Float32Array;
-  readonly featureMean: Float32Array;
+  readonly embeddingMean: Float32Array;
   readonly projection: Float32Array;
   readonly clusters: readonly Cluster[];
 }
@@ -40,11 +41,12 @@ function encodeTemplate({ template }: TrainedCharacter): number[] {
   ]);
 }
 
-function encodePinyin({ character, pinyin }: TrainedCharacter): number[] {
-  if (pinyin.length > MAX_PINYIN_LENGTH) {
-    throw new RangeError(`Pinyin "${pinyin}" of ${character} exceeds ${MAX_PINYIN_LENGTH} letters`);
+function encodeReading({ character, reading }: TrainedCharacter): number[] {
+  const text = `${reading.pinyin} ${reading.zhuyin}`;
+  if (text.length > READING_LENGTH) {
+    throw new RangeError(`Reading "${text}" of ${character} exceeds ${READING_LENGTH} code units`);
   }
-  return [...pinyin.padEnd(MAX_PINYIN_LENGTH, '\0')].map((letter) => letter.charCodeAt(0));
+  return [...text.padEnd(READING_LENGTH)].map((letter) => letter.charCodeAt(0));
 }
 
 /** Returns where each of `lists` starts in their concatenation, followed by the total length. */
@@ -61,12 +63,12 @@ export function encodeModel(model: TrainedModel): Uint8Array {
   const templates = characters.map(encodeTemplate);
   const sections = [
     model.inkTable,
-    model.featureMean,
+    model.embeddingMean,
     model.projection,
     computeOffsets(clusters.map((cluster) => cluster.characters)),
     Uint32Array.from(characters, ({ character }) => character.codePointAt(0)!),
     computeOffsets(templates),
-    Uint16Array.from(characters.flatMap(encodePinyin)),
+    Uint16Array.from(characters.flatMap(encodeReading)),
     Uint8Array.from(characters, ({ isCommon }) => Number(isCommon)),
     Uint8Array.from(characters, ({ template }) => template.length),
     Int8Array.from(clusters.flatMap(({ centroid }) => [...centroid]).map(quantizeToInt8)),

@@ -2,16 +2,17 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { pinyin } from 'pinyin-pro';
+import { pinyin as convertToPinyin } from 'pinyin-pro';
 
 import type { Polyline } from '@/design-system/drawing/geometry';
 import {
+  embedFeatures,
   extractFeatures,
   FEATURE_COUNT,
   projectFeatures,
 } from '@/features/handwriting/domain/features';
 import { estimateInkProbabilities } from '@/features/handwriting/domain/ligatures';
-import { EMBEDDING_SIZE } from '@/features/handwriting/domain/model';
+import { EMBEDDING_SIZE, type Reading } from '@/features/handwriting/domain/model';
 import { normalizeStrokes } from '@/features/handwriting/domain/normalizeStrokes';
 
 import { augmentTemplate } from './augmentTemplate';
@@ -28,12 +29,15 @@ import {
 import { encodeModel, MAX_INT8, type TrainedModel } from './encodeModel';
 import { createRandom, type Random } from './random';
 import { trainInkTable } from './trainInkTable';
+import { convertToZhuyin } from '../phonetics/convertToZhuyin';
 
 const SEED = 967;
 const SAMPLES_PER_CHARACTER = 100;
 /** The within-class scatter is pooled over all characters, so a few samples of each suffice. */
 const SCATTER_SAMPLES_PER_CHARACTER = 4;
 const OUTPUT_PATH = join(__dirname, 'recognizer.bin');
+/** The syllables of 哟 and 嗯, which are outside the standard table. */
+const INTERJECTION_ZHUYIN: Record<string, string> = { yō: 'ㄧㄛ', ǹg: 'ㄣˋ' };
 
 interface FeatureStatistics {
   readonly classMeans: Float32Array[];
@@ -90,10 +94,11 @@ function buildProjection(
   return Float32Array.from(weights, (weight) => (weight * MAX_INT8) / maxMagnitude);
 }
 
-function lookUpPinyin(character: string): string {
-  const reading = pinyin(character);
-  // pinyin-pro echoes a character that it has no reading for.
-  return reading === character ? '' : reading;
+function lookUpReading(character: string): Reading {
+  const pinyin = convertToPinyin(character);
+  // pinyin-pro returns its input when it has no reading.
+  if (pinyin === character) return { pinyin: '', zhuyin: '' };
+  return { pinyin, zhuyin: INTERJECTION_ZHUYIN[pinyin] ?? convertToZhuyin(pinyin) };
 }
 
 function trainModel(): TrainedModel {
@@ -116,16 +121,17 @@ function trainModel(): TrainedModel {
   );
   const discriminants = computeDiscriminants(withinScatter, betweenScatter);
   const projection = buildProjection(discriminants.slice(0, EMBEDDING_SIZE), centeredMeans);
+  const embeddingMean = projectFeatures(projection, featureMean);
   const trainedCharacters = characters.map((character, index) => ({
     character,
-    pinyin: lookUpPinyin(character),
+    reading: lookUpReading(character),
     isCommon: commonCharacters.has(character),
-    prototype: projectFeatures(projection, centeredMeans[index]!),
+    prototype: embedFeatures({ projection, embeddingMean }, classMeans[index]!),
     template: templates[index]!,
   }));
   return {
     inkTable,
-    featureMean,
+    embeddingMean,
     projection,
     clusters: clusterCharacters(trainedCharacters, random),
   };

@@ -1,16 +1,20 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ScrollContent } from '../components/ScrollContent';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import { SCREEN_PADDING } from '../tokens/layout';
 
-const MAX_HEIGHT_RATIOS = { portrait: 0.42, landscape: 0.62 };
+/** The largest share of the window's height that the canvas takes. */
+const MAX_HEIGHT_RATIOS = { phone: 0.425, tablet: 0.48, landscape: 0.66 };
 
 interface DrawingLayoutProps {
-  /** The side of the panel on which the canvas is in portrait. */
+  /** Whether the canvas is above or below the panel in portrait. */
   canvasPosition: 'top' | 'bottom';
   renderCanvas: (size: number) => ReactNode;
+  /** A row of buttons that stays visible. */
+  actions: ReactNode;
   /** The content of the scrolling panel. */
   children: ReactNode;
 }
@@ -19,33 +23,37 @@ interface DrawingLayoutProps {
 export function DrawingLayout({
   canvasPosition,
   renderCanvas,
+  actions,
   children,
 }: DrawingLayoutProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, isTablet } = useWindowLayout();
   const isLandscape = width > height;
-  const maxSize = height * MAX_HEIGHT_RATIOS[isLandscape ? 'landscape' : 'portrait'];
-  const size = Math.floor(Math.min(width - 2 * SCREEN_PADDING, maxSize));
+  const columnWidth = isLandscape ? width / 2 - SCREEN_PADDING : width;
+  const heightRatio = MAX_HEIGHT_RATIOS[isLandscape ? 'landscape' : isTablet ? 'tablet' : 'phone'];
+  const size = Math.floor(Math.min(columnWidth - 2 * SCREEN_PADDING, height * heightRatio));
+  const paddedSize = size + 2 * SCREEN_PADDING;
+  const panel = <ScrollContent className="flex-1">{children}</ScrollContent>;
+  const actionRow = <View className="flex-row items-center gap-2 px-4 pb-4 pt-2">{actions}</View>;
 
-  return (
-    <View
-      className={clsx(
-        'flex-1',
-        isLandscape ? 'flex-row px-8' : canvasPosition === 'bottom' && 'flex-col-reverse',
-      )}
-    >
-      <View
-        className={clsx(
-          'items-center justify-center px-4',
-          canvasPosition === 'top' ? 'pt-4' : 'pb-4',
-        )}
-      >
-        <View className="gap-2" style={{ width: size }}>
-          {renderCanvas(size)}
+  if (isLandscape) {
+    return (
+      <View className="flex-1 flex-row items-center justify-center">
+        <View className="p-4">{renderCanvas(size)}</View>
+        <View style={{ width: paddedSize, height: paddedSize }}>
+          {panel}
+          {actionRow}
         </View>
       </View>
-      <View className="flex-1">
-        <ScrollContent>{children}</ScrollContent>
+    );
+  }
+  return (
+    <View className="w-full flex-1 self-center" style={isTablet && { maxWidth: paddedSize }}>
+      {canvasPosition === 'bottom' && panel}
+      <View className={clsx('items-center', canvasPosition === 'top' ? 'pt-4' : 'pt-2')}>
+        {renderCanvas(size)}
       </View>
+      {canvasPosition === 'top' && panel}
+      {actionRow}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useReducer, useState, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGlyph } from '@/catalog/queries';
@@ -10,35 +10,38 @@ import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { StateMessage } from '@/design-system/components/StateMessage';
-import { Tag } from '@/design-system/components/Tag';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import type { ScreenProps } from '@/routes/params';
 
+import { CharacterSelector } from './components/CharacterSelector';
 import { TracePhase } from './components/TracePhase';
 import { TracerResult } from './components/TracerResult';
 import { WatchPhase } from './components/WatchPhase';
-import { createTracerState, reduceTracerState } from './domain/tracerState';
+import {
+  createTracerState,
+  getCurrentProgress,
+  getTracedName,
+  reduceTracerState,
+} from './domain/tracerState';
 
 export function TracerScreen({ route }: ScreenProps<'Tracer'>): ReactElement {
   const { t } = useTranslation('tracer');
   const { script } = useTheme();
   const surname = getSurname(route.params.surnameId);
-  const [characters, setCharacters] = useState([...getCharacters(surname, script)]);
-  const [state, dispatch] = useReducer(reduceTracerState, characters.length, createTracerState);
+  const [state, dispatch] = useReducer(
+    reduceTracerState,
+    getCharacters(surname, script),
+    createTracerState,
+  );
   const { phase, characterIndex } = state;
-  const character = characters[characterIndex]!;
+  const { character } = getCurrentProgress(state);
   const simplifiedCharacter = surname.hanzi.charAt(characterIndex);
   const glyphQuery = useGlyph(character);
-
-  function switchToSimplified(): void {
-    setCharacters(
-      characters.map((other, index) => (index === characterIndex ? simplifiedCharacter : other)),
-    );
-  }
+  const canSelectCharacter = surname.isCompound && phase !== 'result';
 
   function renderBody(): ReactElement {
     if (phase === 'result')
-      return <TracerResult characters={characters} state={state} dispatch={dispatch} />;
+      return <TracerResult surname={surname} state={state} dispatch={dispatch} />;
     if (glyphQuery.data) {
       const Phase = phase === 'watch' ? WatchPhase : TracePhase;
       return (
@@ -58,11 +61,13 @@ export function TracerScreen({ route }: ScreenProps<'Tracer'>): ReactElement {
             <StateMessage
               character={character}
               title={t('missingTitle')}
-              message={t('missingMessage', { character })}
+              message={t('missingMessage')}
             >
               <Button
                 label={t('useSimplified', { character: simplifiedCharacter })}
-                onPress={switchToSimplified}
+                onPress={() =>
+                  dispatch({ type: 'replaceCharacter', character: simplifiedCharacter })
+                }
               />
             </StateMessage>
           )}
@@ -75,11 +80,9 @@ export function TracerScreen({ route }: ScreenProps<'Tracer'>): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t('title', { name: characters.join('') })}
+          title={t('title', { name: getTracedName(state) })}
           subtitle={t('subtitle')}
-          actions={
-            surname.isCompound && <Tag label={`${characterIndex + 1} / ${characters.length}`} />
-          }
+          actions={canSelectCharacter && <CharacterSelector state={state} dispatch={dispatch} />}
         />
       }
     >

@@ -1,44 +1,41 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
-import { StateMessage } from '@/design-system/components/StateMessage';
 import type { Point } from '@/design-system/drawing/geometry';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 
 import { CandidateRow } from './CandidateRow';
-import { findSurnamesWithCharacter } from '../domain/findSurnamesWithCharacter';
 import type { RecognizerModel } from '../domain/model';
 import { recognizeCharacter } from '../domain/recognizeCharacter';
+import { findSurnamesWithCharacter } from '../domain/surnameLookup';
 
 interface CandidateListProps {
   model: RecognizerModel;
   strokes: readonly (readonly Point[])[];
 }
 
-export function CandidateList({ model, strokes }: CandidateListProps): ReactElement {
+/** Each render runs the recogniser, so `memo` limits rendering to a change of `strokes`. */
+export const CandidateList = memo(function CandidateList({
+  model,
+  strokes,
+}: CandidateListProps): ReactElement {
   const { t } = useTranslation('handwriting');
-  const rows = useMemo(
-    () =>
-      recognizeCharacter(model, strokes).map((candidate) => ({
-        candidate,
-        surnames: findSurnamesWithCharacter(candidate.character),
-      })),
-    [model, strokes],
-  );
+  const candidates = recognizeCharacter(model, strokes);
+  const bestCharacter = candidates[0]?.character;
+  useAnnouncement(bestCharacter ? t('bestMatch', { character: bestCharacter }) : null);
 
-  if (rows.length === 0)
-    return <StateMessage title={t('emptyTitle')} message={t('emptyMessage')} />;
   return (
-    <View className="-my-2 grow justify-center">
-      {rows.map((row, index) => (
-        <CandidateRow key={index} {...row} isBest={index === 0} />
+    <View className="-my-3 grow">
+      {candidates.map((candidate, index) => (
+        <CandidateRow key={index} candidate={candidate} isBest={index === 0} />
       ))}
-      {rows.some(({ surnames }) => surnames.length === 0) && (
-        <AppText variant="caption" color="foregroundSubtle" className="pt-1">
+      {candidates.some(({ character }) => findSurnamesWithCharacter(character).length === 0) && (
+        <AppText variant="caption" color="foregroundSubtle">
           {t('footnote')}
         </AppText>
       )}
     </View>
   );
-}
+});

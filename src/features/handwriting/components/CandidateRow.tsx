@@ -3,76 +3,75 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatRank, getNameReading, getSurnameLabel, getUniqueName } from '@/catalog/surnameText';
-import type { Surname } from '@/catalog/types';
+import { formatRank, getNameReading, getSurnameLabel } from '@/catalog/surnameText';
 import { AppText } from '@/design-system/components/AppText';
-import { Chip } from '@/design-system/components/Chip';
 import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { SurnameChips } from './SurnameChips';
 import type { Candidate } from '../domain/recognizeCharacter';
+import { findSurnameReading, findSurnamesWithCharacter } from '../domain/surnameLookup';
 
-const ROW_CLASS_NAME = 'flex-row items-center gap-3 py-1.5';
+const ROW_CLASS_NAME = 'grow flex-row items-center gap-3 py-1';
 
 interface CandidateRowProps {
   candidate: Candidate;
-  /** The surnames that contain the candidate, one-character surnames first. */
-  surnames: readonly Surname[];
   isBest: boolean;
 }
 
-export function CandidateRow({ candidate, surnames, isBest }: CandidateRowProps): ReactElement {
+export function CandidateRow({ candidate, isBest }: CandidateRowProps): ReactElement {
   const { t, i18n } = useTranslation('handwriting');
   const preferences = useReadingPreferences();
   const { script, phoneticSystem } = preferences;
   const openDetail = useOpenDetail();
+  const { isTablet } = useWindowLayout();
+  const { character } = candidate;
+  const surnames = findSurnamesWithCharacter(character);
   const surname = surnames.find(({ isCompound }) => !isCompound);
+  const otherSurnames = surnames.filter((other) => other !== surname);
+  const rank = surname && formatRank(i18n, surname, script);
+  const surnameColor = isBest ? 'accent' : 'foreground';
+  const characterText = (
+    <AppText
+      variant={isTablet ? 'characterLarge' : 'character'}
+      face="system"
+      color={surnames.length > 0 ? surnameColor : 'foregroundSubtle'}
+    >
+      {character}
+    </AppText>
+  );
 
   return (
-    <View className={clsx('border-outline', !isBest && 'border-t')}>
+    <View className={clsx('grow border-outline', !isBest && 'border-t')}>
       {surname ? (
         <Touchable
           aria-label={getSurnameLabel(surname, script)}
+          accessibilityHint={rank}
           onPress={() => openDetail(surname)}
           className={ROW_CLASS_NAME}
         >
-          <AppText variant="character" face="system" color={isBest ? 'accent' : 'foreground'}>
-            {candidate.character}
-          </AppText>
+          {characterText}
           <AppText variant="bodyStrong">{getNameReading(surname, preferences)}</AppText>
-          <AppText variant="caption" color="foregroundSubtle" className="flex-1 text-right">
-            {formatRank(i18n, surname, script)}
+          <AppText variant="barCaption" color="foregroundSubtle" className="flex-1 text-right">
+            {rank}
           </AppText>
           <Icon name="chevron-forward" size="small" />
         </Touchable>
       ) : (
         <View accessible className={clsx(ROW_CLASS_NAME, 'pr-7')}>
-          <AppText variant="character" face="system" color="foregroundSubtle">
-            {candidate.character}
-          </AppText>
+          {characterText}
           <AppText color="foregroundSubtle">
-            {phoneticSystem === 'pinyin' && candidate.pinyin}
+            {phoneticSystem && (findSurnameReading(character) ?? candidate.reading)[phoneticSystem]}
           </AppText>
-          <AppText variant="caption" color="foregroundSubtle" className="flex-1 text-right">
-            {t(surnames.length > 0 ? 'partOf' : 'notSurname')}
+          <AppText variant="barCaption" color="foregroundSubtle" className="flex-1 text-right">
+            {t(surnames.length > 0 ? 'inCompound' : 'notSurname')}
           </AppText>
         </View>
       )}
-      <View className="flex-row flex-wrap gap-x-2 pl-9">
-        {surnames
-          .filter((other) => other !== surname)
-          .map((other) => (
-            <Chip
-              key={other.id}
-              label={getUniqueName(other, script)}
-              aria-label={getSurnameLabel(other, script)}
-              face="serif"
-              onPress={() => openDetail(other)}
-            />
-          ))}
-      </View>
+      {otherSurnames.length > 0 && <SurnameChips key={character} surnames={otherSurnames} />}
     </View>
   );
 }

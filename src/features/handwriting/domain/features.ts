@@ -82,14 +82,29 @@ export function extractFeatures(
   return features.map((value) => Math.sqrt(value / totalLength));
 }
 
-/** Multiplies the row-major matrix `projection` by `features` and rounds to integers. */
-export function projectFeatures(projection: Float32Array, features: Float32Array): Int32Array {
-  return new Int32Array(projection.length / FEATURE_COUNT).map((_, row) => {
-    const rowOffset = row * FEATURE_COUNT;
+/** Multiplies the row-major matrix `projection` by `features`, of which about half are zero. */
+export function projectFeatures(projection: Float32Array, features: Float32Array): Float32Array {
+  const columns = [...features.keys()].filter((column) => features[column] !== 0);
+  const columnCount = columns.length;
+  const product = new Float32Array(projection.length / FEATURE_COUNT);
+  for (let row = 0; row < product.length; row++) {
+    const weights = projection.subarray(row * FEATURE_COUNT);
     let sum = 0;
-    for (let column = 0; column < FEATURE_COUNT; column++) {
-      sum += projection[rowOffset + column]! * features[column]!;
+    for (let index = 0; index < columnCount; index++) {
+      const column = columns[index]!;
+      sum += weights[column]! * features[column]!;
     }
-    return Math.round(sum);
-  });
+    product[row] = sum;
+  }
+  return product;
+}
+
+/** Projects `features`, centres the result and rounds it to the integers that prototypes use. */
+export function embedFeatures(
+  { projection, embeddingMean }: { projection: Float32Array; embeddingMean: Float32Array },
+  features: Float32Array,
+): Int32Array {
+  return Int32Array.from(projectFeatures(projection, features), (value, dimension) =>
+    Math.round(value - embeddingMean[dimension]!),
+  );
 }

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { SURNAMES } from '@/catalog/surnames';
+
 import { decodeModel } from './model';
 
 const bytes = readFileSync('scripts/handwriting/recognizer.bin');
@@ -20,12 +22,20 @@ describe('the committed model', () => {
   it('covers over 9,500 characters', () => {
     expect(decodeModel(bytes).characterCount).toBeGreaterThan(9500);
   });
+
+  it.each(['hanzi', 'traditional'])('covers the %s form of every surname', (form) => {
+    const { codePoints } = decodeModel(bytes);
+    const characters = SURNAMES.flatMap((surname) => [...surname[form]]);
+    expect(
+      characters.filter((character) => !codePoints.includes(character.codePointAt(0))),
+    ).toEqual([]);
+  });
 });
 
 describe('decodeModel', () => {
   it('reads bytes at an unaligned offset of their buffer', () => {
     const unalignedBytes = Buffer.concat([Buffer.of(0), bytes]).subarray(1);
-    expect(decodeModel(unalignedBytes).featureMean).toEqual(decodeModel(bytes).featureMean);
+    expect(decodeModel(unalignedBytes).embeddingMean).toEqual(decodeModel(bytes).embeddingMean);
   });
 
   it('splits compound surnames into characters', () => {

@@ -5,21 +5,29 @@ import { SEGMENT_CONTEXT_COUNT } from './ligatures';
 
 /** "XYHW" as a little-endian uint32. docs/handwriting.md describes the file layout. */
 export const MODEL_MAGIC = 0x57485958;
-export const MODEL_VERSION = 1;
+export const MODEL_VERSION = 2;
 export const HEADER_BYTE_LENGTH = 16;
 export const EMBEDDING_SIZE = 96;
 export const CLUSTER_COUNT = 512;
 /** Clusters are formed and searched in this many leading dimensions of the embedding. */
 export const CLUSTER_DIMENSION_COUNT = 24;
-export const MAX_PINYIN_LENGTH = 6;
+/** Fits the longest pinyin, a space and the longest zhuyin. */
+export const READING_LENGTH = 11;
 /** Template coordinates are stored as int8 multiples of 1 / `TEMPLATE_SCALE`. */
 export const TEMPLATE_SCALE = 128;
+
+/** One syllable with its tone mark. Both are empty for a component that has no reading. */
+export interface Reading {
+  readonly pinyin: string;
+  readonly zhuyin: string;
+}
 
 export interface RecognizerModel {
   readonly characterCount: number;
   /** For each segment context, the probability that the segment is not a ligature. */
   readonly inkTable: Float32Array;
-  readonly featureMean: Float32Array;
+  /** The projection of the mean features of all characters. */
+  readonly embeddingMean: Float32Array;
   /** `EMBEDDING_SIZE` rows of `FEATURE_COUNT` weights, the most discriminative row first. */
   readonly projection: Float32Array;
   /** Cluster `index` owns the characters from `clusterOffsets[index]` to the next offset. */
@@ -27,8 +35,8 @@ export interface RecognizerModel {
   readonly codePoints: Uint32Array;
   /** Character `index` owns `templates` from `templateOffsets[index]` to the next offset. */
   readonly templateOffsets: Uint32Array;
-  /** `MAX_PINYIN_LENGTH` zero-padded UTF-16 code units for each character. */
-  readonly pinyinCodeUnits: Uint16Array;
+  /** For each character, its pinyin, a space and its zhuyin, padded to `READING_LENGTH`. */
+  readonly readingCodeUnits: Uint16Array;
   /** 1 for a frequently used character, otherwise 0. */
   readonly commonFlags: Uint8Array;
   readonly strokeCounts: Uint8Array;
@@ -94,12 +102,12 @@ export function decodeModel(bytes: Uint8Array, surnames: readonly string[] = [])
   return {
     characterCount,
     inkTable: readSection(Float32Array, SEGMENT_CONTEXT_COUNT),
-    featureMean: readSection(Float32Array, FEATURE_COUNT),
+    embeddingMean: readSection(Float32Array, EMBEDDING_SIZE),
     projection: readSection(Float32Array, EMBEDDING_SIZE * FEATURE_COUNT),
     clusterOffsets: readSection(Uint32Array, CLUSTER_COUNT + 1),
     codePoints: readSection(Uint32Array, characterCount),
     templateOffsets: readSection(Uint32Array, characterCount + 1),
-    pinyinCodeUnits: readSection(Uint16Array, characterCount * MAX_PINYIN_LENGTH),
+    readingCodeUnits: readSection(Uint16Array, characterCount * READING_LENGTH),
     commonFlags: readSection(Uint8Array, characterCount),
     strokeCounts: readSection(Uint8Array, characterCount),
     clusterCentroids: readSection(Int8Array, CLUSTER_COUNT * EMBEDDING_SIZE),
@@ -113,10 +121,11 @@ export function getCharacter(model: RecognizerModel, characterIndex: number): st
   return String.fromCodePoint(model.codePoints[characterIndex]!);
 }
 
-export function getPinyin(model: RecognizerModel, characterIndex: number): string {
-  const offset = characterIndex * MAX_PINYIN_LENGTH;
-  const codeUnits = model.pinyinCodeUnits.subarray(offset, offset + MAX_PINYIN_LENGTH);
-  return String.fromCharCode(...codeUnits.filter((codeUnit) => codeUnit !== 0));
+export function getReading(model: RecognizerModel, characterIndex: number): Reading {
+  const offset = characterIndex * READING_LENGTH;
+  const codeUnits = model.readingCodeUnits.subarray(offset, offset + READING_LENGTH);
+  const [pinyin = '', zhuyin = ''] = String.fromCharCode(...codeUnits).split(' ');
+  return { pinyin, zhuyin };
 }
 
 /** Returns the normalised reference strokes of a character. */

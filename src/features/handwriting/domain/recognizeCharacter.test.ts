@@ -56,16 +56,20 @@ describe.each(['王', '陈', '陳', '欧', '龔', '猫'])(
       expect(listCandidates(distortedStrokes)[0]).toBe(character);
     });
 
-    it('from dense, shaky points', () => {
+    it('from dense, noisy points', () => {
       expect(listCandidates(simulateFinger(strokes, createRandom(1)))[0]).toBe(character);
     });
   },
 );
 
 describe('recognizeCharacter', () => {
-  it('returns the everyday pinyin of a candidate', () => {
-    const [candidate] = recognizeCharacter(model, readMedians('窗'));
-    expect(candidate).toEqual({ character: '窗', pinyin: 'chuāng' });
+  it.each([
+    ['床', 'chuáng', 'ㄔㄨㄤˊ'],
+    ['哟', 'yō', 'ㄧㄛ'],
+    ['⺮', '', ''],
+  ])('returns %s with the everyday readings "%s" and "%s"', (character, pinyin, zhuyin) => {
+    const candidates = recognizeCharacter(model, readMedians(character));
+    expect(candidates).toContainEqual({ character, reading: { pinyin, zhuyin } });
   });
 
   it('recognises 田 with its frame drawn as one loop', () => {

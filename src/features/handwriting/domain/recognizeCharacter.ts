@@ -3,7 +3,7 @@ import type { Point, Polyline } from '@/design-system/drawing/geometry';
 import { alignTemplate } from './alignTemplate';
 import { estimateInkProbabilities } from './ligatures';
 import { matchSpans, type Drawing } from './matchSpans';
-import { getCharacter, getPinyin, getTemplate, type RecognizerModel } from './model';
+import { getCharacter, getReading, getTemplate, type Reading, type RecognizerModel } from './model';
 import { normalizeStrokes } from './normalizeStrokes';
 import { segmentStrokes } from './segmentation';
 import { buildShortlist, selectBest, type Hypothesis } from './shortlist';
@@ -12,12 +12,13 @@ import { createSpanLookup } from './spanLookup';
 
 export interface Candidate {
   readonly character: string;
-  /** The everyday reading with tone marks; empty for a component that has no reading. */
-  readonly pinyin: string;
+  readonly reading: Reading;
 }
 
 const CANDIDATE_COUNT = 5;
 const ALIGNED_TEMPLATE_COUNT = 7;
+/** A template whose cost exceeds the lowest by more than this margin is not aligned. */
+const ALIGNMENT_COST_MARGIN = 2;
 
 /** A drawing with more segments skips span matching, which would be slow. */
 const MAX_MATCHED_SEGMENT_COUNT = 80;
@@ -38,17 +39,17 @@ function rerankShortlist(
     const { pairs, cost } = matchSpans(drawing, template);
     return { characterIndex, template, pairs, shortlistCost, cost: shortlistCost + cost };
   });
-  return selectBest(matches, ALIGNED_TEMPLATE_COUNT).map(
-    ({ characterIndex, template, pairs, shortlistCost }) => ({
-      characterIndex,
-      cost: shortlistCost + matchSpans(drawing, alignTemplate(template, pairs)).cost,
-    }),
-  );
+  const bestMatches = selectBest(matches, ALIGNED_TEMPLATE_COUNT);
+  return bestMatches.map((match) => {
+    if (match.cost > bestMatches[0]!.cost + ALIGNMENT_COST_MARGIN) return match;
+    const { cost } = matchSpans(drawing, alignTemplate(match.template, match.pairs));
+    return { characterIndex: match.characterIndex, cost: match.shortlistCost + cost };
+  });
 }
 
 /**
- * Returns the five characters most like `strokes`, best first, or none for an empty drawing.
- * The strokes may have any order, direction, scale and offset.
+ * Returns the five characters most like `strokes` with their everyday readings, best first, or
+ * none for an empty drawing. The strokes may have any order, direction, scale and offset.
  */
 export function recognizeCharacter(
   model: RecognizerModel,
@@ -66,6 +67,6 @@ export function recognizeCharacter(
     : rerankShortlist(model, createDrawing(normalizedStrokes, inkProbabilities), shortlist);
   return selectBest(hypotheses, CANDIDATE_COUNT).map(({ characterIndex }) => ({
     character: getCharacter(model, characterIndex),
-    pinyin: getPinyin(model, characterIndex),
+    reading: getReading(model, characterIndex),
   }));
 }

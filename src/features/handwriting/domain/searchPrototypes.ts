@@ -1,4 +1,4 @@
-import { projectFeatures } from './features';
+import { embedFeatures } from './features';
 import {
   CLUSTER_COUNT,
   CLUSTER_DIMENSION_COUNT,
@@ -12,48 +12,68 @@ export interface Neighbour {
   squaredDistance: number;
 }
 
-const PROBED_CLUSTER_COUNT = 110;
+/** A stage compares a multiple of four dimensions and keeps the `retainedCount` nearest vectors. */
+interface SearchStage {
+  readonly startDimension: number;
+  readonly endDimension: number;
+  readonly retainedCount: number;
+}
 
-/** Each stage extends the distances to `endDimension` and keeps the nearest characters. */
-const SEARCH_STAGES = [
+const CLUSTER_STAGE: SearchStage = {
+  startDimension: 0,
+  endDimension: CLUSTER_DIMENSION_COUNT,
+  retainedCount: 110,
+};
+
+const CHARACTER_STAGES: readonly SearchStage[] = [
   { startDimension: 0, endDimension: 16, retainedCount: 600 },
   { startDimension: 16, endDimension: 36, retainedCount: 200 },
   { startDimension: 36, endDimension: EMBEDDING_SIZE, retainedCount: 150 },
 ];
 
-const CLUSTER_STAGE = {
-  startDimension: 0,
-  endDimension: CLUSTER_DIMENSION_COUNT,
-  retainedCount: PROBED_CLUSTER_COUNT,
-};
+/**
+ * Adds four dimensions, from `startDimension`, to the distances of `neighbours`. This is the
+ * innermost loop of a lookup, and unrolling it halves its array reads.
+ */
+function accumulateDistances(
+  neighbours: readonly Neighbour[],
+  vectors: Int8Array,
+  embedding: Int32Array,
+  startDimension: number,
+): void {
+  const [query0, query1, query2, query3] = embedding.subarray(startDimension);
+  for (let index = 0; index < neighbours.length; index++) {
+    const neighbour = neighbours[index]!;
+    const offset = neighbour.index * EMBEDDING_SIZE + startDimension;
+    const delta0 = vectors[offset]! - query0!;
+    const delta1 = vectors[offset + 1]! - query1!;
+    const delta2 = vectors[offset + 2]! - query2!;
+    const delta3 = vectors[offset + 3]! - query3!;
+    neighbour.squaredDistance +=
+      delta0 * delta0 + delta1 * delta1 + delta2 * delta2 + delta3 * delta3;
+  }
+}
 
 /** Adds one stage's dimensions to the distances of `neighbours`, in place, and returns the nearest. */
 function refineNeighbours(
   neighbours: readonly Neighbour[],
   vectors: Int8Array,
   embedding: Int32Array,
-  { startDimension, endDimension, retainedCount }: typeof CLUSTER_STAGE,
+  { startDimension, endDimension, retainedCount }: SearchStage,
 ): Neighbour[] {
-  const distances = neighbours.map((neighbour) => {
-    const offset = neighbour.index * EMBEDDING_SIZE;
-    let { squaredDistance } = neighbour;
-    for (let dimension = startDimension; dimension < endDimension; dimension++) {
-      const difference = vectors[offset + dimension]! - embedding[dimension]!;
-      squaredDistance += difference * difference;
-    }
-    neighbour.squaredDistance = squaredDistance;
-    return squaredDistance;
-  });
+  for (let dimension = startDimension; dimension < endDimension; dimension += 4) {
+    accumulateDistances(neighbours, vectors, embedding, dimension);
+  }
   // A typed array sorts natively, which is much faster without a JIT than calling a comparator.
-  const maxDistance = new Int32Array(distances).sort()[retainedCount - 1] ?? Infinity;
+  const distances = new Int32Array(neighbours.map((neighbour) => neighbour.squaredDistance));
+  const maxDistance = distances.sort()[retainedCount - 1] ?? Infinity;
   return neighbours.filter((neighbour) => neighbour.squaredDistance <= maxDistance);
 }
 
 /** Coarse-to-fine search for the characters whose prototypes are nearest to `features`, unsorted. */
 export function searchPrototypes(model: RecognizerModel, features: Float32Array): Neighbour[] {
-  const { featureMean, clusterCentroids, clusterOffsets } = model;
-  const centeredFeatures = features.map((value, index) => value - featureMean[index]!);
-  const embedding = projectFeatures(model.projection, centeredFeatures);
+  const { clusterCentroids, clusterOffsets } = model;
+  const embedding = embedFeatures(model, features);
 
   const clusters = Array.from({ length: CLUSTER_COUNT }, (_, index) => ({
     index,
@@ -66,7 +86,7 @@ export function searchPrototypes(model: RecognizerModel, features: Float32Array)
       neighbours.push({ index, squaredDistance: 0 });
     }
   }
-  for (const stage of SEARCH_STAGES) {
+  for (const stage of CHARACTER_STAGES) {
     neighbours = refineNeighbours(neighbours, model.prototypes, embedding, stage);
   }
   return neighbours;

@@ -5,7 +5,7 @@ import { GLYPH_TRANSFORM } from '@/catalog/glyphGeometry';
 import type { StrokeGlyph } from '@/catalog/types';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 
-const OUTLINE_OPACITY = 0.6;
+const OUTLINE_OPACITY = 0.75;
 
 interface GlyphProgressProps {
   glyph: StrokeGlyph;
@@ -26,6 +26,7 @@ export function GlyphProgress({
     <G transform={GLYPH_TRANSFORM}>
       {showOutline && (
         <Path
+          testID="outline"
           d={glyph.strokes.join('')}
           fill={colors.outlineStrong}
           fillOpacity={OUTLINE_OPACITY}

@@ -1,48 +1,49 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Circle } from 'react-native-svg';
 
 import { convertToCanvasPoints } from '@/catalog/glyphGeometry';
+import { AppText } from '@/design-system/components/AppText';
 import { Button } from '@/design-system/components/Button';
+import { IconButton } from '@/design-system/components/IconButton';
 import { DrawingCanvas } from '@/design-system/drawing/DrawingCanvas';
 import { DrawingLayout } from '@/design-system/drawing/DrawingLayout';
 import type { Point } from '@/design-system/drawing/geometry';
-import { useTheme } from '@/design-system/theme/ThemeContext';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useServices } from '@/platform/ServicesContext';
 
 import { AnimatedStroke } from './AnimatedStroke';
 import { GlyphProgress } from './GlyphProgress';
 import type { PhaseProps } from './phaseProps';
-import { StrokeStatus } from './StrokeStatus';
+import { StartMarker } from './StartMarker';
+import { StrokeHeading } from './StrokeHeading';
+import { StrokeOrderDiagram } from './StrokeOrderDiagram';
 import { createStrokeShape, matchStroke } from '../domain/matchStroke';
-import { HINT_MISS_COUNT } from '../domain/tracerState';
+import { getCurrentProgress, getFeedback, HINT_MISS_COUNT } from '../domain/tracerState';
 
-const START_MARKER_PROPS = { r: 30, strokeWidth: 14 };
 const FEEDBACK_COLORS = {
   none: 'foregroundMuted',
   correct: 'positive',
   incorrect: 'negative',
   reversed: 'negative',
+  beforeHint: 'negative',
   hint: 'accent',
 } as const;
 
 export function TracePhase({ character, glyph, state, dispatch }: PhaseProps): ReactElement {
-  const { t } = useTranslation('tracer');
-  const { colors } = useTheme();
+  const { t } = useTranslation(['tracer', 'common']);
   const { playHaptic } = useServices();
-  const references = useMemo(
-    () => glyph.medians.map(convertToCanvasPoints).map(createStrokeShape),
-    [glyph],
-  );
-  const { strokeIndex, missCount, lastMatchResult, showOutline } = state;
-  const strokeCount = references.length;
+  const { characterIndex, missCount, showOutline } = state;
+  const strokeIndex = getCurrentProgress(state).outcomes.length;
+  const strokeCount = glyph.strokes.length;
   const showHint = missCount >= HINT_MISS_COUNT;
-  const feedback =
-    showHint && lastMatchResult === 'incorrect' ? 'hint' : (lastMatchResult ?? 'none');
-  const [startX, startY] = glyph.medians[strokeIndex]![0]!;
+  const feedback = getFeedback(state);
+  const position = t('strokePosition', { number: strokeIndex + 1, count: strokeCount });
+  const message = t(`feedback.${feedback}`);
+  useAnnouncement(`${message} ${position}`);
 
   function attemptStroke(stroke: Point[]): void {
+    const references = glyph.medians.map(convertToCanvasPoints).map(createStrokeShape);
     const matchResult = matchStroke(stroke, references, strokeIndex);
     playHaptic(matchResult === 'correct' ? 'selection' : 'error');
     dispatch({ type: 'attemptStroke', matchResult, strokeCount });
@@ -53,45 +54,46 @@ export function TracePhase({ character, glyph, state, dispatch }: PhaseProps): R
       <DrawingCanvas label={t('canvas', { character })} size={size} onStrokeEnd={attemptStroke}>
         <GlyphProgress glyph={glyph} finishedStrokeCount={strokeIndex} showOutline={showOutline}>
           {showHint && <AnimatedStroke key={missCount} glyph={glyph} strokeIndex={strokeIndex} />}
-          {(showHint || lastMatchResult === 'reversed') && (
-            <Circle
-              cx={startX}
-              cy={startY}
-              fill={colors.card}
-              stroke={colors.accent}
-              {...START_MARKER_PROPS}
-            />
+          {(showHint || feedback === 'reversed') && (
+            <StartMarker median={glyph.medians[strokeIndex]!} />
           )}
         </GlyphProgress>
       </DrawingCanvas>
     );
   }
 
+  const actions = (
+    <>
+      <IconButton
+        icon={showOutline ? 'eye-off-outline' : 'eye-outline'}
+        label={t(showOutline ? 'hideOutline' : 'showOutline')}
+        onPress={() => dispatch({ type: 'toggleOutline' })}
+      />
+      <Button
+        variant="secondary"
+        icon="play-outline"
+        label={t('watch')}
+        onPress={() => dispatch({ type: 'watchCharacter', characterIndex })}
+        className="flex-1"
+      />
+    </>
+  );
+
   return (
-    <DrawingLayout canvasPosition="top" renderCanvas={renderCanvas}>
-      <StrokeStatus
-        strokeIndex={strokeIndex}
-        strokeCount={strokeCount}
-        message={t(`feedback.${feedback}`)}
-        messageColor={FEEDBACK_COLORS[feedback]}
-      >
-        <View className="flex-row flex-wrap gap-2">
+    <DrawingLayout canvasPosition="top" renderCanvas={renderCanvas} actions={actions}>
+      <View>
+        <StrokeHeading title={position}>
           <Button
-            variant="secondary"
-            icon="eye-outline"
-            label={t('watch')}
-            onPress={() => dispatch({ type: 'setPhase', phase: 'watch' })}
-            className="grow"
-          />
-          <Button
-            variant="secondary"
+            variant="text"
             icon="play-skip-forward-outline"
-            label={t('skip')}
+            label={t('common:skip')}
+            aria-label={t('skip')}
             onPress={() => dispatch({ type: 'skipStroke', strokeCount })}
-            className="grow"
           />
-        </View>
-      </StrokeStatus>
+        </StrokeHeading>
+        <AppText color={FEEDBACK_COLORS[feedback]}>{message}</AppText>
+      </View>
+      <StrokeOrderDiagram glyph={glyph} strokeIndex={strokeIndex} hideRemaining />
     </DrawingLayout>
   );
 }

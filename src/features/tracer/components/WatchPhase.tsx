@@ -6,52 +6,84 @@ import { Button } from '@/design-system/components/Button';
 import { IconButton } from '@/design-system/components/IconButton';
 import { DrawingCanvas } from '@/design-system/drawing/DrawingCanvas';
 import { DrawingLayout } from '@/design-system/drawing/DrawingLayout';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 
 import { AnimatedStroke } from './AnimatedStroke';
 import { GlyphProgress } from './GlyphProgress';
 import type { PhaseProps } from './phaseProps';
-import { StrokeStatus } from './StrokeStatus';
+import { StartMarker } from './StartMarker';
+import { StrokeHeading } from './StrokeHeading';
+import { StrokeOrderDiagram } from './StrokeOrderDiagram';
 import { useStrokePlayback } from '../hooks/useStrokePlayback';
 
 export function WatchPhase({ character, glyph, dispatch }: PhaseProps): ReactElement {
   const { t } = useTranslation('tracer');
-  const { strokeIndex, animationKey, replayStrokes, showStroke } = useStrokePlayback(glyph);
+  const { strokeIndex, status, playFromStroke, pauseAtStroke } = useStrokePlayback(glyph);
   const strokeCount = glyph.strokes.length;
+  const isLastStroke = strokeIndex === strokeCount - 1;
+  const position = t('strokePosition', { number: strokeIndex + 1, count: strokeCount });
+  useAnnouncement(status === 'paused' ? position : null);
 
   function renderCanvas(size: number): ReactElement {
     return (
       <DrawingCanvas label={t('animation', { character })} size={size}>
-        <GlyphProgress glyph={glyph} finishedStrokeCount={strokeIndex} showOutline>
-          <AnimatedStroke key={animationKey} glyph={glyph} strokeIndex={strokeIndex} />
-        </GlyphProgress>
+        {status === 'ended' ? (
+          <GlyphProgress glyph={glyph} finishedStrokeCount={strokeCount} showOutline={false} />
+        ) : (
+          <GlyphProgress glyph={glyph} finishedStrokeCount={strokeIndex} showOutline>
+            <AnimatedStroke key={strokeIndex} glyph={glyph} strokeIndex={strokeIndex} />
+            <StartMarker median={glyph.medians[strokeIndex]!} />
+          </GlyphProgress>
+        )}
       </DrawingCanvas>
     );
   }
 
+  function renderPlaybackButton(): ReactElement {
+    if (status === 'playing') {
+      return (
+        <IconButton icon="pause" label={t('pause')} onPress={() => pauseAtStroke(strokeIndex)} />
+      );
+    }
+    if (isLastStroke) {
+      return <IconButton icon="refresh" label={t('replay')} onPress={() => playFromStroke(0)} />;
+    }
+    return (
+      <IconButton icon="play" label={t('play')} onPress={() => playFromStroke(strokeIndex + 1)} />
+    );
+  }
+
+  const actions = (
+    <>
+      {renderPlaybackButton()}
+      <Button
+        icon="brush-outline"
+        label={t('start')}
+        onPress={() => dispatch({ type: 'startTracing' })}
+        className="flex-1"
+      />
+    </>
+  );
+
   return (
-    <DrawingLayout canvasPosition="top" renderCanvas={renderCanvas}>
-      <StrokeStatus strokeIndex={strokeIndex} strokeCount={strokeCount} message={t('watchHint')}>
-        <View className="flex-row items-center justify-center gap-3">
+    <DrawingLayout canvasPosition="top" renderCanvas={renderCanvas} actions={actions}>
+      <View className="gap-3">
+        <StrokeHeading title={position}>
           <IconButton
-            icon="play-skip-back"
+            icon="chevron-back"
             label={t('previousStroke')}
             disabled={strokeIndex === 0}
-            onPress={() => showStroke(strokeIndex - 1)}
+            onPress={() => pauseAtStroke(strokeIndex - 1)}
           />
-          <Button variant="secondary" icon="refresh" label={t('replay')} onPress={replayStrokes} />
           <IconButton
-            icon="play-skip-forward"
+            icon="chevron-forward"
             label={t('nextStroke')}
-            disabled={strokeIndex === strokeCount - 1}
-            onPress={() => showStroke(strokeIndex + 1)}
+            disabled={isLastStroke}
+            onPress={() => pauseAtStroke(strokeIndex + 1)}
           />
-        </View>
-        <Button
-          icon="brush-outline"
-          label={t('start')}
-          onPress={() => dispatch({ type: 'setPhase', phase: 'trace' })}
-        />
-      </StrokeStatus>
+        </StrokeHeading>
+        <StrokeOrderDiagram glyph={glyph} strokeIndex={strokeIndex} onSelect={pauseAtStroke} />
+      </View>
     </DrawingLayout>
   );
 }

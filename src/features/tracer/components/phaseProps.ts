@@ -4,9 +4,12 @@ import type { StrokeGlyph } from '@/catalog/types';
 
 import type { TracerAction, TracerState } from '../domain/tracerState';
 
-export interface PhaseProps {
-  character: string;
-  glyph: StrokeGlyph;
+export interface TracerProps {
   state: TracerState;
   dispatch: Dispatch<TracerAction>;
+}
+
+export interface PhaseProps extends TracerProps {
+  character: string;
+  glyph: StrokeGlyph;
 }

@@ -3,38 +3,73 @@ import type { StrokeMatchResult } from './matchStroke';
 export const HINT_MISS_COUNT = 3;
 
 type StrokeOutcome = 'firstAttempt' | 'afterMisses' | 'skipped';
+type Feedback = StrokeMatchResult | 'none' | 'beforeHint' | 'hint';
+
+export interface CharacterProgress {
+  character: string;
+  /** One item for each finished stroke. */
+  outcomes: StrokeOutcome[];
+  isFinished: boolean;
+}
 
 export interface TracerState {
   phase: 'watch' | 'trace' | 'result';
   showOutline: boolean;
-  characterCount: number;
+  characters: CharacterProgress[];
   characterIndex: number;
-  strokeIndex: number;
   /** The misses on the current stroke. */
   missCount: number;
   lastMatchResult: StrokeMatchResult | null;
-  /** One item for each finished stroke of the surname. */
-  outcomes: StrokeOutcome[];
 }
 
 /** `strokeCount` is that of the current character. */
 export type TracerAction =
-  | { type: 'setPhase'; phase: 'watch' | 'trace' }
+  | { type: 'watchCharacter'; characterIndex: number }
+  | { type: 'replaceCharacter'; character: string }
+  | { type: 'startTracing' }
+  | { type: 'toggleOutline' }
   | { type: 'attemptStroke'; matchResult: StrokeMatchResult; strokeCount: number }
   | { type: 'skipStroke'; strokeCount: number }
-  | { type: 'restart'; showOutline: boolean };
+  | { type: 'restartTracing'; showOutline: boolean };
 
-export function createTracerState(characterCount: number): TracerState {
+function createProgress(character: string): CharacterProgress {
+  return { character, outcomes: [], isFinished: false };
+}
+
+export function createTracerState(name: string): TracerState {
   return {
     phase: 'watch',
     showOutline: true,
-    characterCount,
+    characters: [...name].map(createProgress),
     characterIndex: 0,
-    strokeIndex: 0,
     missCount: 0,
     lastMatchResult: null,
-    outcomes: [],
   };
+}
+
+export function getTracedName({ characters }: TracerState): string {
+  return characters.map(({ character }) => character).join('');
+}
+
+export function getCurrentProgress({ characters, characterIndex }: TracerState): CharacterProgress {
+  return characters[characterIndex]!;
+}
+
+export function getFeedback({ lastMatchResult, missCount }: TracerState): Feedback {
+  if (lastMatchResult !== 'incorrect') return lastMatchResult ?? 'none';
+  if (missCount >= HINT_MISS_COUNT) return 'hint';
+  return missCount === HINT_MISS_COUNT - 1 ? 'beforeHint' : 'incorrect';
+}
+
+function setCurrentProgress(state: TracerState, progress: CharacterProgress): TracerState {
+  const characters = [...state.characters];
+  characters[state.characterIndex] = progress;
+  return { ...state, characters };
+}
+
+function selectCharacter(state: TracerState, characterIndex: number): TracerState {
+  if (characterIndex === state.characterIndex) return state;
+  return { ...state, characterIndex, missCount: 0, lastMatchResult: null };
 }
 
 function finishStroke(
@@ -42,41 +77,49 @@ function finishStroke(
   outcome: StrokeOutcome,
   strokeCount: number,
 ): TracerState {
-  const next: TracerState = {
-    ...state,
-    strokeIndex: state.strokeIndex + 1,
+  const progress = getCurrentProgress(state);
+  const outcomes = [...progress.outcomes, outcome];
+  const isFinished = outcomes.length === strokeCount;
+  const nextState: TracerState = {
+    ...setCurrentProgress(state, { ...progress, outcomes, isFinished }),
     missCount: 0,
     lastMatchResult: outcome === 'skipped' ? null : 'correct',
-    outcomes: [...state.outcomes, outcome],
   };
-  if (next.strokeIndex < strokeCount) return next;
-  if (state.characterIndex === state.characterCount - 1) return { ...next, phase: 'result' };
+  if (!isFinished) return nextState;
+
+  const unfinishedIndex = nextState.characters.findIndex((other) => !other.isFinished);
+  if (unfinishedIndex < 0) return { ...nextState, phase: 'result' };
   return {
-    ...next,
+    ...selectCharacter(nextState, unfinishedIndex),
     phase: state.showOutline ? 'watch' : 'trace',
-    characterIndex: state.characterIndex + 1,
-    strokeIndex: 0,
-    lastMatchResult: null,
   };
 }
 
 export function reduceTracerState(state: TracerState, action: TracerAction): TracerState {
   switch (action.type) {
-    case 'setPhase':
-      return { ...state, phase: action.phase };
-    case 'attemptStroke':
-      return action.matchResult === 'correct'
-        ? finishStroke(
-            state,
-            state.missCount === 0 ? 'firstAttempt' : 'afterMisses',
-            action.strokeCount,
-          )
-        : { ...state, missCount: state.missCount + 1, lastMatchResult: action.matchResult };
+    case 'watchCharacter':
+      return { ...selectCharacter(state, action.characterIndex), phase: 'watch' };
+    case 'replaceCharacter':
+      return setCurrentProgress(state, createProgress(action.character));
+    case 'startTracing': {
+      const { character, isFinished } = getCurrentProgress(state);
+      const nextState = isFinished ? setCurrentProgress(state, createProgress(character)) : state;
+      return { ...nextState, phase: 'trace' };
+    }
+    case 'toggleOutline':
+      return { ...state, showOutline: !state.showOutline };
+    case 'attemptStroke': {
+      if (action.matchResult !== 'correct') {
+        return { ...state, missCount: state.missCount + 1, lastMatchResult: action.matchResult };
+      }
+      const outcome = state.missCount === 0 ? 'firstAttempt' : 'afterMisses';
+      return finishStroke(state, outcome, action.strokeCount);
+    }
     case 'skipStroke':
       return finishStroke(state, 'skipped', action.strokeCount);
-    case 'restart':
+    case 'restartTracing':
       return {
-        ...createTracerState(state.characterCount),
+        ...createTracerState(getTracedName(state)),
         phase: 'trace',
         showOutline: action.showOutline,
       };

@@ -6,38 +6,39 @@ import { getStrokeDurationMs } from '../domain/strokeAnimation';
 
 const PAUSE_BETWEEN_STROKES_MS = 240;
 
-interface StrokePlayback {
+interface PlaybackState {
   strokeIndex: number;
-  /** Changes whenever the animation of the current stroke must start again. */
-  animationKey: string;
-  replayStrokes: () => void;
-  showStroke: (strokeIndex: number) => void;
+  status: 'playing' | 'paused' | 'ended';
 }
 
-/** Advances through the strokes of `glyph` until the last, or until the user selects one. */
+interface StrokePlayback extends PlaybackState {
+  playFromStroke: (strokeIndex: number) => void;
+  pauseAtStroke: (strokeIndex: number) => void;
+}
+
+/** Advances through the strokes of a glyph, starting on mount. */
 export function useStrokePlayback({ medians }: StrokeGlyph): StrokePlayback {
-  const [strokeIndex, setStrokeIndex] = useState(0);
-  const [isPlaying, setIsPlaying] = useState(true);
-  const [replayCount, setReplayCount] = useState(0);
+  const [state, setState] = useState<PlaybackState>({ strokeIndex: 0, status: 'playing' });
 
   useEffect(() => {
-    if (!isPlaying || strokeIndex === medians.length - 1) return undefined;
+    const { strokeIndex, status } = state;
+    if (status !== 'playing') return undefined;
+    const nextState: PlaybackState =
+      strokeIndex === medians.length - 1
+        ? { strokeIndex, status: 'ended' }
+        : { strokeIndex: strokeIndex + 1, status };
     const delayMs = getStrokeDurationMs(medians[strokeIndex]!) + PAUSE_BETWEEN_STROKES_MS;
-    const timeoutId = setTimeout(() => setStrokeIndex(strokeIndex + 1), delayMs);
+    const timeoutId = setTimeout(() => setState(nextState), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [isPlaying, strokeIndex, medians, replayCount]);
+  }, [state, medians]);
 
-  return {
-    strokeIndex,
-    animationKey: `${replayCount}:${strokeIndex}`,
-    replayStrokes: () => {
-      setStrokeIndex(0);
-      setIsPlaying(true);
-      setReplayCount(replayCount + 1);
-    },
-    showStroke: (index) => {
-      setStrokeIndex(index);
-      setIsPlaying(false);
-    },
-  };
+  function playFromStroke(strokeIndex: number): void {
+    setState({ strokeIndex, status: 'playing' });
+  }
+
+  function pauseAtStroke(strokeIndex: number): void {
+    setState({ strokeIndex, status: 'paused' });
+  }
+
+  return { ...state, playFromStroke, pauseAtStroke };
 }

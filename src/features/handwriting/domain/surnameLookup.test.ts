@@ -1,4 +1,4 @@
-import { findSurnamesWithCharacter } from './findSurnamesWithCharacter';
+import { findSurnameReading, findSurnamesWithCharacter } from './surnameLookup';
 
 test.each([
   ['a traditional form', '陳', ['陳']],
@@ -10,4 +10,12 @@ test.each([
   expect(findSurnamesWithCharacter(character).map(({ traditional }) => traditional)).toEqual(
     expectedForms,
   );
+});
+
+test.each([
+  ['俟', { pinyin: 'qí', zhuyin: 'ㄑㄧˊ' }],
+  ['長', { pinyin: 'zhǎng', zhuyin: 'ㄓㄤˇ' }],
+  ['的', null],
+])('the surname reading of %s is %j', (character, expectedReading) => {
+  expect(findSurnameReading(character)).toEqual(expectedReading);
 });
