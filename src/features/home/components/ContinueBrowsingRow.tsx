@@ -34,7 +34,7 @@ export function ContinueBrowsingRow(): ReactElement {
     <ActionRow
       icon="book-outline"
       label={t('continueBrowsing')}
-      valueText={`${formatBucketLabel(i18n, params)} · ${getTitle(surname, preferences)}`}
+      description={`${formatBucketLabel(i18n, params)} · ${getTitle(surname, preferences)}`}
       onPress={() => navigation.navigate('Bucket', params)}
     />
   );

@@ -20,8 +20,11 @@ export function formatLunarDate(
   { month, isLeapMonth, day }: LunarDate,
   notation: LunarNotation,
 ): string {
-  if (notation === 'english')
-    return `${isLeapMonth ? 'Leap lunar' : 'Lunar'} month ${month}, day ${day}`;
+  if (notation === 'english') {
+    // No-break spaces keep the lunar date on one line when the subtitle wraps.
+    const monthAndDay = ` month ${month}, day ${day}`.replaceAll(' ', '\u00A0');
+    return (isLeapMonth ? 'Leap lunar' : 'Lunar') + monthAndDay;
+  }
   const dayName =
     ROUND_DAY_NAMES[day] ??
     `${TENS_PREFIXES[Math.floor((day - 1) / 10)]}${NUMERALS[(day - 1) % 10]}`;
