@@ -30,6 +30,19 @@ test('a section link scrolls to its section', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Figures' })).toBeInViewport();
 });
 
+test('the sections do not move when the map loads', async ({ page }) => {
+  await page.route(/provinceMap.*\.dat/, () => {});
+  await openApp(page, { path: CHEN_PATH });
+  const heading = page.getByRole('heading', { name: 'Couplets' });
+  const boxWithoutMap = await heading.boundingBox();
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByRole('img', { name: /^Schematic map/ }).waitFor();
+
+  expect(await heading.boundingBox()).toEqual(boxWithoutMap);
+});
+
 test('scrolling to the end selects the last section link', async ({ page }) => {
   await openApp(page, { path: CHEN_PATH });
 

@@ -4,6 +4,7 @@ import { getSurnameId } from '@dev/getSurnameId';
 
 import { defineScenes } from '../support/defineScenes';
 
+const SMOOTH_SCROLL_DURATION_MS = 1500;
 const CHEN_ID = getSurnameId('陈');
 const CHEN_PATH = `surname/${CHEN_ID}`;
 const ZHANG_ID = getSurnameId('张');
@@ -37,8 +38,10 @@ function createDetailScene(characters, settings = {}) {
 function createSectionScene(path, section) {
   return {
     path,
-    prepareScene: (page, t) =>
-      page.getByRole('tab', { name: t(`detail:section.${section}`) }).click(),
+    prepareScene: async (page, t) => {
+      await page.getByRole('tab', { name: t(`detail:section.${section}`) }).click();
+      await page.waitForTimeout(SMOOTH_SCROLL_DURATION_MS);
+    },
   };
 }
 

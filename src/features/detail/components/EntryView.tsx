@@ -44,6 +44,7 @@ export function EntryView({
   const { t } = useTranslation('detail');
   const detailQuery = useDetail(surname.id);
   // The first commit has only the summary, even when the detail is cached.
+  const isFirstCommit = useDeferredValue(false, true);
   const detail = useDeferredValue<SurnameDetail | null>(detailQuery.data ?? null, null);
   const { sections, isComplete } = useRenderedSections(detail);
   const {
@@ -64,7 +65,7 @@ export function EntryView({
   const overview = (
     <View className="gap-3">
       <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
-      <KeyFacts surname={surname} />
+      {!isFirstCommit && <KeyFacts surname={surname} />}
       {detail && <SpellingList detail={detail} />}
       {(detail !== null || detailQuery.isError) && <NoteCard surnameId={surname.id} />}
     </View>
@@ -80,11 +81,17 @@ export function EntryView({
         )}
         <View className="flex-1">
           {!detailQuery.isError && (
-            <SectionLinks
-              sections={isComplete ? sections : []}
-              activeSection={activeSection}
-              onSelect={scrollToSection}
-            />
+            <View className="border-b border-outline">
+              {isComplete ? (
+                <SectionLinks
+                  sections={sections}
+                  activeSection={activeSection}
+                  onSelect={scrollToSection}
+                />
+              ) : (
+                <View className="h-touch" />
+              )}
+            </View>
           )}
           <View ref={viewportRef} collapsable={false} className="flex-1">
             <ScrollContent
@@ -102,7 +109,7 @@ export function EntryView({
               >
                 {!hasSidebar && overview}
               </View>
-              {detail ? (
+              {detail &&
                 sections.map((name) => (
                   <EntrySection
                     key={name}
@@ -110,8 +117,8 @@ export function EntryView({
                     detail={detail}
                     registerSection={registerSection}
                   />
-                ))
-              ) : (
+                ))}
+              {!detail && !isFirstCommit && (
                 <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
                   {() => <LoadingIndicator />}
                 </QueryContent>

@@ -16,7 +16,7 @@ interface ListenButtonProps {
 export function ListenButton({ surnameId, readAloud }: ListenButtonProps): ReactElement {
   const { t } = useTranslation('detail');
   const { stopPlayback } = useSpeechEngine();
-  const { data: detail, isError } = useDetail(surnameId);
+  const detail = useDetail(surnameId).data;
   const isActive = usePlayback((state) => getSpokenPosition(state, readAloud.ownerId) !== null);
 
   function togglePlayback(): void {
@@ -29,7 +29,7 @@ export function ListenButton({ surnameId, readAloud }: ListenButtonProps): React
       icon={isActive ? 'stop-circle-outline' : 'volume-medium-outline'}
       label={t(isActive ? 'action.stop' : 'action.listen')}
       isActive={isActive}
-      disabled={isError}
+      disabled={!detail}
       onPress={togglePlayback}
     />
   );

@@ -5,22 +5,19 @@ import { View } from 'react-native';
 import { AppText } from '@/design-system/components/AppText';
 import { RateButton } from '@/speech/components/RateButton';
 import { TransportControls } from '@/speech/components/TransportControls';
+import type { ParagraphPosition } from '@/speech/playbackTypes';
 import { usePlayback, useSpeechEngine } from '@/speech/SpeechContext';
 
-import { getSpokenPosition } from '../domain/playbackItems';
-
 interface PlayerProps {
-  ownerId: string;
+  position: ParagraphPosition;
   onShowOptions: () => void;
 }
 
-export function Player({ ownerId, onShowOptions }: PlayerProps): ReactElement | null {
+export function Player({ position, onShowOptions }: PlayerProps): ReactElement {
   const { t } = useTranslation('detail');
   const { resumePlayback, pausePlayback, seekToItem } = useSpeechEngine();
-  const position = usePlayback((state) => getSpokenPosition(state, ownerId));
   const sectionTitle = usePlayback((state) => state.item?.metadata.subtitle);
   const isPlaying = usePlayback((state) => state.isPlaying);
-  if (!position) return null;
   const { index, count, createItemAt } = position;
 
   return (

@@ -6,15 +6,18 @@ import { SwitchRow } from '@/design-system/components/SwitchRow';
 import { useSheetSelection } from '@/design-system/hooks/useSheetSelection';
 import { PlaybackErrorNotice } from '@/speech/components/PlaybackErrorNotice';
 import { VoiceSheet } from '@/speech/components/VoiceSheet';
+import { usePlayback } from '@/speech/SpeechContext';
 import { useSettingControl } from '@/user-data/hooks';
 import { useReadingPreferences, type ContentLanguage } from '@/user-data/readingPreferences';
 
 import { Player } from './Player';
+import { getSpokenPosition } from '../domain/playbackItems';
 
 /** The player, its error notice and its options. It is empty until playback starts or fails. */
 export function ReadAloudPanel({ ownerId }: { ownerId: string }): ReactElement {
   const { t } = useTranslation('detail');
   const { mode } = useReadingPreferences();
+  const position = usePlayback((state) => getSpokenPosition(state, ownerId));
   const continuousPlayControl = useSettingControl('continuousPlay');
   const {
     selection: languages,
@@ -28,7 +31,7 @@ export function ReadAloudPanel({ ownerId }: { ownerId: string }): ReactElement {
   return (
     <>
       <PlaybackErrorNotice ownerId={ownerId} onShowVoices={showOptions} />
-      <Player ownerId={ownerId} onShowOptions={showOptions} />
+      {position && <Player position={position} onShowOptions={showOptions} />}
       {languages && (
         <VoiceSheet languages={languages} isOpen={isOpen} onClose={closeSheet}>
           <RowGroup>

@@ -22,7 +22,7 @@ export function SectionLinks({
   const { scrollViewRef, recordItemLayout } = useScrollToSelection(activeSection);
 
   return (
-    <View role="tablist" aria-label={t('sectionLinks')} className="border-b border-outline">
+    <View role="tablist" aria-label={t('sectionLinks')}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
