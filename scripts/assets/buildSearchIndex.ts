@@ -5,6 +5,7 @@ import type { SearchIndex, SearchTerm } from '@/catalog/search/searchTypes';
 import type { ClanName, Surname, SurnameDetail } from '@/catalog/types';
 
 import { getBaseName } from './buildClanNames';
+import { listCharacterDescriptions, listClanNameVariants, listHangulForms } from './searchAliases';
 
 interface KeyedTerm {
   term: SearchTerm;
@@ -36,33 +37,35 @@ function listPinyinKeys(pinyin: string): string[] {
   return [...listRomanKeys(pinyin), pinyin.normalize('NFD').replace(/([jqxy])u/g, '$1v')];
 }
 
-/** Each sense matches as a whole, from any of its words to its end, and by any single word. */
+/** Each sense matches as a whole, and from any of its words to its end. */
 function listMeaningKeys(meaning: string): string[] {
   return meaning.split(/[;,()]/).flatMap((sense) => {
     const words = sense.toLowerCase().match(/\p{Script=Latin}[\p{Script=Latin}’']*/gu) ?? [];
-    const wordKeys = words.flatMap((word, index) =>
-      STOP_WORDS.has(word) ? [] : [word, words.slice(index).join('')],
+    return words.flatMap((word, index) =>
+      index > 0 && STOP_WORDS.has(word) ? [] : words.slice(index).join(''),
     );
-    return [words.join(''), ...wordKeys];
   });
 }
 
 /** A commandery is also a hall name, and a plaque reads from right to left. */
 function listClanNameKeys({ name, isNamedAfterCommandery }: ClanName): string[] {
-  return listScriptMixtures([name.hans, name.hant]).flatMap((form) => {
-    const baseName = getBaseName(form);
-    const hallName = `${baseName}堂`;
-    return [
-      baseName,
-      hallName,
-      [...hallName].reverse().join(''),
-      ...(isNamedAfterCommandery ? [`${baseName}郡`] : []),
-    ];
-  });
+  const baseName = getBaseName(name.hans);
+  const forms = [
+    ...listScriptMixtures([name.hans, name.hant]).map(getBaseName),
+    ...listClanNameVariants(baseName),
+  ];
+  const suffixedForms = forms.flatMap((form) => [
+    `${form}堂`,
+    [...`${form}堂`].reverse().join(''),
+    ...(isNamedAfterCommandery ? [`${form}郡`] : []),
+  ]);
+  // Without its suffix, a one-character name such as 陈郡 is a surname.
+  if (baseName.length === 1) return suffixedForms;
+  return [...suffixedForms, ...forms, name.en, `${name.en} tang`];
 }
 
-/** Lists the terms of one surname, the most informative kind first. */
-function listTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
+/** Lists the forms, readings, spellings and meaning of `surname`, the most informative first. */
+function listSurnameTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
   const { id, hanzi, traditional, englishMeaning } = surname;
   const readings = [surname.pinyin, ...surname.alternateReadings];
   const zhuyinReadings = [surname.zhuyin, ...surname.alternateZhuyinReadings];
@@ -70,9 +73,9 @@ function listTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
     term: { id, ...term },
     keys,
   });
-  return [
+  const keyedTerms = [
     ...listScriptMixtures([hanzi, traditional]).map((text) =>
-      createTerm({ kind: 'character', text }, [text]),
+      createTerm({ kind: 'character', text }, [text, ...listCharacterDescriptions(text)]),
     ),
     ...surname.variantForms.map((text) => createTerm({ kind: 'variant', text }, [text])),
     ...readings.map((reading) =>
@@ -86,22 +89,32 @@ function listTerms(surname: Surname, detail: SurnameDetail): KeyedTerm[] {
     ...(englishMeaning
       ? [createTerm({ kind: 'meaning', text: englishMeaning }, listMeaningKeys(englishMeaning))]
       : []),
-    ...detail.clanNames.map((clanName) =>
-      createTerm(
-        { kind: clanName.kind, text: clanName.name.hans, hant: clanName.name.hant },
-        listClanNameKeys(clanName),
-      ),
-    ),
   ];
+
+  // An entry omits a Korean spelling that equals its pinyin, such as Han.
+  const koreanTerm =
+    keyedTerms.find(({ term }) => term.languages?.includes('korean')) ??
+    keyedTerms.find(({ term }) => term.kind === 'pinyin');
+  koreanTerm?.keys.push(...listHangulForms(hanzi));
+  return keyedTerms;
+}
+
+function listClanNameTerms({ id, clanNames }: SurnameDetail): KeyedTerm[] {
+  return clanNames.map((clanName) => ({
+    term: { id, kind: clanName.kind, text: clanName.name.hans, hant: clanName.name.hant },
+    keys: listClanNameKeys(clanName),
+  }));
 }
 
 export function buildSearchIndex(
   surnames: readonly Surname[],
   details: readonly SurnameDetail[],
 ): SearchIndex {
-  const keyedTerms = [...surnames]
-    .sort(compareByPopulation)
-    .flatMap((surname) => listTerms(surname, details[surname.id - 1]!));
+  const rankedSurnames = [...surnames].sort(compareByPopulation);
+  const keyedTerms = [
+    ...rankedSurnames.flatMap((surname) => listSurnameTerms(surname, details[surname.id - 1]!)),
+    ...rankedSurnames.flatMap((surname) => listClanNameTerms(details[surname.id - 1]!)),
+  ];
 
   const termIndexesByKey = new Map<string, number[]>();
   for (const [termIndex, { keys }] of keyedTerms.entries()) {

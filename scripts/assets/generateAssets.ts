@@ -45,8 +45,10 @@ export async function generateAssets(content: Content): Promise<void> {
   writeAssetList('glyphShard', splitGlyphShards(glyphs));
   writeSpeechAssets(surnames, details);
 
+  // The keys of the search index are never displayed.
+  const { terms } = assetData.searchIndex;
   const fonts = await buildFonts(
-    collectFontText([bundledData, assetData, details], assetData.searchIndex.terms),
+    collectFontText([bundledData, { ...assetData, searchIndex: terms }, details], terms),
   );
   writeFonts(fonts);
   const issues = validateFontCoverage(content, details, fonts.missingCharacters);

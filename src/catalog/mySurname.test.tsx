@@ -8,6 +8,8 @@ const settings = { mySurnameId: surnameId, familySpelling: { surnameId, text: 'T
 
 test.each([
   ['a whole spelling', 'cheung', /Cheung/],
+  ['a spelling in a full name', 'Maggie Cheung', /Cheung/],
+  ['a corrected spelling', 'chueng', /Zhāng/],
   ['the start of a spelling', 'cheun', /Zhāng/],
   ['its character', '张', /Zhāng/],
 ])('Home names the surname that was chosen by %s', async (_description, query, expectedText) => {

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,42 +8,18 @@ import { Overline } from '@/design-system/components/Overline';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { StateMessage } from '@/design-system/components/StateMessage';
 import { VirtualList } from '@/design-system/components/VirtualList';
+import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
+import { listResultRows, type ResultRow } from '../search/listResultRows';
 import { searchSurnames } from '../search/searchSurnames';
-import type { SearchIndex, SearchMatch, SearchResults } from '../search/searchTypes';
-import { getCharacters } from '../surnameText';
+import type { SearchIndex } from '../search/searchTypes';
+import { getTitle } from '../surnameText';
 import type { Surname } from '../types';
 import { SearchResultRow } from './SearchResultRow';
 
-type ResultRow =
-  | { type: 'exactHeading' | 'prefixHeading' | 'compounds' | 'spellingHelp' }
-  | { type: 'match'; match: SearchMatch; isFirst: boolean; isLast: boolean };
-
-function listMatchRows(
-  headingType: 'exactHeading' | 'prefixHeading',
-  matches: readonly SearchMatch[],
-): ResultRow[] {
-  const matchRows = matches.map((match, index): ResultRow => ({
-    type: 'match',
-    match,
-    isFirst: index === 0,
-    isLast: index === matches.length - 1,
-  }));
-  return matches.length === 0 ? [] : [{ type: headingType }, ...matchRows];
-}
-
-function listRows({
-  exactMatches,
-  prefixMatches,
-  compoundSuggestions,
-}: SearchResults): ResultRow[] {
-  const rows = listMatchRows('exactHeading', exactMatches);
-  if (compoundSuggestions.length > 0) rows.push({ type: 'compounds' });
-  if (exactMatches.length > 1 && exactMatches[0]?.term.kind === 'spelling')
-    rows.push({ type: 'spellingHelp' });
-  return rows.concat(listMatchRows('prefixHeading', prefixMatches));
-}
+/** About one row, because a keystroke also renders each row outside the viewport. */
+const DRAW_DISTANCE = 80;
 
 export interface SearchResultListProps {
   index: SearchIndex;
@@ -56,68 +32,53 @@ export interface SearchResultListProps {
   emptyAction?: ReactNode;
 }
 
-export const SearchResultList = memo(function SearchResultList({
+export function SearchResultList({
   index,
   query,
   onPress,
   spellingHelp,
   emptyAction,
 }: SearchResultListProps): ReactElement {
-  const { t } = useTranslation('search');
-  const { script } = useReadingPreferences();
-  const results = useMemo(() => searchSurnames(index, query), [index, query]);
-  const rows = useMemo(() => listRows(results), [results]);
+  const { t, i18n } = useTranslation(['search', 'catalog']);
+  const preferences = useReadingPreferences();
+  const results = searchSurnames(index, query);
+  const rows = listResultRows(i18n, results, query.trim());
+  const { exactMatches, prefixMatches, compoundSuggestions } = results;
+  const count = exactMatches.length + prefixMatches.length + compoundSuggestions.length;
   const listRef = useRef<FlashListRef<ResultRow>>(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useAnnouncement(count > 0 ? t('catalog:surnameCount', { count }) : t('emptyTitle'));
 
-  function renderRow({
-    item: row,
-    index: rowIndex,
-  }: {
-    item: ResultRow;
-    index: number;
-  }): ReactElement {
-    const headingClassName = rowIndex === 0 ? 'pb-2' : 'pb-2 pt-6';
+  function renderRow({ item: row }: { item: ResultRow }): ReactElement {
     switch (row.type) {
+      case 'heading':
+        return (
+          <View className={row.isFirst ? 'pb-2' : 'pb-2 pt-6'}>
+            <Overline title={row.title} />
+          </View>
+        );
       case 'match':
         return (
           <SearchResultRow
             match={row.match}
-            searchKey={results.key}
+            isCorrection={results.keySource === 'typo'}
             isFirst={row.isFirst}
             isLast={row.isLast}
             onPress={onPress}
           />
         );
-      case 'exactHeading':
-        return (
-          <View className={headingClassName}>
-            <Overline
-              title={t('exactCount', { count: results.exactMatches.length, query: query.trim() })}
-            />
-          </View>
-        );
-      case 'prefixHeading':
-        return (
-          <View className={headingClassName}>
-            <Overline title={t('prefixHeading', { query: query.trim() })} />
-          </View>
-        );
       case 'compounds':
         return (
-          <View className={headingClassName}>
-            <Overline title={t('compoundHeading')} />
-            <View className="flex-row flex-wrap gap-x-2 pt-1">
-              {results.compoundSuggestions.map((surname) => (
-                <Chip
-                  key={surname.id}
-                  label={getCharacters(surname, script)}
-                  face="serif"
-                  onPress={() => onPress(surname)}
-                />
-              ))}
-            </View>
+          <View className="-my-1 flex-row flex-wrap gap-x-2">
+            {row.surnames.map((surname) => (
+              <Chip
+                key={surname.id}
+                label={getTitle(surname, preferences)}
+                face="serif"
+                onPress={() => onPress(surname)}
+              />
+            ))}
           </View>
         );
       case 'spellingHelp':
@@ -125,7 +86,7 @@ export const SearchResultList = memo(function SearchResultList({
     }
   }
 
-  if (rows.length === 0) {
+  if (count === 0) {
     return (
       <ScrollContent>
         <StateMessage character="查" title={t('emptyTitle')} message={t('emptyMessage')}>
@@ -135,6 +96,13 @@ export const SearchResultList = memo(function SearchResultList({
     );
   }
   return (
-    <VirtualList ref={listRef} data={rows} renderItem={renderRow} getItemType={(row) => row.type} />
+    <VirtualList
+      ref={listRef}
+      data={rows}
+      drawDistance={DRAW_DISTANCE}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+    />
   );
-});
+}

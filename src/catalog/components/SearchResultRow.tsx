@@ -19,14 +19,15 @@ function getReasonKey({ surname, term }: SearchMatch): SearchTermKind | Script {
 }
 
 /** Returns the spelling that the query matches in full, or `undefined` for any other match. */
-function getMatchedSpelling({ term }: SearchMatch, searchKey: string): string | undefined {
+function getMatchedSpelling({ term, key }: SearchMatch): string | undefined {
   const isSpelling = term.kind === 'spelling' || term.kind === 'wadeGiles';
-  return isSpelling && normalizeSearchText(term.text) === searchKey ? term.text : undefined;
+  return isSpelling && normalizeSearchText(term.text) === key ? term.text : undefined;
 }
 
 interface SearchResultRowProps {
   match: SearchMatch;
-  searchKey: string;
+  /** True when `match` corrects a typo, so that its spelling is not the one that the user typed. */
+  isCorrection: boolean;
   isFirst: boolean;
   isLast: boolean;
   onPress: (surname: Surname, spelling?: string) => void;
@@ -34,7 +35,7 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({
   match,
-  searchKey,
+  isCorrection,
   onPress,
   ...rowProps
 }: SearchResultRowProps): ReactElement {
@@ -48,14 +49,14 @@ export function SearchResultRow({
     <SurnameRow
       surname={surname}
       accessibilityHint={description}
-      onPress={() => onPress(surname, getMatchedSpelling(match, searchKey))}
+      onPress={() => onPress(surname, isCorrection ? undefined : getMatchedSpelling(match))}
       {...rowProps}
     >
       <HighlightedText
         variant="label"
         color="foregroundMuted"
         text={description}
-        range={findMatchRange(termText, searchKey)}
+        range={findMatchRange(termText, match.key)}
       />
     </SurnameRow>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,16 +29,12 @@ export function SurnamePicker({ heading, onSelect }: SurnamePickerProps): ReactE
   const { t } = useTranslation('search');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  // A new element on each keystroke would render the memoised result list again.
-  const spellingHelp = useMemo(
-    () => (
-      <Callout title={t('helpTitle')}>
-        <AppText variant="label" color="foregroundMuted">
-          {t('pickerHelpMessage')}
-        </AppText>
-      </Callout>
-    ),
-    [t],
+  const spellingHelp = (
+    <Callout title={t('helpTitle')}>
+      <AppText variant="label" color="foregroundMuted">
+        {t('pickerHelpMessage')}
+      </AppText>
+    </Callout>
   );
 
   return (

@@ -14,10 +14,10 @@ function extendRange(text: string, start: number, key: string): TextRange {
 
 /**
  * Returns the range of a matched term's `text` to highlight. A key that is spelled differently,
- * such as lyu for lǚ or a hall name in the other script, matches from the start of `text`.
+ * such as lyu for lǚ or a hall name in the other script, matches all of `text`.
  */
 export function findMatchRange(text: string, key: string): TextRange {
   const wordStarts = Array.from(text.matchAll(WORD_PATTERN), ({ index }) => index);
   const start = wordStarts.find((index) => normalizeSearchText(text.slice(index)).startsWith(key));
-  return extendRange(text, start ?? 0, key);
+  return start === undefined ? { start: 0, end: text.length } : extendRange(text, start, key);
 }

@@ -81,8 +81,66 @@ test.each([
   ['陈。', '陈', 1],
   ['Đặng', '邓', 1],
   ['家', '家', 1],
+  ['（陈）', '陈', 1],
+  ['chen?', '陈', 1],
+  ['弓长张', '张', 1],
+  ['立早章', '章', 1],
+  ['김', '金', 1],
+  ['한', '韩', 1],
+  ['濮阳', '濮阳', 1],
+  ['long', '龙', 1],
+  ['颖川堂', '陈', 1],
+  ['宏農', '杨', 1],
+  ['Yingchuan', '陈', 1],
+  ['Sanhuai Tang', '王', 1],
 ])('%j finds %s within the first %i results', (query, expectedName, maxRank) => {
   expect(listResultNames(query).slice(0, maxRank)).toContain(expectedName);
+});
+
+test.each([
+  ['王小明', ['王']],
+  ['歐陽娜娜', ['欧阳']],
+  ['老王', ['王']],
+  ['免贵姓王', ['王']],
+  ['王姓来源', ['王']],
+  ['太原郭氏', ['郭']],
+  ['Chen (陈)', ['陈']],
+  ['九牧传芳', ['林']],
+  ['남궁민', ['南宫']],
+  ['Michelle Yeoh', ['杨']],
+  ['Wong Kar-wai', ['王', '黄', '汪']],
+  ['Mr. Goh Weiming', ['吴']],
+  ['the Yeoh family', ['杨']],
+  ['Forest Yeoh', ['杨']],
+])('the name in %j matches only %j', (query, expectedNames) => {
+  expect(listResultNames(query)).toEqual(expectedNames);
+});
+
+test('a compound of two words is found in a full name', () => {
+  expect(listResultNames('Bobby Au Yeung')).toContain('欧阳');
+});
+
+test.each([
+  ['transposed', 'zhnag', '张'],
+  ['missing', 'dragn', '龙'],
+  ['repeated', 'wangg', '王'],
+  ['wrong', 'Nguyem', '阮'],
+])('a %s letter in %j is corrected', (_kind, query, expectedName) => {
+  expect(listResultNames(query)[0]).toBe(expectedName);
+});
+
+test('a query with a match is not corrected', () => {
+  expect(listResultNames('zang')).not.toContain('张');
+});
+
+test('a syllable does not match the start of a hall name', () => {
+  expect(listResultNames('ying')).not.toContain('陈');
+});
+
+test('spellings that start with the query precede meanings', () => {
+  const kinds = searchSurnames(index, 'the').prefixMatches.map(({ term }) => term.kind);
+
+  expect(kinds.lastIndexOf('spelling')).toBe(kinds.indexOf('meaning') - 1);
 });
 
 test.each(['hanzi', 'traditional', 'pinyin', 'zhuyin'])(

@@ -24,7 +24,7 @@ export interface SearchTerm {
 }
 
 export interface SearchIndex {
-  /** In rank order: by the surname's population, then by kind. A lower index is a better match. */
+  /** In rank order: by the surname's population, then by kind, with all hall names last. */
   terms: SearchTerm[];
   /** Normalised and sorted. */
   keys: string[];
@@ -35,13 +35,20 @@ export interface SearchIndex {
 export interface SearchMatch {
   surname: Surname;
   term: SearchTerm;
+  /** The key of `term` that matched, or its start in a prefix match. */
+  key: string;
 }
 
 export interface SearchResults {
-  /** The normalised query. */
-  key: string;
+  /** Whether `exactMatches` match the whole query, a name inside it, or a correction of it. */
+  keySource: 'query' | 'name' | 'typo';
   exactMatches: SearchMatch[];
   prefixMatches: SearchMatch[];
   /** Compound surnames whose characters start with the query. */
   compoundSuggestions: Surname[];
+}
+
+/** True for a form, reading or spelling of the surname itself. */
+export function isSurnameTerm({ kind }: SearchTerm): boolean {
+  return kind !== 'meaning' && kind !== 'hall' && kind !== 'commandery';
 }

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
+import { createLink } from '@/routes/paths';
 import { renderApp } from '@dev/testing/renderApp';
 
 test('a result says why it matched', async () => {
@@ -21,7 +23,7 @@ test('a result opens its entry', async () => {
 test('a compound that starts with the query is offered as a chip', async () => {
   const { user } = await renderApp({ path: 'search?q=欧' });
 
-  await user.press(await screen.findByRole('button', { name: '欧阳' }));
+  await user.press(await screen.findByRole('button', { name: '欧阳 Ōuyáng' }));
 
   expect(screen.getByRole('heading', { name: '欧阳 Ōuyáng' })).toBeVisible();
 });
@@ -52,4 +54,35 @@ test('Retry loads the search index after a failed read', async () => {
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByRole('button', { name: '陈 Chén' })).toBeVisible();
+});
+
+test.each([
+  ['Jackie Chan', 'Possible surnames', '陈 Chén', 'Chan'],
+  ['zhnag', 'Similar spellings', '张 Zhāng', 'Zhāng'],
+])('%j is answered under the heading %j', async (query, heading, name, expectedHighlight) => {
+  await renderApp({ path: `search?q=${query}` });
+  await screen.findByRole('heading', { name: heading });
+
+  const result = screen.getByRole('button', { name });
+  expect(within(result).getByTestId('highlight')).toHaveTextContent(expectedHighlight);
+});
+
+test.each([
+  ['Wong', '3 surnames'],
+  ['xyzzy', 'No surname found'],
+])('the result of %j is announced as %j', async (query, expectedMessage) => {
+  await renderApp({ path: `search?q=${query}` });
+  await screen.findAllByRole('heading');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage);
+});
+
+test('a repeated link restores its query', async () => {
+  const { user } = await renderApp({ path: 'search?q=Wong' });
+  await user.paste(screen.getByRole('searchbox'), 'Lee');
+
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => listener({ url: createLink('search?q=Wong') }));
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('Wong');
 });

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -16,24 +16,33 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const [query, setQuery] = useState(route.params?.q ?? '');
   const deferredQuery = useDeferredValue(query);
 
-  const openHandwriting = useCallback(() => {
+  // A repeated link reuses this screen, in which the user may have typed another query.
+  const [appliedParams, setAppliedParams] = useState(route.params);
+  if (appliedParams !== route.params) {
+    setAppliedParams(route.params);
+    setQuery(route.params?.q ?? '');
+  }
+
+  function openHandwriting(): void {
     Keyboard.dismiss();
     navigation.navigate('Handwriting');
-  }, [navigation]);
+  }
 
   return (
     <Screen
       header={
         <HeaderBar>
           <BackButton />
-          <View className="flex-1">
-            <SearchField
-              autoFocus={!route.params?.q}
-              label={t('fieldLabel')}
-              placeholder={t('placeholder')}
-              value={query}
-              onChangeText={setQuery}
-            />
+          <View className="flex-1 items-center">
+            <View className="w-full max-w-reading">
+              <SearchField
+                autoFocus={!route.params?.q}
+                label={t('fieldLabel')}
+                placeholder={t('placeholder')}
+                value={query}
+                onChangeText={setQuery}
+              />
+            </View>
           </View>
           <IconButton icon="brush-outline" label={t('handwriting')} onPress={openHandwriting} />
         </HeaderBar>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -17,8 +17,7 @@ interface SearchBodyProps {
   onOpenHandwriting: () => void;
 }
 
-/** Memoised, so that a keystroke updates the field before it renders the results. */
-export const SearchBody = memo(function SearchBody({
+export function SearchBody({
   query,
   onSelectExample,
   onOpenHandwriting,
@@ -53,4 +52,4 @@ export const SearchBody = memo(function SearchBody({
       <SearchExamples onSelect={onSelectExample} />
     </SurnameSearch>
   );
-});
+}

@@ -10,6 +10,7 @@ const EXAMPLES = [
   { kind: 'spelling', icon: 'people-outline', tint: 'red', hans: 'Ng', hant: 'Ng' },
   { kind: 'character', icon: 'language-outline', tint: 'gold', hans: '欧阳', hant: '歐陽' },
   { kind: 'reading', icon: 'chatbubble-outline', tint: 'teal', hans: 'zhang', hant: 'ㄓㄤ' },
+  { kind: 'fullName', icon: 'person-outline', tint: 'red', hans: 'Bruce Lee', hant: 'Bruce Lee' },
   { kind: 'meaning', icon: 'leaf-outline', tint: 'indigo', hans: 'forest', hant: 'forest' },
   { kind: 'hall', icon: 'home-outline', tint: 'gold', hans: '颍川堂', hant: '潁川堂' },
 ] as const;
