@@ -28,3 +28,9 @@ test('a chart states its source and the number of surnames without data', async 
 
   expect(screen.getByText(/2013 ranking.* 567 surnames have no data/)).toBeVisible();
 });
+
+test('the English legend repeats the character of each slice', async () => {
+  await renderChart('Elements');
+
+  expect(screen.getByRole('button', { name: /^Fire, \d+ surnames/ })).toHaveTextContent(/^火 Fire/);
+});

@@ -15,7 +15,7 @@ export function StatsScreen(): ReactElement {
   const deferredChartName = useDeferredValue(chartName);
   return (
     <Screen header={<ScreenHeader title={t('title')} subtitle={t('subtitle')} />}>
-      <View className="py-2">
+      <View className="pt-2">
         <ChipGroup
           isScrollable
           label={t('chartLabel')}
@@ -24,7 +24,7 @@ export function StatsScreen(): ReactElement {
           onChange={setChartName}
         />
       </View>
-      <ChartView key={deferredChartName} name={deferredChartName} />
+      <ChartView name={deferredChartName} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const stats = defineMessages({
   en: {
     title: 'Stats',
-    subtitle: 'Tap any bar or slice to see its surnames',
+    subtitle: 'Tap a bar for its surnames',
     chartLabel: 'Chart',
     name: {
       rank: 'Population',
@@ -14,32 +14,33 @@ export const stats = defineMessages({
       province: 'Provinces',
     },
     highlight: {
-      rank: 'The most common surname',
-      population: 'The largest band',
-      element: 'The most common element',
-      strokes: 'The most common stroke count',
-      pinyin: 'The most common initial',
-      province: 'Largest home of the most surnames',
+      rank: 'Most common surname',
+      population: 'Largest band',
+      element: 'Most common element',
+      strokes: 'Most common stroke count',
+      pinyin: 'Most common initial',
+      province: 'Heartland of the most surnames',
     },
     description: {
-      rank: 'People who bear each of the 20 most common surnames',
-      population: 'Surnames in each band of population rank',
-      element: 'Surnames by the element of their first character',
-      strokes: 'Surnames by the strokes of the form on screen',
-      pinyin: 'Surnames by the first letter of their pinyin',
+      rank: 'The top 20 by number of bearers',
+      population: 'Surnames by population rank',
+      element: 'Surnames by element',
+      strokes: 'Surnames by stroke count',
+      pinyin: 'Surnames by pinyin initial',
       province: 'Surnames by the province with the most bearers',
     },
     source: {
       ranking: 'Source: the 2013 ranking by Yuan Yida and the Fuxi Institution.',
       element:
-        'Source: the cnchar character tables, and similar tables where they have a gap. Elements are a naming convention.',
+        'Source: the cnchar character tables, and similar tables where they have a gap. Elements are a naming convention; a compound takes that of its first character.',
       strokes:
-        'Source: Make Me a Hanzi, by the mainland standard; a compound’s characters are summed.',
+        'Source: Make Me a Hanzi. Strokes are those of the form on screen, by the mainland standard, and summed for a compound.',
       pinyin: 'Source: the main surname reading of each entry.',
     },
-    complete: 'All 967 surnames have data.',
-    missing: '{{count}} surnames have no data.',
-    unranked: '{{count}} surnames have no rank and are counted as rarer.',
+    complete: '{{source}} All 967 surnames have data.',
+    missing: '{{source}} {{count}} surnames have no data.',
+    unranked:
+      '{{source}} {{count}} surnames have no rank and are counted as rarer. Three others share the band of the surname they are counted with.',
     people: '{{population}} people',
   },
   'zh-Hans': {
@@ -76,9 +77,10 @@ export const stats = defineMessages({
       strokes: '来源：Make Me a Hanzi，依大陆标准，复姓取两字之和。',
       pinyin: '来源：各条目的主要姓氏读音。',
     },
-    complete: '967 个姓氏都有数据。',
-    missing: '{{count}} 个姓氏没有数据。',
-    unranked: '{{count}} 个姓氏没有排名，计入“较少见”。',
+    complete: '{{source}}967 个姓氏都有数据。',
+    missing: '{{source}}{{count}} 个姓氏没有数据。',
+    unranked:
+      '{{source}}{{count}} 个姓氏没有排名，计入“较少见”。另有三个姓与别的姓合并统计，归入同一段。',
     people: '{{population}}人',
   },
   'zh-Hant': {
@@ -115,9 +117,10 @@ export const stats = defineMessages({
       strokes: '來源：Make Me a Hanzi，依大陸標準，複姓取兩字之和。',
       pinyin: '來源：各條目的主要姓氏讀音。',
     },
-    complete: '967 個姓氏都有資料。',
-    missing: '{{count}} 個姓氏沒有資料。',
-    unranked: '{{count}} 個姓氏沒有排名，計入「較少見」。',
+    complete: '{{source}}967 個姓氏都有資料。',
+    missing: '{{source}}{{count}} 個姓氏沒有資料。',
+    unranked:
+      '{{source}}{{count}} 個姓氏沒有排名，計入「較少見」。另有三個姓與別的姓合併統計，歸入同一段。',
     people: '{{population}}人',
   },
 });

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -5,10 +6,12 @@ import { compareByPopulation } from '@/catalog/compareByPopulation';
 import { SurnameGrid } from '@/catalog/components/SurnameGrid';
 import { AppText } from '@/design-system/components/AppText';
 import { Touchable } from '@/design-system/components/Touchable';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
+import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 
 import type { LabelledChartItem } from '../hooks/useChartItems';
 
-const EXAMPLE_COUNT = 3;
+const EXAMPLE_COUNTS = { narrow: 3, wide: 8 };
 const EXAMPLE_SIZE = 52;
 
 export function ChartHighlight({
@@ -18,7 +21,9 @@ export function ChartHighlight({
   title: string;
   item: LabelledChartItem;
 }): ReactElement {
-  const examples = [...item.surnames].sort(compareByPopulation).slice(0, EXAMPLE_COUNT);
+  const isCompact = useIsCompact();
+  const exampleCount = EXAMPLE_COUNTS[useWindowLayout().isWide ? 'wide' : 'narrow'];
+  const examples = [...item.surnames].sort(compareByPopulation).slice(0, exampleCount);
   return (
     <Touchable
       aria-label={`${title}: ${item.label}, ${item.quantityText}`}
@@ -28,7 +33,7 @@ export function ChartHighlight({
       <AppText variant="overline" color="onFeatureAccent">
         {title}
       </AppText>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className={clsx('gap-2', !isCompact && 'flex-row items-center justify-between')}>
         <View className="shrink">
           <AppText variant="title" color="onFeature">
             {item.label}
@@ -38,8 +43,8 @@ export function ChartHighlight({
           </AppText>
         </View>
         <View className="flex-row gap-1">
-          {examples.map((surname) => (
-            <SurnameGrid key={surname.id} surname={surname} size={EXAMPLE_SIZE} variant="feature" />
+          {examples.map((surname, index) => (
+            <SurnameGrid key={index} surname={surname} size={EXAMPLE_SIZE} variant="feature" />
           ))}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { memo, useMemo, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
 import { Card } from '@/design-system/components/Card';
@@ -24,36 +24,60 @@ const SOURCE_KEYS = {
   province: 'ranking',
 } as const;
 
-export const ChartView = memo(function ChartView({ name }: { name: ChartName }): ReactElement {
+/** In a wide window, a chart with more bars continues in a second column. */
+const MAX_SINGLE_COLUMN_LENGTH = 10;
+
+export function ChartView({ name }: { name: ChartName }): ReactElement {
   const { t } = useTranslation('stats');
   const { script } = useTheme();
-  const { isLandscape } = useWindowLayout();
-  const chart = useMemo(() => buildChart(name, script), [name, script]);
+  const { isWide } = useWindowLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [name]);
+
+  const chart = buildChart(name, script);
   const items = useChartItems(chart);
+  const middleIndex = Math.ceil(items.length / 2);
+  const columns =
+    isWide && items.length > MAX_SINGLE_COLUMN_LENGTH
+      ? [items.slice(0, middleIndex), items.slice(middleIndex)]
+      : [items];
   const missingKey = name === 'population' ? 'unranked' : 'missing';
 
   return (
-    <ScrollContent isWide>
-      <View className={clsx('-mt-2 gap-3', isLandscape && 'flex-row items-start')}>
-        <View className={clsx('gap-3', isLandscape && 'flex-[2]')}>
-          <ChartHighlight
-            title={t(`highlight.${name}`)}
-            item={items.find(({ isLargest }) => isLargest)!}
-          />
-          <AppText variant="caption" color="foregroundSubtle" className="px-1">
-            {`${t(`source.${SOURCE_KEYS[name]}`)} ${t(chart.missingCount > 0 ? missingKey : 'complete', { count: chart.missingCount })}`}
-          </AppText>
-        </View>
-        <Card className={clsx('p-4', isLandscape && 'flex-[3]')}>
+    <ScrollContent ref={scrollViewRef} isWide>
+      <View className="-mt-2 gap-3">
+        <ChartHighlight
+          title={t(`highlight.${name}`)}
+          item={items.find(({ isLargest }) => isLargest)!}
+        />
+        <Card className="p-4">
           <AppText role="heading" variant="heading" className="pb-1">
             {t(`description.${name}`)}
           </AppText>
-          {name === 'element' && <ElementPie items={items} />}
-          {items.map((item) => (
-            <BarRow key={item.key} item={item} maxValue={chart.largestItem.value} />
-          ))}
+          <View className={clsx(isWide && 'flex-row gap-8')}>
+            {name === 'element' && <ElementPie items={items} />}
+            {columns.map((columnItems, columnIndex) => (
+              <View
+                key={columnIndex}
+                className={clsx(isWide && 'flex-1', name === 'element' && 'justify-center')}
+              >
+                {columnItems.map((item, index) => (
+                  // The index is the key so that the next chart reuses the rows.
+                  <BarRow key={index} item={item} maxValue={chart.largestItem.value} />
+                ))}
+              </View>
+            ))}
+          </View>
         </Card>
+        <AppText variant="caption" color="foregroundSubtle" className="px-1">
+          {t(chart.missingCount > 0 ? missingKey : 'complete', {
+            source: t(`source.${SOURCE_KEYS[name]}`),
+            count: chart.missingCount,
+          })}
+        </AppText>
       </View>
     </ScrollContent>
   );
-});
+}

@@ -1,11 +1,9 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Path, Svg } from 'react-native-svg';
 
-import type { FiveElement } from '@/catalog/vocabulary';
 import { AppText } from '@/design-system/components/AppText';
 import { CharacterCell } from '@/design-system/components/CharacterCell';
 import { Touchable } from '@/design-system/components/Touchable';
@@ -30,7 +28,6 @@ const sliceArc = arc<PieArcDatum<LabelledChartItem>>()
   .cornerRadius(6);
 
 export function ElementPie({ items }: { items: LabelledChartItem[] }): ReactElement {
-  const { t } = useTranslation('vocabulary');
   const { colors } = useTheme();
   const slices = createSlices(items);
 
@@ -56,7 +53,7 @@ export function ElementPie({ items }: { items: LabelledChartItem[] }): ReactElem
           >
             {slices.map((slice) => (
               <Path
-                key={slice.data.key}
+                key={slice.data.symbol}
                 d={sliceArc(slice) ?? ''}
                 fill={colors[slice.data.color]}
               />
@@ -68,18 +65,18 @@ export function ElementPie({ items }: { items: LabelledChartItem[] }): ReactElem
         {SURNAME_COUNT}
       </AppText>
       {slices.map((slice) => {
-        const { key, label, value, openSurnames } = slice.data;
+        const { symbol, label, value, openSurnames } = slice.data;
         const [left, top] = sliceArc
           .centroid(slice)
           .map((offset) => RADIUS + offset - TOUCH_TARGET_SIZE / 2);
         return (
-          <View key={key} className="absolute" style={{ left, top }}>
+          <View key={symbol} className="absolute" style={{ left, top }}>
             <Touchable
               aria-label={`${label}, ${Math.round((100 * value) / SURNAME_COUNT)}%`}
               onPress={openSurnames}
             >
               <CharacterCell
-                character={t(`element.${key as FiveElement}`, { lng: 'zh-Hans' })}
+                character={symbol}
                 size={TOUCH_TARGET_SIZE}
                 face="serifBold"
                 color="card"

@@ -17,7 +17,6 @@ export type ChartName = (typeof CHART_NAMES)[number];
 const RANK_CHART_LENGTH = 20;
 
 export interface ChartItem {
-  key: string;
   /** The number of people in the `rank` chart, and the number of surnames in the others. */
   value: number;
   surnames: readonly Surname[];
@@ -44,14 +43,12 @@ function listItems(name: ChartName, script: Script): ChartItem[] {
     return SURNAMES.filter(({ popRank }) => popRank !== null && popRank <= RANK_CHART_LENGTH)
       .sort(compareByPopulation)
       .map((surname) => ({
-        key: String(surname.id),
         value: surname.popCount ?? 0,
         surnames: [surname],
         bucket: null,
       }));
   }
   const items = listBuckets(name, script).map((bucket) => ({
-    key: bucket.bucketKey,
     value: bucket.surnames.length,
     surnames: bucket.surnames,
     bucket,

@@ -12,6 +12,8 @@ import type { Chart, ChartItem } from '../domain/charts';
 
 export interface LabelledChartItem extends ChartItem {
   label: string;
+  /** The character that marks the item's slice, or an empty string in a chart without a pie. */
+  symbol: string;
   valueText: string;
   /** The value with its unit. */
   quantityText: string;
@@ -22,7 +24,7 @@ export interface LabelledChartItem extends ChartItem {
 
 /** Adds the texts, colour and action to each item of `chart`. */
 export function useChartItems({ name, items, largestItem }: Chart): LabelledChartItem[] {
-  const { t, i18n } = useTranslation(['stats', 'catalog']);
+  const { t, i18n } = useTranslation(['stats', 'catalog', 'vocabulary']);
   const preferences = useReadingPreferences();
   const navigation = useNavigation();
   const openDetail = useOpenDetail();
@@ -31,7 +33,9 @@ export function useChartItems({ name, items, largestItem }: Chart): LabelledChar
     const { bucket, value } = item;
     const surname = item.surnames[0]!;
     const color = name === 'element' ? surname.element : 'accent';
-    const base = { ...item, color, isLargest: item === largestItem } as const;
+    const symbol =
+      name === 'element' ? t(`vocabulary:element.${surname.element}`, { lng: 'zh-Hans' }) : '';
+    const base = { ...item, color, symbol, isLargest: item === largestItem } as const;
     if (bucket) {
       return {
         ...base,
