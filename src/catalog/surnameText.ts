@@ -66,6 +66,17 @@ export function formatRank(i18n: I18n, surname: Surname, script: Script): string
   });
 }
 
+/** Returns the rank, followed by the first English sense unless glosses are hidden. */
+export function formatSummary(
+  i18n: I18n,
+  surname: Surname,
+  { script, showGlosses }: ReadingPreferences,
+): string {
+  const rank = formatRank(i18n, surname, script);
+  const firstSense = surname.englishMeaning?.split(';')[0];
+  return showGlosses && firstSense ? `${rank} · ${firstSense}` : rank;
+}
+
 /** Names the languages of a spelling, or its regions when the language is Mandarin or unknown. */
 export function formatSpellingUsage(
   { t }: I18n,

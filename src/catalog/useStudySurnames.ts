@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCurrentMinute } from '@/platform/useCurrentMinute';
@@ -16,12 +15,14 @@ export function useStudyScopeData(): StudyScopeData {
 export function useStudySurnames(): readonly Surname[] {
   const scope = useUserData(getStudyScope);
   const scopeData = useStudyScopeData();
-  return useMemo(() => listScopeSurnames(scope, scopeData), [scope, scopeData]);
+  return listScopeSurnames(scope, scopeData);
 }
 
 /** Counts only within the study scope, because a flashcard round shows no other card. */
 export function useDueCardCount(): number {
-  const progress = useUserData((data) => data.progress);
+  const surnames = useStudySurnames();
   const now = useCurrentMinute();
-  return useStudySurnames().filter(({ id }) => isDue(getProgress(progress, id), now)).length;
+  return useUserData(
+    ({ progress }) => surnames.filter(({ id }) => isDue(getProgress(progress, id), now)).length,
+  );
 }

@@ -15,11 +15,15 @@ export interface BilingualTextProps {
   wrapParagraph?: (paragraph: ReactElement, language: ContentLanguage) => ReactElement;
 }
 
+function keepParagraph(paragraph: ReactElement): ReactElement {
+  return paragraph;
+}
+
 /** A paragraph in the languages of the reading mode. */
 export function BilingualText({
   text,
   size = 'body',
-  wrapParagraph = (paragraph) => paragraph,
+  wrapParagraph = keepParagraph,
 }: BilingualTextProps): ReactElement {
   const { mode, script } = useReadingPreferences();
   const isBilingual = mode === 'bilingual';

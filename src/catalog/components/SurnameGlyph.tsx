@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/design-system/theme/ThemeContext';
@@ -15,17 +15,14 @@ interface SurnameGlyphProps {
 }
 
 /** The surname in the current script, in a square of `size`. */
-export const SurnameGlyph = memo(function SurnameGlyph({
-  surname,
-  size,
-  color,
-}: SurnameGlyphProps): ReactElement {
-  const characters = [...getCharacters(surname, useTheme().script)];
+export function SurnameGlyph({ surname, size, color }: SurnameGlyphProps): ReactElement {
+  const characters = getCharacters(surname, useTheme().script);
+  if (!surname.isCompound) return <Glyph character={characters} size={size} color={color} />;
   return (
     <View className="flex-row items-center" style={{ width: size, height: size }}>
-      {characters.map((character, index) => (
+      {[...characters].map((character, index) => (
         <Glyph key={index} character={character} size={size / characters.length} color={color} />
       ))}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/design-system/components/AppText';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
@@ -7,11 +7,7 @@ import { getCharacters, getNameReading } from '../surnameText';
 import type { Surname } from '../types';
 
 /** The title beside a glyph: the reading, then the traditional form where it adds information. */
-export const SurnameHeading = memo(function SurnameHeading({
-  surname,
-}: {
-  surname: Surname;
-}): ReactElement {
+export function SurnameHeading({ surname }: { surname: Surname }): ReactElement {
   const preferences = useReadingPreferences();
   const showTraditional =
     preferences.script === 'simplified' &&
@@ -26,4 +22,4 @@ export const SurnameHeading = memo(function SurnameHeading({
       )}
     </AppText>
   );
-});
+}

@@ -1,16 +1,25 @@
-import { useMemo, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Columns } from '@/design-system/components/Columns';
 import { Overline } from '@/design-system/components/Overline';
 import { VirtualList } from '@/design-system/components/VirtualList';
+import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { useSetting } from '@/user-data/hooks';
 import type { SurnameLayout } from '@/user-data/settings';
 
+import { splitIntoChunks } from '../splitIntoChunks';
 import type { Surname } from '../types';
 import { SurnameCard } from './SurnameCard';
 import { SurnameRow } from './SurnameRow';
-import { SurnameTile } from './SurnameTile';
+import { SurnameTileRow } from './SurnameTileRow';
+
+/** In more columns, a compound surname at a large text scale wraps. */
+const COMPACT_MAX_COLUMN_COUNT = 3;
+const LARGE_TILE_MIN_WIDTH = 120;
 
 export interface SurnameSection {
   title?: string;
@@ -18,38 +27,37 @@ export interface SurnameSection {
 }
 
 type ListRow =
-  | { type: 'title'; key: string; title: string }
-  | { type: 'surnames'; key: string; surnames: Surname[]; isFirst: boolean; isLast: boolean };
+  | { type: 'title'; title: string }
+  | { type: 'surnames'; surnames: Surname[]; isFirst: boolean; isLast: boolean };
 
 function splitIntoRows({ title, surnames }: SurnameSection, columnCount: number): ListRow[] {
-  const rows: ListRow[] = title === undefined ? [] : [{ type: 'title', key: title, title }];
-  for (let start = 0; start < surnames.length; start += columnCount) {
-    const rowSurnames = surnames.slice(start, start + columnCount);
-    rows.push({
-      type: 'surnames',
-      key: `surname-${rowSurnames[0]?.id}`,
-      surnames: rowSurnames,
-      isFirst: start === 0,
-      isLast: start + columnCount >= surnames.length,
-    });
-  }
-  return rows;
+  const rows = splitIntoChunks(surnames, columnCount).map((chunk, index, chunks): ListRow => ({
+    type: 'surnames',
+    surnames: chunk,
+    isFirst: index === 0,
+    isLast: index === chunks.length - 1,
+  }));
+  return title === undefined ? rows : [{ type: 'title', title }, ...rows];
 }
 
 function useColumnCount(layout: SurnameLayout): number {
   const { isTablet, isWide } = useWindowLayout();
-  const gridColumnCount = useSetting(isTablet ? 'tabletColumnCount' : 'phoneColumnCount');
+  const gridColumnCount = Math.min(
+    useSetting(isTablet ? 'tabletColumnCount' : 'phoneColumnCount'),
+    useIsCompact() ? COMPACT_MAX_COLUMN_COUNT : Infinity,
+  );
   return { grid: gridColumnCount, card: isWide ? 2 : 1, list: 1 }[layout];
 }
 
 interface SurnameListProps {
-  /** Memoise this value: a new array rebuilds each row. */
   sections: readonly SurnameSection[];
   layout: SurnameLayout;
   onPress: (surname: Surname) => void;
   /** The list starts scrolled to this surname. */
   initialSurnameId?: number;
   header?: ReactElement;
+  /** Renders a button before each row of the `list` layout, in place of the row's summary. */
+  renderRowButton?: (surname: Surname) => ReactElement;
 }
 
 export function SurnameList({
@@ -58,42 +66,56 @@ export function SurnameList({
   onPress,
   initialSurnameId,
   header,
+  renderRowButton,
 }: SurnameListProps): ReactElement {
   const columnCount = useColumnCount(layout);
-  const rows = useMemo(
-    () => sections.flatMap((section) => splitIntoRows(section, columnCount)),
-    [sections, columnCount],
-  );
+  const isLarge = useWindowLayout().width / columnCount >= LARGE_TILE_MIN_WIDTH;
+  const rows = sections.flatMap((section) => splitIntoRows(section, columnCount));
   const initialIndex = rows.findIndex(
     (row) => row.type === 'surnames' && row.surnames.some(({ id }) => id === initialSurnameId),
   );
-  const Cell = layout === 'card' ? SurnameCard : SurnameTile;
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  useScrollToTop(listRef);
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {
     if (row.type === 'title') {
       return (
-        <View className="pb-2 pt-4">
+        <View className={row === rows[0] ? 'py-2' : 'pb-2 pt-4'}>
           <Overline title={row.title} />
         </View>
       );
     }
-    if (layout === 'list') {
+    if (layout === 'grid') {
       return (
-        <SurnameRow
-          surname={row.surnames[0]!}
-          isFirst={row.isFirst}
-          isLast={row.isLast}
+        <SurnameTileRow
+          surnames={row.surnames}
+          columnCount={columnCount}
+          variant={isLarge ? 'large' : 'medium'}
           onPress={onPress}
         />
       );
     }
+    if (layout === 'card') {
+      return (
+        <View className="pb-2">
+          <Columns columnCount={columnCount}>
+            {row.surnames.map((surname, index) => (
+              <SurnameCard key={index} surname={surname} onPress={onPress} />
+            ))}
+          </Columns>
+        </View>
+      );
+    }
+
+    const surname = row.surnames[0]!;
+    const rowProps = { surname, isFirst: row.isFirst, isLast: row.isLast, onPress };
+    if (!renderRowButton) return <SurnameRow {...rowProps} />;
     return (
-      <View className="min-h-[92px] flex-row gap-2 pb-2">
-        {Array.from({ length: columnCount }, (_, index) => (
-          <View key={index} className="flex-1">
-            {row.surnames[index] && <Cell surname={row.surnames[index]} onPress={onPress} />}
-          </View>
-        ))}
+      <View className="flex-row items-center gap-1">
+        {renderRowButton(surname)}
+        <View className="flex-1">
+          <SurnameRow {...rowProps}>{null}</SurnameRow>
+        </View>
       </View>
     );
   }
@@ -101,10 +123,10 @@ export function SurnameList({
   return (
     <VirtualList
       key={`${layout}-${columnCount}`}
+      ref={listRef}
       isWide={layout !== 'list'}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       ListHeaderComponent={header}

@@ -8,7 +8,7 @@ import { Icon } from '@/design-system/components/Icon';
 import { Touchable } from '@/design-system/components/Touchable';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-import { formatRank, getSurnameLabel } from '../surnameText';
+import { formatSummary, getSurnameLabel } from '../surnameText';
 import { SurnameGlyph } from './SurnameGlyph';
 import { SurnameHeading } from './SurnameHeading';
 import type { SurnameItemProps } from './surnameItem';
@@ -20,7 +20,7 @@ interface SurnameRowProps extends SurnameItemProps {
   isFirst: boolean;
   isLast: boolean;
   accessibilityHint?: string;
-  /** Replaces the default description. */
+  /** Replaces the summary. `null` omits it. */
   children?: ReactNode;
 }
 
@@ -33,11 +33,12 @@ export function SurnameRow({
   children,
 }: SurnameRowProps): ReactElement {
   const { i18n } = useTranslation();
-  const { script, showGlosses } = useReadingPreferences();
+  const preferences = useReadingPreferences();
+  const summary = children === undefined ? formatSummary(i18n, surname, preferences) : undefined;
   return (
     <Touchable
-      aria-label={getSurnameLabel(surname, script)}
-      accessibilityHint={accessibilityHint}
+      aria-label={getSurnameLabel(surname, preferences.script)}
+      accessibilityHint={accessibilityHint ?? summary}
       onPress={() => onPress(surname)}
       className={clsx(
         'flex-row items-center gap-3 border-x border-b border-outline bg-card px-4 py-3',
@@ -48,11 +49,11 @@ export function SurnameRow({
       <SurnameGlyph surname={surname} size={GLYPH_SIZE} />
       <View className="flex-1">
         <SurnameHeading surname={surname} />
-        {children ?? (
-          <AppText variant="label" color="foregroundMuted" numberOfLines={2}>
-            {[formatRank(i18n, surname, script), showGlosses && surname.englishMeaning]
-              .filter(Boolean)
-              .join(' · ')}
+        {summary === undefined ? (
+          children
+        ) : (
+          <AppText variant="label" color="foregroundMuted">
+            {summary}
           </AppText>
         )}
       </View>

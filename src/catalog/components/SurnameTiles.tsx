@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Columns } from '@/design-system/components/Columns';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
@@ -13,10 +13,7 @@ interface SurnameTilesProps {
 }
 
 /** A non-virtualised grid for a few dozen surnames. */
-export const SurnameTiles = memo(function SurnameTiles({
-  surnames,
-  onPress,
-}: SurnameTilesProps): ReactElement {
+export function SurnameTiles({ surnames, onPress }: SurnameTilesProps): ReactElement {
   const phoneColumnCount = useIsCompact() ? 3 : 4;
   const columnCount = useWindowLayout().isWide ? 8 : phoneColumnCount;
   return (
@@ -26,4 +23,4 @@ export const SurnameTiles = memo(function SurnameTiles({
       ))}
     </Columns>
   );
-});
+}

@@ -34,3 +34,12 @@ test('an empty bucket offers a way back to Browse', async () => {
 
   expect(screen.getByRole('heading', { name: 'Browse' })).toBeVisible();
 });
+
+test.each([
+  ['list', '1st by population · king'],
+  ['card', 'king, 1st by population, Earth, 4 strokes, From a title or birth order'],
+])('the %s layout gives its description to a screen reader', async (browseLayout, expectedHint) => {
+  await renderApp({ path: 'browse/population/top10', settings: { browseLayout } });
+
+  expect(screen.getByLabelText('王 Wáng')).toHaveProp('accessibilityHint', expectedHint);
+});

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatBucketLabel, listBucketSurnames } from '@/catalog/buckets';
@@ -13,6 +13,7 @@ import { useTheme } from '@/design-system/theme/ThemeContext';
 import type { ScreenProps } from '@/routes/params';
 import { useOpenDetail } from '@/routes/useOpenDetail';
 import { useSettingControl } from '@/user-data/hooks';
+import type { SurnameLayout } from '@/user-data/settings';
 
 export function BucketScreen({
   route: { params },
@@ -22,13 +23,10 @@ export function BucketScreen({
   const { script } = useTheme();
   const openDetail = useOpenDetail(params.dimension);
   const layoutControl = useSettingControl('browseLayout');
-  const sections = useMemo(
-    () => [{ surnames: listBucketSurnames(params, script) }] as const,
-    [params, script],
-  );
-  const surnameCount = sections[0].surnames.length;
   // The list mounts after the first frame, so that the screen transition does not wait for it.
-  const canRenderList = useDeferredValue(true, false);
+  const deferredLayout = useDeferredValue<SurnameLayout | null>(layoutControl.value, null);
+  const surnames = listBucketSurnames(params, script);
+  const surnameCount = surnames.length;
 
   return (
     <Screen
@@ -36,14 +34,14 @@ export function BucketScreen({
         <ScreenHeader
           title={formatBucketLabel(i18n, params)}
           subtitle={`${t(`catalog:dimension.${params.dimension}`)} · ${t('catalog:surnameCount', { count: surnameCount })}`}
-          actions={<LayoutButton {...layoutControl} />}
+          actions={surnameCount > 0 && <LayoutButton {...layoutControl} />}
         />
       }
     >
-      {surnameCount > 0 && canRenderList && (
+      {surnameCount > 0 && deferredLayout !== null && (
         <SurnameList
-          sections={sections}
-          layout={layoutControl.value}
+          sections={[{ surnames }]}
+          layout={deferredLayout}
           initialSurnameId={params.surnameId}
           onPress={openDetail}
         />

@@ -122,3 +122,24 @@ test('grouping by element adds its heading', async () => {
 
   expect(screen.getByRole('heading', { name: 'Wood' })).toBeVisible();
 });
+
+test('group headings remain while editing', async () => {
+  const { user } = await renderApp({
+    path: 'favourites',
+    addRecords: seedLists([{ surnames: ['林'] }]),
+    settings: { favouriteGrouping: 'element' },
+  });
+
+  await user.press(screen.getByRole('button', { name: 'Edit' }));
+
+  expect(screen.getByRole('heading', { name: 'Wood' })).toBeVisible();
+});
+
+test('a layout that is chosen while editing applies at once', async () => {
+  const { user } = await editFamilyList();
+
+  await user.press(screen.getByRole('button', { name: 'Layout' }));
+  await user.press(screen.getByRole('radio', { name: 'Cards' }));
+
+  expect(screen.getByRole('button', { name: '陈 Chén' })).toHaveTextContent(/7 strokes/);
+});

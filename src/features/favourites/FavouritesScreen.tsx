@@ -1,5 +1,4 @@
-import { clsx } from 'clsx';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +7,6 @@ import { ChipGroup } from '@/design-system/components/ChipGroup';
 import { IconButton } from '@/design-system/components/IconButton';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
-import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
 import { ListNameSheet } from '@/user-data/components/ListNameSheet';
 import { useSettingControl } from '@/user-data/hooks';
 import { DEFAULT_LIST_ID } from '@/user-data/records';
@@ -18,12 +16,13 @@ import { ListContent } from './components/ListContent';
 
 export function FavouritesScreen(): ReactElement {
   const { t } = useTranslation(['favourites', 'catalog', 'common']);
-  const { isWide } = useWindowLayout();
   const lists = useFavouriteLists();
   const layoutControl = useSettingControl('favouriteLayout');
   const [selectedListId, setSelectedListId] = useState(DEFAULT_LIST_ID);
   const [isCreatingList, setIsCreatingList] = useState(false);
   const selectedList = lists.find(({ id }) => id === selectedListId) ?? lists[0]!;
+  const deferredList = useDeferredValue(selectedList);
+  const deferredLayout = useDeferredValue(layoutControl.value);
   const surnameCount = new Set(lists.flatMap(({ surnameIds }) => surnameIds)).size;
   const summary = `${t('catalog:surnameCount', { count: surnameCount })} · ${t('listCount', { count: lists.length })}`;
 
@@ -44,7 +43,7 @@ export function FavouritesScreen(): ReactElement {
       }
     >
       {lists.length > 1 && (
-        <View className={clsx('pt-2', isWide && 'max-w-full self-center')}>
+        <View className="pt-2">
           <ChipGroup
             isScrollable
             label={t('lists')}
@@ -58,7 +57,12 @@ export function FavouritesScreen(): ReactElement {
           />
         </View>
       )}
-      <ListContent key={selectedList.id} list={selectedList} layout={layoutControl.value} />
+      {/* The key ends editing when the user chooses another list or layout. */}
+      <ListContent
+        key={`${deferredList.id}-${deferredLayout}`}
+        list={deferredList}
+        layout={deferredLayout}
+      />
       <ListNameSheet
         isOpen={isCreatingList}
         onClose={() => setIsCreatingList(false)}

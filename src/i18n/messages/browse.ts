@@ -8,7 +8,7 @@ export const browse = defineMessages({
     emptyAction: 'Browse all groups',
     footnote: {
       classicOrder:
-        'The Hundred Family Surnames is a rhyming primer of the early Song dynasty. Extended surnames are those it leaves out.',
+        'In the order of the Hundred Family Surnames, a rhyming primer of the early Song dynasty.',
       pinyin:
         'By the first letter of the reading as a surname, which can differ from the everyday reading.',
       strokes:
@@ -31,7 +31,7 @@ export const browse = defineMessages({
     footnote: {
       classicOrder: '《百家姓》是北宋初年的韵文蒙书。增补姓氏是它没有收录的姓。',
       pinyin: '按姓氏读音的首字母排列，姓氏读音有时与日常读音不同。',
-      strokes: '按屏幕上的字形、依大陆标准计算笔画，复姓取两字之和。',
+      strokes: '按当前字形、依大陆标准计算，复姓取两字之和。',
       element: '汉字五行是起名的习惯说法，各家不一。复姓按第一个字归类。',
       population: '采用 2013 年的排名。{{names}}的人口分别计入{{parentNames}}。',
       origin: '按主要的传统说法归类。许多姓氏不止一个来源，详见各条目。',

@@ -76,7 +76,7 @@ export const favourites = defineMessages({
     grouping: { label: '分组', none: '不分组', initial: '首字母', element: '五行' },
     emptyDefaultList: {
       title: '收藏你在意的姓氏',
-      message: '在任一姓氏页点一下书签，它就会出现在这里。',
+      message: '在姓氏页点一下书签，即可收藏。',
     },
     emptyUserList: { title: '这个列表还是空的', message: '打开任一姓氏，点“加入列表”。' },
     browse: '浏览姓氏',

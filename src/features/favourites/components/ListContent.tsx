@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,8 @@ import type { SurnameLayout } from '@/user-data/settings';
 
 import { ArrangeButton } from './ArrangeButton';
 import { EmptyList } from './EmptyList';
-import { ListEditor } from './ListEditor';
+import { ListActions } from './ListActions';
+import { RemoveButton } from './RemoveButton';
 import { arrangeFavourites } from '../domain/arrangeFavourites';
 
 interface ListContentProps {
@@ -24,38 +25,36 @@ export function ListContent({ list, layout }: ListContentProps): ReactElement {
   const { t, i18n } = useTranslation(['favourites', 'common']);
   const { script } = useTheme();
   const openDetail = useOpenDetail();
-  const sortOrder = useSetting('favouriteSortOrder');
-  const grouping = useSetting('favouriteGrouping');
+  const sortOrder = useDeferredValue(useSetting('favouriteSortOrder'));
+  const grouping = useDeferredValue(useSetting('favouriteGrouping'));
   const [isEditing, setIsEditing] = useState(false);
-  const sections = useMemo(
-    () => arrangeFavourites(i18n, list.surnameIds, { sortOrder, grouping, script }),
-    [i18n, list.surnameIds, sortOrder, grouping, script],
-  );
 
   if (list.surnameIds.length === 0) {
     if (isEditing) setIsEditing(false);
     return <EmptyList list={list} />;
   }
 
-  const toolbar = (
-    <View className="-mt-3 flex-row items-center justify-between gap-3 pb-1">
-      <ArrangeButton />
-      <Button
-        variant="text"
-        label={t(isEditing ? 'common:done' : 'edit')}
-        onPress={() => setIsEditing(!isEditing)}
-      />
-    </View>
-  );
-
-  return isEditing ? (
-    <ListEditor
-      list={list}
-      surnames={sections.flatMap(({ surnames }) => surnames)}
-      header={toolbar}
+  return (
+    <SurnameList
+      sections={arrangeFavourites(i18n, list.surnameIds, { sortOrder, grouping, script })}
+      layout={isEditing ? 'list' : layout}
       onPress={openDetail}
+      renderRowButton={
+        isEditing ? (surname) => <RemoveButton listId={list.id} surname={surname} /> : undefined
+      }
+      header={
+        <>
+          <View className="-mt-3 flex-row items-center justify-between gap-3 pb-1">
+            <ArrangeButton />
+            <Button
+              variant="text"
+              label={t(isEditing ? 'common:done' : 'edit')}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          </View>
+          {isEditing && <ListActions list={list} />}
+        </>
+      }
     />
-  ) : (
-    <SurnameList sections={sections} layout={layout} header={toolbar} onPress={openDetail} />
   );
 }
