@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { putRecords } from '@/user-data/userData';
 import { getSurnameId } from '@dev/getSurnameId';
 
@@ -82,7 +84,8 @@ defineScenes({
       await installFakeVoices(page);
       await page.getByRole('checkbox', { name: t('recite:loopLine') }).click();
       await pressButton(page, t('recite:voice'));
-      await page.getByRole('switch', { name: t('recite:speakLines') }).dispatchEvent('click');
+      await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+      await page.getByRole('switch', { name: t('recite:speakLines') }).click();
       await pressButton(page, t('common:close'));
     },
   },

@@ -19,7 +19,7 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
   const controller = useReciteController(route.params);
   const { mode } = useReadingPreferences();
   // The lines mount after the first commit, which starts the screen transition.
-  const isListMounted = useDeferredValue(true, false);
+  const canRenderList = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -43,7 +43,7 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
       }
       footer={<PlaybackBar controller={controller} />}
     >
-      {isListMounted && <LineList controller={controller} />}
+      {canRenderList && <LineList controller={controller} />}
     </Screen>
   );
 }

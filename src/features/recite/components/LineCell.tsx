@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/design-system/components/AppText';
 import { PracticeGrid } from '@/design-system/components/PracticeGrid';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { scaleTextVariant } from '@/design-system/tokens/typography';
+
+// A className would add a NativeWind wrapper component to each reading.
+const styles = StyleSheet.create({
+  reading: { alignSelf: 'stretch', marginHorizontal: -8, textAlign: 'center' },
+});
 
 interface LineCellProps {
   character: string;
@@ -34,7 +39,7 @@ export function LineCell({ character, reading, isCurrent, isHidden }: LineCellPr
         <AppText
           variant="barCaption"
           color={isCurrent ? 'accent' : 'foregroundSubtle'}
-          className="-mx-2 self-stretch text-center"
+          style={styles.reading}
         >
           {reading}
         </AppText>

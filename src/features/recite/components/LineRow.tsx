@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -31,7 +31,11 @@ export const LineRow = memo(function LineRow({
   const { script } = useTheme();
   const isCurrent = useStore(store, (state) => state.lineNumber === lineNumber);
   const isLooped = useStore(store, ({ range }) => isInRange(lineNumber, range));
-  const visibleCount = useStore(store, (state) => countVisibleCharacters(lineNumber, state));
+  // A new visibility changes each row, so the control that sets it renders first.
+  const visibility = useDeferredValue(useStore(store, (state) => state.visibility));
+  const visibleCount = useStore(store, ({ revealedLineNumbers }) =>
+    countVisibleCharacters(lineNumber, { visibility, revealedLineNumbers }),
+  );
   const isHidden = visibleCount < LINE_LENGTH;
 
   return (

@@ -34,7 +34,11 @@ export function RangeEditor({
         <View key={bound} className="gap-1">
           <Overline
             title={t(`${bound}.label`)}
-            trailing={<AppText face="serif">{formatLine(range[bound])}</AppText>}
+            trailing={
+              <AppText face="serif" className="tracking-[2px]">
+                {formatLine(range[bound])}
+              </AppText>
+            }
           />
           <SteppedSlider
             label={t(`${bound}.label`)}
