@@ -56,7 +56,7 @@ defineScenes({
   'settings-usage-guide': {
     path: 'guide/usage',
     prepareScene: (page, t) =>
-      page.getByRole('button', { name: t('usageGuide:topic.home.title'), exact: true }).click(),
+      page.getByText(t('usageGuide:topic.search.title'), { exact: true }).last().click(),
   },
   'settings-privacy': { path: 'privacy' },
 });

@@ -40,7 +40,7 @@ export const systemGuides = defineMessages({
       homeScreen: {
         title: 'Add to the Home Screen',
         first: 'Touch and hold an empty part of the Home Screen.',
-        second: 'Tap Edit and Add Widget, or the + button.',
+        second: 'Tap Edit, then Add Widget. Before iOS 18, tap the + button.',
         third: 'Choose Xingyuan, swipe to a widget and tap Add Widget.',
       },
       controls: {
@@ -81,7 +81,7 @@ export const systemGuides = defineMessages({
       add: '添加',
       addLabel: '添加{{title}}',
       addFailed: '当前桌面不支持直接添加，请按下方步骤操作。',
-      note: '小组件在午夜更新，并跟随你的语言和强调色。',
+      note: '午夜更新，并跟随你的语言和强调色。',
     },
     shortcuts: {
       title: '快捷方式',
@@ -109,7 +109,7 @@ export const systemGuides = defineMessages({
       homeScreen: {
         title: '添加到主屏幕',
         first: '长按主屏幕的空白处。',
-        second: '轻点“编辑”和“添加小组件”，或轻点 + 按钮。',
+        second: '轻点“编辑”，再点“添加小组件”。iOS 18 之前请轻点 + 按钮。',
         third: '选择姓苑，滑到想要的样式，轻点“添加小组件”。',
       },
       controls: {
@@ -149,7 +149,7 @@ export const systemGuides = defineMessages({
       add: '加入',
       addLabel: '加入{{title}}',
       addFailed: '目前的桌面不支援直接加入，請依下方步驟操作。',
-      note: '小工具在午夜更新，並跟隨你的語言和強調色。',
+      note: '午夜更新，並跟隨你的語言和強調色。',
     },
     shortcuts: {
       title: '捷徑',
@@ -177,7 +177,7 @@ export const systemGuides = defineMessages({
       homeScreen: {
         title: '加入主畫面',
         first: '按住主畫面的空白處。',
-        second: '點一下「編輯」和「加入小工具」，或點一下 + 按鈕。',
+        second: '點一下「編輯」，再點「加入小工具」。iOS 18 之前請點一下 + 按鈕。',
         third: '選擇姓苑，滑到想要的樣式，點一下「加入小工具」。',
       },
       controls: {

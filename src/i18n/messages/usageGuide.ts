@@ -33,7 +33,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: 'Recite the classic',
-        tips: 'Tap any line to play from there. The bar below moves through the text, loops a line and sets the speed and voice.\nTap the circle at the end of a hard line to give it a vermilion mark.\nMemorise can hide the text, pause after each line or loop a range. Your place is remembered.',
+        tips: 'Tap any line to play from there. The bar below moves through the text, loops a line and sets the speed and voice.\nTap the circle at the end of a hard line to give it a vermilion mark.\nTap the eye button to hide the text, pause after each line or loop a range. Your place is remembered.',
       },
       academy: {
         title: 'Quizzes and flashcards',
@@ -104,7 +104,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: '诵读百家姓',
-        tips: '点任一句，就从那里开始播放。底栏可以拖动进度、单句循环、调整语速和语音。\n遇到难记的句子，点句末的圆圈即可用朱笔圈点。\n在“背诵”里可以遮住文字、逐句跟读或循环一段。下次打开会回到上次的位置。',
+        tips: '点任一句，就从那里开始播放。底栏可以拖动进度、单句循环、调整语速和语音。\n遇到难记的句子，点句末的圆圈即可用朱笔圈点。\n点眼睛按钮可以遮住文字、逐句跟读或循环一段。下次打开会回到上次的位置。',
       },
       academy: {
         title: '测验与闪卡',
@@ -175,7 +175,7 @@ export const usageGuide = defineMessages({
       },
       recite: {
         title: '誦讀百家姓',
-        tips: '點任一句，就從那裡開始播放。底部可以拖曳進度、單句循環、調整語速和語音。\n遇到難記的句子，點句末的圓圈即可用硃筆圈點。\n在「背誦」裡可以遮住文字、逐句跟讀或循環一段。下次開啟會回到上次的位置。',
+        tips: '點任一句，就從那裡開始播放。底部可以拖曳進度、單句循環、調整語速和語音。\n遇到難記的句子，點句末的圓圈即可用硃筆圈點。\n點眼睛按鈕可以遮住文字、逐句跟讀或循環一段。下次開啟會回到上次的位置。',
       },
       academy: {
         title: '測驗與字卡',

@@ -18,8 +18,8 @@ export const widgets = defineMessages({
     staleLine: 'Tap to see the current line',
   },
   'zh-Hans': {
-    DailyWidget: { title: '每日一姓', description: '每天一个姓氏，附当令节气。' },
-    MineWidget: { title: '我的姓氏', description: '自家的姓，轻点即读源流。' },
+    DailyWidget: { title: '每日一姓', description: '每天一姓，附节气。' },
+    MineWidget: { title: '我的姓氏', description: '轻点即读自家源流。' },
     TriviaWidget: { title: '姓氏趣闻', description: '今日姓氏的一则小故事。' },
     ProgressWidget: { title: '学习进度', description: '已认识的姓氏和连续阅读天数。' },
     chooseSurnameHint: '轻点找到你的姓氏，把它留在这里。',
@@ -31,8 +31,8 @@ export const widgets = defineMessages({
     staleLine: '轻点查看当前句',
   },
   'zh-Hant': {
-    DailyWidget: { title: '每日一姓', description: '每天一個姓氏，附當令節氣。' },
-    MineWidget: { title: '我的姓氏', description: '自家的姓，一點就讀源流。' },
+    DailyWidget: { title: '每日一姓', description: '每天一姓，附節氣。' },
+    MineWidget: { title: '我的姓氏', description: '一點就讀自家源流。' },
     TriviaWidget: { title: '姓氏趣聞', description: '今日姓氏的一則小故事。' },
     ProgressWidget: { title: '學習進度', description: '已認識的姓氏和連續閱讀天數。' },
     chooseSurnameHint: '點一下找到你的姓氏，把它留在這裡。',

@@ -28,7 +28,7 @@ export function MySurnameRow(): ReactElement {
     <Touchable
       aria-label={`${t('mySurname')}, ${valueText}`}
       onPress={() => navigation.navigate('SurnamePicker', { purpose: 'mySurname' })}
-      className="min-h-24 flex-row items-center gap-4 rounded-lg bg-feature p-4"
+      className="flex-row items-center gap-4 rounded-lg bg-feature p-4"
     >
       {surname ? (
         <SurnameGrid surname={surname} size={GRID_SIZE} variant="feature" />
@@ -37,7 +37,7 @@ export function MySurnameRow(): ReactElement {
           <Icon name="add" size="extraLarge" color="onFeatureMuted" />
         </PracticeGrid>
       )}
-      <View className="flex-1">
+      <View className="flex-1 justify-center" style={{ minHeight: GRID_SIZE }}>
         <AppText variant="barCaption" color="onFeatureAccent">
           {t('mySurname')}
         </AppText>

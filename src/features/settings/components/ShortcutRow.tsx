@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
@@ -9,23 +9,35 @@ import { IconButton } from '@/design-system/components/IconButton';
 import { useIsCompact } from '@/design-system/hooks/useIsCompact';
 import { useTheme } from '@/design-system/theme/ThemeContext';
 import { useServices } from '@/platform/ServicesContext';
-import { useSettingControl } from '@/user-data/hooks';
+import { useUpdateUserData, useUserData } from '@/user-data/hooks';
 import type { Shortcut } from '@/user-data/settings';
+import { getSetting, setSetting } from '@/user-data/userData';
 
 import { moveShortcut } from '../domain/moveShortcut';
 
-export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement {
+export const ShortcutRow = memo(function ShortcutRow({
+  shortcut,
+}: {
+  shortcut: Shortcut;
+}): ReactElement {
   const { t } = useTranslation(['settings', 'home']);
   const { script } = useTheme();
   const { playHaptic } = useServices();
   const isCompact = useIsCompact();
-  const { value: shortcuts, onChange: setShortcuts } = useSettingControl('shortcuts');
-  const index = shortcuts.indexOf(shortcut);
+  const updateData = useUpdateUserData();
+  const index = useUserData((data) => getSetting(data, 'shortcuts').indexOf(shortcut));
+  const isLast = useUserData((data) => getSetting(data, 'shortcuts').at(-1) === shortcut);
   const isShown = index >= 0;
   const name = t(`home:shortcut.${shortcut}`);
 
+  function updateShortcuts(update: (shortcuts: Shortcut[]) => Shortcut[]): void {
+    void updateData((data, now) =>
+      setSetting(data, 'shortcuts', update(getSetting(data, 'shortcuts')), now),
+    );
+  }
+
   function toggleShortcut(): void {
-    setShortcuts(
+    updateShortcuts((shortcuts) =>
       isShown ? shortcuts.filter((other) => other !== shortcut) : [...shortcuts, shortcut],
     );
     AccessibilityInfo.announceForAccessibility(
@@ -34,7 +46,7 @@ export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement 
   }
 
   function moveToIndex(targetIndex: number): void {
-    setShortcuts(moveShortcut(shortcuts, shortcut, targetIndex));
+    updateShortcuts((shortcuts) => moveShortcut(shortcuts, shortcut, targetIndex));
     playHaptic('selection');
     AccessibilityInfo.announceForAccessibility(
       t('shortcuts.moved', { name, position: targetIndex + 1 }),
@@ -69,11 +81,11 @@ export function ShortcutRow({ shortcut }: { shortcut: Shortcut }): ReactElement 
             icon="chevron-down"
             variant="plain"
             label={t('shortcuts.moveDown', { name })}
-            disabled={index === shortcuts.length - 1}
+            disabled={isLast}
             onPress={() => moveToIndex(index + 1)}
           />
         </>
       )}
     </View>
   );
-}
+});

@@ -34,7 +34,9 @@ export function WidgetPreviewContent({ content, tokens }: WidgetPreviewContentPr
         )}
       </View>
       {progress !== undefined && (
-        <ProgressBar label={title} value={Math.ceil(100 * progress)} max={100} />
+        <View className="py-1">
+          <ProgressBar label={title} value={Math.ceil(100 * progress)} max={100} />
+        </View>
       )}
       {caption !== '' && (
         <AppText variant="caption" color={tokens.muted}>
