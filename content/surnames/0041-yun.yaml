@@ -73,4 +73,5 @@ culturalNote:
 traditionalOverrides:
   雨字头的云姓: 雨字頭的云姓
   写作“云”: 寫作“云”
+  牒云氏: 牒云氏
 sources: [yuanhe-xingzuan, gujin-xingshi-shu, tongzhi, shizu-dian, hanshu, weishu, jiu-tangshu, hall-lists, surname-compilations, cc-cedict, fuxi-2013, wikipedia]

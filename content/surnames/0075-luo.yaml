@@ -116,4 +116,5 @@ culturalNote:
   en: Luo first meant a net for catching birds. Its traditional form, 羅, still shows a net above a silk thread and a bird, and a house with no visitors is said to be so quiet that “you could net sparrows at the door”.
 traditionalOverrides:
   “罗”的本义: “罗”的本義
+  鸟梦征奇: 鳥夢徵奇
 sources: [gujin-xingshi-shu, tongzhi, yuanhe-xingzuan, baijiaxing-kaolue, zuozhuan, jinshu, weishu, songshi, mingshi, qingshi-gao, shizu-daquan, shizu-dian, cc-cedict, hall-lists, surname-compilations, wikipedia, yuan-yida, fuxi-2013]

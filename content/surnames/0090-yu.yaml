@@ -100,4 +100,5 @@ culturalNote:
   en: The surname is the classical word for “I”, and is written 余 in traditional script too. The word for “surplus”, traditionally 餘, appears in the old books as a different surname. Simplified script merged the two, so automatic converters often get the name wrong.
 traditionalOverrides:
   剩余: 剩餘
+  三台世胄: 三台世胄
 sources: [yuanhe-xingzuan, tongzhi, baijiaxing-kaolue, shizu-dian, shiji, songshi, yuanshi, mingshi, cc-cedict, hall-lists, surname-compilations, mps-2021, wikipedia, fuxi-2013]

@@ -58,3 +58,4 @@ traditionalOverrides:
   后代: 後代
   后来: 後來
   死后: 死後
+  字子里: 字子里

@@ -64,4 +64,5 @@ culturalNote:
   en: Taitai is revered as the god of the Fen River. The Zuo Zhuan tells how a diviner blamed him for a ruler’s illness, though even the court scribes did not know who he was. The visiting statesman Zichan told his story, and added that river gods deal in floods and droughts and had nothing to do with the patient.
 traditionalOverrides:
   同形的“台”: 同形的“台”
+  墨台氏: 墨台氏
 sources: [gujin-xingshi-shu, tongzhi, zuozhuan, hou-hanshu, xin-tangshu, songshi, shizu-dian, wikipedia, surname-compilations]
