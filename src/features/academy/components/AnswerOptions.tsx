@@ -31,10 +31,7 @@ export function AnswerOptions({
   const { mode, surname, answerIndex } = question;
   const hasWideLabels =
     (mode === 'origin' && isCompact) || (mode === 'pinyin' && surname.isCompound && !isTablet);
-  const optionClassName = clsx(
-    hasWideLabels ? 'basis-full' : 'basis-2/5',
-    isTablet ? 'py-8' : 'py-3.5',
-  );
+  const optionClassName = clsx(hasWideLabels ? 'w-full' : 'w-2/5', isTablet ? 'py-8' : 'py-3.5');
 
   return (
     <View role="radiogroup" aria-label={t('option.label')} className="flex-row flex-wrap gap-2">
