@@ -14,8 +14,8 @@ trivia:
   zh: 辽宁的《脱氏宗谱》尊元朝丞相脱脱为始祖，二十四史中的宋、辽、金三史都由他主持编修。
   en: A Tuo genealogy from Liaoning claims descent from Toqto’a, the Mongol chancellor who oversaw three of China’s twenty-four official histories.
 origins:
-  - zh: 脱姓有一支来自蒙古人的名字。明朝曾给归附的人赐汉式姓名，如脱脱孛罗得名脱顺；明代武官脱纲是脱列伯的孙子，所用的姓正是祖父名字的第一个字。辽宁的《脱氏宗谱》则自述是元朝丞相脱脱的后代。
-    en: One source of Tuo is Mongol personal names. The Ming court gave Chinese-style names to men who came over to it, so that one Tuotuo Boluo became Tuo Shun. The Ming officer Tuo Gang was a grandson of Tuoliebo, and his surname is the first syllable of that name. A Tuo genealogy from Liaoning says that its family descends from the Yuan chancellor Toqto’a, in Chinese Tuotuo.
+  - zh: 脱姓有一支来自蒙古人的名字。明朝曾给归附的人赐汉式姓名；明代武官脱纲是脱列伯的孙子，所用的姓正是祖父名字的第一个字。辽宁的《脱氏宗谱》则自述是元朝丞相脱脱的后代。
+    en: One source of Tuo is Mongol personal names. The Ming court gave Chinese-style names to men who came over to it. The Ming officer Tuo Gang was a grandson of Tuoliebo, and his surname is the first syllable of that name. A Tuo genealogy from Liaoning says that its family descends from the Yuan chancellor Toqto’a, in Chinese Tuotuo.
   - zh: 在此之前也已有脱姓。唐代的《元和姓纂》引《姓苑》收录了它，但没有说明来历。
     en: The surname also existed long before the Mongols. The Tang Yuanhe Xingzuan lists it on the authority of the earlier Xingyuan, without giving an origin.
 commanderies: []
