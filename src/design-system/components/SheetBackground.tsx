@@ -7,7 +7,7 @@ export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactEle
   return (
     <View
       style={style}
-      className="pointer-events-none items-center rounded-t-lg bg-background pt-2"
+      className="pointer-events-none items-center rounded-t-lg border border-outline bg-background pt-2"
     >
       <View className="h-1 w-10 rounded-full bg-outlineStrong" />
     </View>

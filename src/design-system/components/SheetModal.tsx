@@ -50,9 +50,15 @@ export function SheetModal({ title, isOpen, onClose, children }: SheetModalProps
     onClose();
   }
 
+  // The library ignores a dismiss() that precedes the sheet's layout, and opens the sheet.
+  function handleIndexChange(snapIndex: number): void {
+    if (snapIndex >= 0 && !isPresentedRef.current) modalRef.current?.dismiss();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleIndexChange}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole={null}
