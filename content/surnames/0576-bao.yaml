@@ -25,8 +25,8 @@ figures:
   - name: { zh: 保申, en: Bao Shen }
     era: springAutumn
     note:
-      zh: 楚文王的师傅，事迹见《吕氏春秋》。
-      en: Tutor to King Wen of Chu, known from the Annals of Lü Buwei.
+      zh: 楚文王的师傅，事迹见《吕氏春秋》。一说“保”是他的官名，并非姓氏。
+      en: Tutor to King Wen of Chu, known from the Annals of Lü Buwei. Some take Bao to be his official title rather than his surname.
   - name: { zh: 保睿, en: Bao Rui }
     era: ming
     note:

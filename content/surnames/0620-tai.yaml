@@ -38,7 +38,7 @@ figures:
     era: tang
     note:
       zh: 杨行密部将，曾修筑五道堰，用轻船为被围的宣州运粮。
-      en: General under the warlord Yang Xingmi, who built five weirs so that light boats could carry grain to besieged Xuanzhou.
+      en: General under the warlord Yang Xingmi. He built five weirs so that light boats could carry grain to besieged Xuanzhou.
   - name: { zh: 台亨, en: Tai Heng }
     era: song
     note:
