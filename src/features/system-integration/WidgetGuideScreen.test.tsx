@@ -15,7 +15,10 @@ test('the previews show the data of the user', async () => {
 test('the steps are those of the platform', async () => {
   await renderApp({ path });
 
-  const expectedStep = Platform.select({ ios: /Tap Edit and Add Widget/, android: /Tap Widgets/ });
+  const expectedStep = Platform.select({
+    ios: /Tap Edit, then Add Widget/,
+    android: /Tap Widgets/,
+  });
   expect(screen.getByText(expectedStep)).toBeVisible();
 });
 
