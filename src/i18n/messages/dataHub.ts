@@ -215,7 +215,7 @@ export const dataHub = defineMessages({
       export: '匯出備份',
       exportHint: '把資料存成一個檔案，儲存或傳送',
       exporting: '正在產生檔案…',
-      exportFailed: '無法匯出備份，請騰出手機空間後再試。',
+      exportFailed: '無法匯出備份，請釋出手機空間後再試。',
       import: '匯入備份',
       importHint: '把備份檔與本機資料合併',
       importing: '正在讀取檔案…',

@@ -169,7 +169,7 @@ export const settings = defineMessages({
       time: '時間',
       timeLabel: '提醒時間',
       title: '每日一姓：{{name}}',
-      body: '{{rank}}。點開讀讀它的來歷。',
+      body: '{{rank}}。點一下，看看它的來歷。',
       denied: '姓苑的通知權限已關閉。允許通知後，提醒會自動開啟。',
       revoked: '沒有通知權限，每日提醒已關閉。',
       requestFailed: '無法開啟提醒，請再試一次。',

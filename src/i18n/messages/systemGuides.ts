@@ -148,7 +148,7 @@ export const systemGuides = defineMessages({
       subtitle: '一眼就能看到姓氏',
       add: '加入',
       addLabel: '加入{{title}}',
-      addFailed: '目前的桌面不支援直接加入，請依下方步驟操作。',
+      addFailed: '目前的主畫面應用程式不支援直接加入，請依下方步驟操作。',
       note: '午夜更新，並跟隨你的語言和強調色。',
     },
     shortcuts: {
@@ -170,7 +170,7 @@ export const systemGuides = defineMessages({
     },
     liveActivity: {
       title: '即時動態',
-      first: '在「誦讀」中打開「語音與語速」，開啟即時動態。',
+      first: '在「誦讀」中點「語音與語速」，開啟即時動態。',
       second: '開始播放後鎖定手機即可看到。回到 App 之前，iOS 可能會暫停更新。',
     },
     ios: {
@@ -182,7 +182,7 @@ export const systemGuides = defineMessages({
       },
       controls: {
         title: '控制中心',
-        first: '在 iOS 18 或以上版本打開控制中心，點一下左上角的 + 按鈕。',
+        first: '在 iOS 18 或以上版本開啟控制中心，點一下左上角的 + 按鈕。',
         second: '點一下「加入控制項目」，搜尋姓苑。',
       },
       voice: {
@@ -207,7 +207,7 @@ export const systemGuides = defineMessages({
         title: 'Google 助理',
         note: '請用英語說出其中一句。是否可用取決於你的助理和所在地區。',
       },
-      searchNote: '支援搜尋捷徑的桌面可以找到你的姓氏和最常見的姓氏。筆記不會編入索引。',
+      searchNote: '支援搜尋捷徑的主畫面應用程式可以找到你的姓氏和最常見的姓氏。筆記不會編入索引。',
     },
   },
 });

@@ -203,7 +203,7 @@ export const usageGuide = defineMessages({
       },
       shareCard: {
         title: '分享卡片',
-        tips: '在任一姓氏頁點「分享」，有八種樣式、四種比例可選。\n卡片可以存入相簿，或傳送到其他 App。',
+        tips: '在任一姓氏頁點「分享」，有八種樣式、四種比例可選。\n卡片可以儲存到相簿，或傳送到其他 App。',
       },
       system: {
         title: '在 App 之外',

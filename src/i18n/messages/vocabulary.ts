@@ -235,7 +235,7 @@ export const vocabulary = defineMessages({
       uncertain: '來源不詳',
     },
     language: {
-      mandarin: '官話',
+      mandarin: '華語',
       cantonese: '粵語',
       taishanese: '台山話',
       hokkien: '閩南語',

@@ -152,7 +152,7 @@ export const backupImport = defineMessages({
     upToDate: { title: '資料已是最新', message: '備份中的內容本機都有，或已有較新的版本。' },
     unsaved: {
       title: '已匯入，但未能儲存',
-      message: '手機未能儲存匯入的資料，關閉 App 後就會遺失。請保留備份檔，騰出空間後重新儲存。',
+      message: '手機未能儲存匯入的資料，關閉 App 後就會遺失。請保留備份檔，釋出空間後重新儲存。',
     },
     savingDisabled: {
       title: '已匯入，但未能儲存',

@@ -72,7 +72,7 @@ export const credits = defineMessages({
     factsOnlyFootnote: '只引用這些資料中的事實，未採用其文字。',
     role: {
       classic: '宋初成書的姓氏蒙學讀本。',
-      cedict: '英文釋義，據 MDBG 及貢獻者的詞典改寫。',
+      cedict: '英文釋義，據 MDBG 及貢獻者的辭典改寫。',
       wikipedia: '人口排名、各地拼寫與後世人物，據維基百科貢獻者的條目改寫。',
       strokes: '字形、筆順與手寫辨識模型。2027 年 1 月修改：選取部分漢字，並修正了一些筆順。',
       fonts: 'App 的字型，只保留用到的字元。',
