@@ -12,7 +12,11 @@ defineScenes({
   'settings-reading': {
     path: 'settings',
     settings: { readingMode: 'en', mySurnameId: getSurnameId('陈') },
-    prepareScene: (page, t) => scrollToHeading(page, t('settings:section.reading')),
+    prepareScene: async (page, t) => {
+      // The screen is too short to scroll until its deferred sections have rendered.
+      await page.getByRole('heading', { name: t('settings:section.guides') }).waitFor();
+      await scrollToHeading(page, t('settings:section.reading'));
+    },
   },
   'settings-pronunciation': {
     path: 'settings',

@@ -26,10 +26,13 @@ defineScenes({
   ),
   'widget-guide-lock-screen': createScrolledScene('guide/widgets', 'systemGuides:lockScreen.title'),
   'shortcut-guide': { path: 'guide/shortcuts' },
-  'shortcut-guide-controls': createScrolledScene(
-    'guide/shortcuts',
-    'systemGuides:ios.controls.title',
-  ),
+  'shortcut-guide-controls': {
+    path: 'guide/shortcuts',
+    prepareScene: async (page, t) => {
+      await page.getByText(t('systemGuides:links.note')).waitFor();
+      await scrollToHeading(page, t('systemGuides:ios.controls.title'));
+    },
+  },
   'shortcut-guide-links': createScrolledScene('guide/shortcuts', 'systemGuides:links.title'),
   'shortcut-guide-voice': createScrolledScene('guide/shortcuts', 'systemGuides:ios.voice.title'),
 });
