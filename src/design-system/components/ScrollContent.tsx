@@ -3,7 +3,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { READING_COLUMN_WIDTH, SCREEN_PADDING, WIDE_COLUMN_WIDTH } from '../tokens/layout';
 
-interface ScrollContentProps extends ScrollViewProps {
+export interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   /** Allows a multi-column layout to exceed the width of the reading column. */
   isWide?: boolean;

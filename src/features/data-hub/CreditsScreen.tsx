@@ -8,12 +8,12 @@ import { Callout } from '@/design-system/components/Callout';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { Seal } from '@/design-system/components/Seal';
+import { SplitContent } from '@/design-system/components/SplitContent';
 import { useServices } from '@/platform/ServicesContext';
 
 import { CreditedWorkGroup } from './components/CreditedWorkGroup';
 import { LicenceTextGroup } from './components/LicenceTextGroup';
 import { SourceGroup } from './components/SourceGroup';
-import { SplitContent } from './components/SplitContent';
 
 const SEAL_SIZE = 64;
 

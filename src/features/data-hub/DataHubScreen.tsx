@@ -6,6 +6,7 @@ import { ActionRow } from '@/design-system/components/ActionRow';
 import { RowGroup } from '@/design-system/components/RowGroup';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
+import { SplitContent } from '@/design-system/components/SplitContent';
 import { useServices } from '@/platform/ServicesContext';
 import type { ScreenProps } from '@/routes/params';
 
@@ -14,7 +15,6 @@ import { ClearRow } from './components/ClearRow';
 import { CloudSyncGroup } from './components/CloudSyncGroup';
 import { DataOverviewCard } from './components/DataOverviewCard';
 import { SearchIndexGroup } from './components/SearchIndexGroup';
-import { SplitContent } from './components/SplitContent';
 import { CLEAR_TARGETS } from './domain/clearTargets';
 
 export function DataHubScreen({ navigation }: ScreenProps<'DataHub'>): ReactElement {

@@ -1,13 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { clsx } from 'clsx';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
-import { ScrollContent } from '@/design-system/components/ScrollContent';
-import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import { SplitContent } from '@/design-system/components/SplitContent';
 import { useServices } from '@/platform/ServicesContext';
 
 import { AppearanceSection } from './components/AppearanceSection';
@@ -22,10 +20,6 @@ import { TextSizeSection } from './components/TextSizeSection';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('common');
   const { version } = useServices().appInfo;
-  const { isWide } = useWindowLayout();
-  const columnClassName = clsx('gap-5', isWide && 'flex-1');
-  // The first commit has only the sections that a phone shows without scrolling.
-  const canRenderAll = useDeferredValue(true, false);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
@@ -39,26 +33,25 @@ export function SettingsScreen(): ReactElement {
         />
       }
     >
-      <ScrollContent ref={scrollRef} isWide>
-        <View className={clsx('gap-5', isWide && 'flex-row')}>
-          <View className={columnClassName}>
+      <SplitContent
+        ref={scrollRef}
+        primary={
+          <>
             <MySurnameRow />
             <TextSizeSection />
             <ReadingSection />
-            {canRenderAll && <ReminderSection />}
-          </View>
-          <View className={columnClassName}>
-            {canRenderAll && (
-              <>
-                <AppearanceSection />
-                <DataSection />
-                <GuidesSection />
-                <SupportSection />
-              </>
-            )}
-          </View>
-        </View>
-      </ScrollContent>
+            <ReminderSection />
+          </>
+        }
+        secondary={
+          <>
+            <AppearanceSection />
+            <DataSection />
+            <GuidesSection />
+            <SupportSection />
+          </>
+        }
+      />
     </Screen>
   );
 }

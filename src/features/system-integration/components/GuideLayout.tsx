@@ -1,11 +1,8 @@
-import { clsx } from 'clsx';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
-import { ScrollContent } from '@/design-system/components/ScrollContent';
-import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
+import { SplitContent } from '@/design-system/components/SplitContent';
 
 interface GuideLayoutProps {
   title: string;
@@ -14,24 +11,15 @@ interface GuideLayoutProps {
   secondColumn: ReactNode;
 }
 
-/** The screen of a guide. The columns are side by side in a wide window, and stacked otherwise. */
 export function GuideLayout({
   firstColumn,
   secondColumn,
   ...header
 }: GuideLayoutProps): ReactElement {
-  const { isWide } = useWindowLayout();
-  const columnClassName = clsx('gap-5', isWide && 'flex-1');
-  const canRenderSecondColumn = useDeferredValue(true, false);
   return (
     <Screen header={<ScreenHeader {...header} />}>
       {/* A guide can have no control, so the scroll view itself takes the keyboard focus. */}
-      <ScrollContent isWide={isWide} tabIndex={0}>
-        <View className={clsx('gap-5', isWide && 'flex-row')}>
-          <View className={columnClassName}>{firstColumn}</View>
-          <View className={columnClassName}>{canRenderSecondColumn && secondColumn}</View>
-        </View>
-      </ScrollContent>
+      <SplitContent tabIndex={0} primary={firstColumn} secondary={secondColumn} />
     </Screen>
   );
 }
