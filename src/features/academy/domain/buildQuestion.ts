@@ -15,6 +15,10 @@ const SIMILAR_POOL_SIZE = 4;
 const NEARBY_POOL_SIZE = 8;
 /** An origin question prefers the origins of this many random surnames as its distractors. */
 const ORIGIN_SAMPLE_SIZE = 20;
+/** Limits a neighbour search, because sorting a large study scope for each question is slow. */
+const NEIGHBOUR_RADIUS = 40;
+/** With fewer neighbours within the radius, the search covers every candidate. */
+const MIN_NEIGHBOUR_COUNT = 20;
 
 /** Pairs of origins that can describe the same account, as when a state is granted as a fief. */
 const OVERLAPPING_ORIGINS: readonly (readonly OriginTag[])[] = [
@@ -81,16 +85,22 @@ function selectDistinctSurnames(
   return selection;
 }
 
-/** Returns the `candidates` of the same length as `surname`, the closest to it in `key` first. */
-function sortByDistance(
+/** Returns the `candidates` of the same length as `surname` that are near it in `key`, nearest first. */
+function listNeighbours(
   surname: Surname,
   candidates: readonly Surname[],
   key: 'id' | 'pinyinOrder',
 ): Surname[] {
   const target = surname[key];
-  return candidates
-    .filter(({ isCompound }) => isCompound === surname.isCompound)
-    .sort((first, second) => Math.abs(first[key] - target) - Math.abs(second[key] - target));
+  const hasSameLength = ({ isCompound }: Surname): boolean => isCompound === surname.isCompound;
+  const withinRadius = candidates
+    .filter((candidate) => Math.abs(candidate[key] - target) <= NEIGHBOUR_RADIUS)
+    .filter(hasSameLength);
+  const neighbours =
+    withinRadius.length >= MIN_NEIGHBOUR_COUNT ? withinRadius : candidates.filter(hasSameLength);
+  return neighbours.sort(
+    (first, second) => Math.abs(first[key] - target) - Math.abs(second[key] - target),
+  );
 }
 
 /** The most similar comes first. */
@@ -106,7 +116,7 @@ function sampleSimilarSounds(
   surname: Surname,
   { eligibleSurnames, random }: QuestionContext,
 ): Surname[] {
-  const candidates = sortByDistance(surname, eligibleSurnames, 'pinyinOrder');
+  const candidates = listNeighbours(surname, eligibleSurnames, 'pinyinOrder');
   return sampleItems(selectDistinctSurnames(surname, candidates, SIMILAR_POOL_SIZE), random);
 }
 
@@ -152,7 +162,7 @@ function sampleNearbySurnames(
   const { line, previousLine } = locateInClassic(surname);
   const displayedText = `${previousLine?.hans ?? ''} ${line.hans}`;
   const selectPool = (surnames: readonly Surname[]): Surname[] => {
-    const candidates = sortByDistance(surname, surnames, 'id').filter(
+    const candidates = listNeighbours(surname, surnames, 'id').filter(
       ({ hanzi, classicIndex }) => classicIndex !== null && !displayedText.includes(hanzi),
     );
     return selectDistinctSurnames(surname, candidates, NEARBY_POOL_SIZE);
