@@ -11,8 +11,8 @@ import type { Content, EntryFile } from '../content/loadContent';
 import { listCommonCharacters } from '../handwriting/characterData';
 import { convertToZhuyin } from '../phonetics/convertToZhuyin';
 
-/** Readings that are standard in Taiwan and missing from pinyin-pro. */
-const TAIWAN_READINGS: Record<string, string[]> = {
+/** Readings that CC-CEDICT marks "Taiwan pr.", or "also pr." for a surname, and pinyin-pro lacks. */
+const CEDICT_READINGS: Record<string, string[]> = {
   危: ['wéi'],
   微: ['wéi'],
   叔: ['shú'],
@@ -23,6 +23,16 @@ const TAIWAN_READINGS: Record<string, string[]> = {
   夕: ['xì'],
   法: ['fà'],
   纵: ['zōng'],
+  从: ['zòng'],
+  劳: ['lào'],
+  和: ['hàn'],
+  多: ['duó'],
+  藩: ['fán'],
+  行: ['xìng'],
+  鞠: ['jú'],
+  麴: ['qú'],
+  巫: ['wú'],
+  邳: ['péi'],
 };
 
 /** Maps a toneless syllable to the toned syllables that common characters have. */
@@ -59,7 +69,7 @@ function listVariants(
 function listDictionaryReadings({ hanzi, pinyin }: Pick<Surname, 'hanzi' | 'pinyin'>): string[] {
   return listVariants(pinyin, (_, index) => [
     ...polyphonic(hanzi.charAt(index), { type: 'array' }).flat(),
-    ...(TAIWAN_READINGS[hanzi.charAt(index)] ?? []),
+    ...(CEDICT_READINGS[hanzi.charAt(index)] ?? []),
   ]);
 }
 

@@ -134,6 +134,7 @@ test('the answer is not the only pinyin option that is also offered in another t
 test.each([
   ['a historical reading that the entry mentions', '从', 'cōng'],
   ['the standard reading in Taiwan', '危', 'wéi'],
+  ['a variant reading of the surname in CC-CEDICT', '巫', 'wú'],
 ])('%s is not a distractor', (_description, name, reading) => {
   expect(listOptions(buildQuestionsAbout('pinyin', name))).not.toContain(reading);
 });
