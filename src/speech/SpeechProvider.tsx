@@ -41,7 +41,7 @@ export function SpeechProvider({ children }: { children: ReactNode }): ReactElem
   }, [engine, services]);
 
   // The user may have installed a voice in system settings.
-  useEffect(() => subscribeToForeground(engine.retryMissingVoice), [engine]);
+  useEffect(() => subscribeToForeground(engine.refreshVoices), [engine]);
 
   return <SpeechContext value={engine}>{children}</SpeechContext>;
 }

@@ -18,7 +18,7 @@ export interface SpeechEngine {
   applySettings: () => void;
   handleRemoteCommand: (command: RemoteCommand) => void;
   /** Clears a `noVoice` error, and makes the next item query the voices again. */
-  retryMissingVoice: () => void;
+  refreshVoices: () => void;
   dismissError: () => void;
 }
 
@@ -129,10 +129,9 @@ export function createSpeechEngine(
     else pausePlayback();
   }
 
-  function retryMissingVoice(): void {
-    if (store.getState().error?.kind !== 'noVoice') return;
+  function refreshVoices(): void {
     stepRunner = undefined;
-    dismissError();
+    if (store.getState().error?.kind === 'noVoice') dismissError();
   }
 
   function dismissError(): void {
@@ -148,7 +147,7 @@ export function createSpeechEngine(
     stopPlayback,
     applySettings,
     handleRemoteCommand,
-    retryMissingVoice,
+    refreshVoices,
     dismissError,
   };
 }

@@ -145,6 +145,34 @@ test('the lock screen shows the line with its readings', async () => {
   });
 });
 
+describe('a line change in the background', () => {
+  /** Plays past the visible lines, and returns a spy on the `scrollToIndex` of the list. */
+  async function playInBackground() {
+    const { pressControl, finishUtterance } = await renderRecite();
+    await advanceTime(1000);
+    await pressControl('Play');
+    const [{ ref }] = VirtualList.mock.lastCall;
+    const scrollToIndex = jest.spyOn(ref.current, 'scrollToIndex').mockResolvedValue();
+    await changeAppState('background');
+    for (let lineNumber = 1; lineNumber < 20; lineNumber += 1) await finishUtterance();
+    return scrollToIndex;
+  }
+
+  test('does not scroll the list', async () => {
+    const scrollToIndex = await playInBackground();
+
+    expect(scrollToIndex).not.toHaveBeenCalled();
+  });
+
+  test('scrolls the list on return to the foreground', async () => {
+    const scrollToIndex = await playInBackground();
+
+    await changeAppState('active');
+
+    expect(scrollToIndex.mock.calls).toMatchObject([[{ index: 19 }]]);
+  });
+});
+
 test('a call pauses playback', async () => {
   const { pressControl, services, listQueuedTexts } = await renderRecite();
   await pressControl('Play');
@@ -186,6 +214,18 @@ test('a voice that is installed during silent playback speaks the next line', as
   expect(listQueuedTexts()).toEqual(['周吴郑王']);
 });
 
+test('a voice that is installed after the message was dismissed speaks the next line', async () => {
+  const { pressControl, synthesizer, listQueuedTexts } = await renderRecite();
+  synthesizer.listVoices.mockResolvedValueOnce([VOICES.english]);
+  await pressControl('Play');
+  await pressControl('Dismiss');
+
+  await changeAppState('active');
+  await advanceTime(SILENT_LINE_DURATION_MS);
+
+  expect(listQueuedTexts()).toEqual(['周吴郑王']);
+});
+
 test('the pause after a line prompts the user', async () => {
   const { pressControl, finishUtterance } = await renderRecite();
   await pressControl('Memorise');
@@ -208,6 +248,16 @@ test('the bar shows the range that was set', async () => {
   await pressControl('Close');
 
   expect(screen.getByText('Lines 1–5 · 1/10')).toBeVisible();
+});
+
+test('the range editor masks the hidden characters of a line', async () => {
+  const { pressControl } = await renderRecite();
+  await pressControl('Memorise');
+  await setSwitch('Loop a range', true);
+
+  await pressControl('First character', 'radio');
+
+  expect(screen.getByText('蒋＿＿＿')).toBeOnTheScreen();
 });
 
 test('Next line is disabled at the end of the range', async () => {
