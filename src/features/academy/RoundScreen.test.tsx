@@ -163,6 +163,16 @@ describe('a quiz', () => {
     expect(await screen.findAllByRole('radio')).toHaveLength(4);
   });
 
+  test('stores the best score when it is left before its result', async () => {
+    const { user, readStoredData } = await startRound('Origins');
+    await answerQuestions(user, Array(9).fill(true));
+    await answerQuestion(user, true);
+
+    await pressButton(user, 'Leave round');
+
+    expect((await readStoredData()).scores.get('origin').score).toBe(10);
+  });
+
   test('starts once a scope that is too small is replaced', async () => {
     const { user } = await startRound('Classic chain', { names: ['陈', '寸'] });
     expect(screen.getByText(/from the classic, and your choice has 1\./)).toBeVisible();

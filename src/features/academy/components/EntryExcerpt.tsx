@@ -6,7 +6,7 @@ import { useDetail } from '@/catalog/queries';
 import { AppText, type AppTextProps } from '@/design-system/components/AppText';
 import { useReadingPreferences } from '@/user-data/readingPreferences';
 
-interface EntryExcerptProps extends Pick<AppTextProps, 'variant' | 'className'> {
+interface EntryExcerptProps extends Pick<AppTextProps, 'variant'> {
   surnameId: number;
   section: 'trivia' | 'origins';
 }

@@ -10,7 +10,7 @@ import { sampleItems, type Random } from './sampleItems';
 const CARD_PRIORITIES = { due: 0, unreviewed: 1, scheduled: 2, mastered: 3 };
 const MAX_QUESTIONS_PER_ORIGIN = 2;
 
-interface RoundContext {
+interface SelectionContext {
   progress: UserData['progress'];
   now: number;
   random: Random;
@@ -35,7 +35,7 @@ function getCardPriority(progress: Progress, now: number): number {
 /** Orders the cards by priority, then by due time, then at random. */
 function selectFlashcards(
   surnames: readonly Surname[],
-  { progress, now, random }: RoundContext,
+  { progress, now, random }: SelectionContext,
 ): Surname[] {
   return surnames
     .map((surname) => {
@@ -71,7 +71,7 @@ function sampleAcrossGroups(
 export function selectRoundSurnames(
   mode: AcademyMode,
   eligibleSurnames: readonly Surname[],
-  context: RoundContext,
+  context: SelectionContext,
 ): Surname[] {
   const { random } = context;
   switch (mode) {
