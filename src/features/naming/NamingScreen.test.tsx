@@ -1,3 +1,4 @@
+import * as bottomSheet from '@gorhom/bottom-sheet';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -153,6 +154,30 @@ test('a name is shared as an image', async () => {
   expect(services.shareImage).toHaveBeenCalledWith(
     expect.objectContaining({ fileName: 'xingyuan-name.png' }),
   );
+});
+
+describe('while the sheet closes after Share as text', () => {
+  let app;
+  beforeEach(async () => {
+    // On a phone, the content stays mounted during the closing animation.
+    jest.spyOn(bottomSheet, 'BottomSheetModal').mockImplementation(({ children }) => children);
+    app = await openNaming();
+    await shareFirstName(app.user, 'Share as text');
+  });
+  afterEach(() => bottomSheet.BottomSheetModal.mockRestore());
+
+  test('a second tap does not share the text again', async () => {
+    await app.user.press(screen.getByRole('button', { name: 'Share as text' }));
+
+    expect(app.services.shareText).toHaveBeenCalledTimes(1);
+  });
+
+  test('Share as image opens no second system share sheet', async () => {
+    await app.user.press(screen.getByRole('button', { name: 'Share as image' }));
+    await advanceTime(100);
+
+    expect(app.services.shareImage).not.toHaveBeenCalled();
+  });
 });
 
 test('Retry loads the list after a failed read', async () => {

@@ -45,8 +45,6 @@ export function NameShareSheet({ name, isOpen, onClose }: NameShareSheetProps): 
   };
 
   const shareAsText = (): void => {
-    // The button stays on screen while the sheet closes, so a double tap calls this twice.
-    if (!isOpen) return;
     onClose();
     shareText(text).catch(() => showToast({ message: t('share.textFailed') }));
   };
@@ -61,11 +59,18 @@ export function NameShareSheet({ name, isOpen, onClose }: NameShareSheetProps): 
         <View accessible role="img" aria-label={text} className="self-center border border-outline">
           <NameImage name={name} scale={previewScale} />
         </View>
-        <Button icon="image-outline" label={t('share.image')} onPress={shareAsImage} />
+        {/* The buttons stay on screen while the sheet closes, where a tap would share again. */}
+        <Button
+          icon="image-outline"
+          label={t('share.image')}
+          disabled={!isOpen}
+          onPress={shareAsImage}
+        />
         <Button
           variant="secondary"
           icon="text-outline"
           label={t('share.text')}
+          disabled={!isOpen}
           onPress={shareAsText}
         />
       </Sheet>
