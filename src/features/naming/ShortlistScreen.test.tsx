@@ -55,6 +55,12 @@ test('Undo restores a removed name', async () => {
   expect(screen.getByRole('heading', { name: '陈云帆' })).toBeVisible();
 });
 
+test('a name that was removed from the list keeps a card that says it has no details', async () => {
+  await openShortlist(['远朋']);
+
+  expect(screen.root).toHaveTextContent(/陈远朋.*This app version has no details for this name/);
+});
+
 test('an imported name that the list lacks can be removed', async () => {
   const { user, readStoredData } = await openShortlist(['爨宝']);
 

@@ -19,7 +19,7 @@ interface UnlistedNameCardProps {
   givenName: string;
 }
 
-/** A shortlisted name that the list lacks, such as one imported from another app version. */
+/** A shortlisted name that the list lacks, because an update removed it or it was imported. */
 export function UnlistedNameCard({
   list,
   surname,
