@@ -10,6 +10,12 @@ export const CREDITED_WORKS = [
   { id: 'cedict', name: 'CC-CEDICT', licence: 'CC BY-SA 4.0', notice: CC_BY_SA_URL },
   { id: 'wikipedia', name: 'Wikipedia', licence: 'CC BY-SA 4.0', notice: CC_BY_SA_URL },
   {
+    id: 'unihan',
+    name: 'Unihan',
+    licence: 'Unicode License v3',
+    notice: '© 1991–2024 Unicode, Inc.',
+  },
+  {
     id: 'strokes',
     name: 'Make Me a Hanzi, hanzi-writer-data',
     licence: 'Arphic Public License',
