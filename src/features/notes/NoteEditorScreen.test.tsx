@@ -113,9 +113,13 @@ test('Undo of a deletion restores the latest text', async () => {
   expect(await readStoredBodies()).toEqual(['Taishan, 1949']);
 });
 
-test('Undo restores the whole of a note that was erased with backspace', async () => {
+test.each([
+  ['from its end', ['Taishan, 1949', 'Tai', ''], 'Taishan, 1949'],
+  ['from its middle', ['Taishan, 1949', 'Tai1949', ''], 'Taishan, 1949'],
+  ['after pinyin input', ['Taishan zuji', 'Taishan 祖籍', 'Tai', ''], 'Taishan 祖籍'],
+])('Undo restores the whole of a note that was erased %s', async (_case, texts, expectedBody) => {
   const { user, readStoredBodies } = await openEditor([['陈', 'Taishan']]);
-  for (const text of ['Taishan, 1949', 'Tai', '']) {
+  for (const text of texts) {
     setNoteText(text);
     await advanceTime(500);
   }
@@ -123,7 +127,7 @@ test('Undo restores the whole of a note that was erased with backspace', async (
 
   await user.press(screen.getByRole('button', { name: 'Undo' }));
 
-  expect(await readStoredBodies()).toEqual(['Taishan, 1949']);
+  expect(await readStoredBodies()).toEqual([expectedBody]);
 });
 
 test('after a failed write the editor does not claim that the text is saved', async () => {

@@ -7,6 +7,7 @@ import { useServices } from '@/platform/ServicesContext';
 import type { RootParamList } from '@/routes/params';
 import { useDeleteWithUndo, useUserDataStore } from '@/user-data/hooks';
 
+import { isDeletion } from '../domain/isDeletion';
 import { createNoteDraft, listDraftNoteIds, saveNoteDraft } from '../domain/noteDraft';
 
 const AUTOSAVE_INTERVAL_MS = 500;
@@ -36,7 +37,7 @@ export function useNoteEditor(params: RootParamList['NoteEditor']): NoteEditor {
   const isBlank = text.trim() === '';
 
   function changeText(nextText: string): void {
-    if (nextText.length >= text.length && nextText.trim() !== '')
+    if (!isDeletion(text, nextText) && nextText.trim() !== '')
       textBeforeDeletionsRef.current = nextText;
     setText(nextText);
   }
