@@ -73,6 +73,16 @@ test('Speak reads the summary of an unavailable detail', async () => {
   expect(services.synthesizer.queue).toMatchObject([{ text: '陈' }]);
 });
 
+test('Stop ends the speech of an unavailable detail', async () => {
+  const { user, services } = await renderUnavailableDetail();
+  await user.longPress(screen.getByText(/^Traditional 陳/));
+  await user.press(screen.getByRole('button', { name: 'Speak' }));
+
+  await user.press(screen.getByRole('button', { name: 'Stop' }));
+
+  expect(services.synthesizer.queue).toEqual([]);
+});
+
 test('a section link is selected before the page has scrolled', async () => {
   const { user } = await renderDetail('陈');
 

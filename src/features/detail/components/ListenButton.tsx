@@ -29,7 +29,7 @@ export function ListenButton({ surnameId, readAloud }: ListenButtonProps): React
       icon={isActive ? 'stop-circle-outline' : 'volume-medium-outline'}
       label={t(isActive ? 'action.stop' : 'action.listen')}
       isActive={isActive}
-      disabled={!detail}
+      disabled={!isActive && !detail}
       onPress={togglePlayback}
     />
   );
