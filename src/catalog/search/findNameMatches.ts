@@ -4,8 +4,8 @@ import { isSurnameTerm, type SearchIndex, type SearchMatch } from './searchTypes
 
 /** Han characters and Hangul syllables. */
 const CJK_WORD_PATTERN = /[\u3400-\u9FFF\uAC00-\uD7A3]+/;
-/** The words before the surname in 我姓陈, 老王 and 阿李. */
-const CJK_PREFIX_PATTERN = /^(?:我|免[贵貴])?姓|^[老小阿]/;
+/** The words before the surname in 我姓陈, 老王 and 阿李. In 阿姓, 阿 is the surname. */
+const CJK_PREFIX_PATTERN = /^(?:我|免[贵貴])?姓|^[老小阿](?![姓氏家])/;
 /** Captures the text that ends with the surname in 陈姓起源 and 太原王氏. */
 const CLAN_PATTERN = /^(.+?)[姓氏]/;
 /** Captures the hall name of a plaque such as 颍川衍派. */
