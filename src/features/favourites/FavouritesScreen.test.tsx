@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { seedLists } from '@dev/seedRecords';
 import { renderApp } from '@dev/testing/renderApp';
@@ -142,4 +143,16 @@ test('a layout that is chosen while editing applies at once', async () => {
   await user.press(screen.getByRole('radio', { name: 'Cards' }));
 
   expect(screen.getByRole('button', { name: '陈 Chén' })).toHaveTextContent(/7 strokes/);
+});
+
+test('a press on the active tab scrolls to the top', async () => {
+  const { user } = await renderApp({
+    path: 'favourites',
+    addRecords: seedLists([{ surnames: ['林'] }]),
+  });
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await user.press(screen.getByRole('tab', { name: 'Favourites' }));
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

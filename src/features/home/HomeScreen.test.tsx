@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { selectDailyPick } from '@/catalog/dailyPick';
 import { recordRead } from '@/user-data/reads';
@@ -119,4 +120,13 @@ test('the shortcut section is absent when there are no shortcuts', async () => {
   await renderApp({ settings: { shortcuts: [] } });
 
   expect(screen.queryByRole('heading', { name: 'Shortcuts' })).toBeNull();
+});
+
+test('a press on the active tab scrolls to the top', async () => {
+  const { user } = await renderApp();
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await user.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

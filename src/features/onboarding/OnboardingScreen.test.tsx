@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { createTestServices } from '@dev/testing/createTestServices';
 import { renderApp } from '@dev/testing/renderApp';
@@ -29,6 +29,46 @@ test('screen readers announce the next page', async () => {
   await user.press(screen.getByRole('button', { name: 'Next' }));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Step 2 of 3');
+});
+
+describe('the Android back button', () => {
+  const listeners = new Set();
+  let platformProperty;
+
+  async function openSecondPage() {
+    const { user } = await renderApp({ settings });
+    platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+    await user.press(screen.getByRole('button', { name: 'Next' }));
+  }
+
+  function pressHardwareBack() {
+    act(() => [...listeners].forEach((listener) => listener()));
+  }
+
+  afterEach(() => {
+    platformProperty.restore();
+    jest.mocked(BackHandler.addEventListener).mockRestore();
+  });
+
+  test('shows the previous page', async () => {
+    await openSecondPage();
+
+    pressHardwareBack();
+
+    expect(screen.getByText('Step 1 of 3')).toBeVisible();
+  });
+
+  test('is not intercepted on the first page', async () => {
+    await openSecondPage();
+
+    pressHardwareBack();
+
+    expect(listeners.size).toBe(0);
+  });
 });
 
 test('the surname found on the last page becomes My surname', async () => {

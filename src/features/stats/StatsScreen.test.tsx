@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -33,4 +34,13 @@ test('the English legend repeats the character of each slice', async () => {
   await renderChart('Elements');
 
   expect(screen.getByRole('button', { name: /^Fire, \d+ surnames/ })).toHaveTextContent(/^火 Fire/);
+});
+
+test('choosing another chart scrolls to the top', async () => {
+  const { user } = await renderChart('Provinces');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await user.press(screen.getByRole('radio', { name: 'Initials' }));
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
