@@ -13,7 +13,7 @@ export const CREDITED_WORKS = [
     id: 'unihan',
     name: 'Unihan',
     licence: 'Unicode License v3',
-    notice: '© 1991–2024 Unicode, Inc.',
+    notice: '© Unicode, Inc.\nunicode.org/license.txt',
   },
   {
     id: 'strokes',
