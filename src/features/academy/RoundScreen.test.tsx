@@ -214,6 +214,14 @@ describe('the result', () => {
     expect(getLastAnnouncement()).toBe('Score 8 of 10. New best score');
   });
 
+  test.each([true, false])('gives a reading once when showPinyin is %s', async (showPinyin) => {
+    const { user } = await startRound('Pinyin match', { settings: { showPinyin } });
+
+    await answerQuestions(user, TWO_MISTAKES);
+
+    expect(screen.getAllByText(/shàn/i)).toHaveLength(1);
+  });
+
   test('links a mistake to its entry', async () => {
     const { user } = await startRound('Origins');
     await answerQuestions(user, TWO_MISTAKES);

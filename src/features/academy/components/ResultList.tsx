@@ -7,6 +7,7 @@ import { AppText } from '@/design-system/components/AppText';
 import { Overline } from '@/design-system/components/Overline';
 import type { AcademyMode } from '@/routes/academyModes';
 import { useOpenDetail } from '@/routes/useOpenDetail';
+import { useReadingPreferences } from '@/user-data/readingPreferences';
 
 import { useFormatAnswer } from '../hooks/useFormatAnswer';
 
@@ -20,6 +21,8 @@ interface ResultListProps {
 export function ResultList({ title, mode, surnames }: ResultListProps): ReactElement | null {
   const openDetail = useOpenDetail();
   const formatAnswer = useFormatAnswer();
+  const { phoneticSystem } = useReadingPreferences();
+  const isAnswerInHeading = mode !== 'chain' && mode !== 'origin' && phoneticSystem !== null;
 
   if (surnames.length === 0) return null;
   return (
@@ -27,7 +30,7 @@ export function ResultList({ title, mode, surnames }: ResultListProps): ReactEle
       <Overline title={title} />
       <View>
         {surnames.map((surname, index) => {
-          const answerText = formatAnswer(mode, surname);
+          const answerText = isAnswerInHeading ? undefined : formatAnswer(mode, surname);
           return (
             <SurnameRow
               key={surname.id}
@@ -37,9 +40,11 @@ export function ResultList({ title, mode, surnames }: ResultListProps): ReactEle
               accessibilityHint={answerText}
               onPress={openDetail}
             >
-              <AppText variant="label" color="foregroundMuted">
-                {answerText}
-              </AppText>
+              {answerText && (
+                <AppText variant="label" color="foregroundMuted">
+                  {answerText}
+                </AppText>
+              )}
             </SurnameRow>
           );
         })}
