@@ -91,6 +91,23 @@ test('a section link is selected before the page has scrolled', async () => {
   expect(screen.getByRole('tab', { name: 'Couplets' })).toBeSelected();
 });
 
+test('a drag that interrupts a section link selects the section in view', async () => {
+  const { user } = await renderDetail('陈');
+  await user.press(screen.getByRole('tab', { name: 'Couplets' }));
+  const paragraph = screen.getByText(readDetail('陈').origins[0].en);
+
+  fireEvent(paragraph, 'scrollBeginDrag');
+  fireEvent.scroll(paragraph, {
+    nativeEvent: {
+      contentOffset: { y: 0 },
+      contentSize: { height: 5000 },
+      layoutMeasurement: { height: 700 },
+    },
+  });
+
+  expect(screen.getByRole('tab', { name: 'Origins' })).toBeSelected();
+});
+
 test('screen readers announce the surname that Next shows', async () => {
   const { user } = await renderDetail('冯');
 

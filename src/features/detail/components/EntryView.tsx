@@ -54,6 +54,7 @@ export function EntryView({
     measureSections,
     updateActiveSection,
     scrollToSection,
+    resumeTracking,
   } = useSectionScroll(sections);
   const { viewportRef, contentStartRef, handleDragStart, handleDragEnd, scrollIntoView } =
     useHighlightScroll(scrollViewRef);
@@ -98,7 +99,10 @@ export function EntryView({
               ref={scrollViewRef}
               onContentSizeChange={measureSections}
               onScroll={updateActiveSection}
-              onScrollBeginDrag={handleDragStart}
+              onScrollBeginDrag={() => {
+                handleDragStart();
+                resumeTracking();
+              }}
               onScrollEndDrag={handleDragEnd}
               scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
             >

@@ -17,6 +17,8 @@ export interface SectionScroll {
   measureSections: () => void;
   updateActiveSection: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   scrollToSection: (name: SectionName) => void;
+  /** Call it when a drag interrupts the animation of `scrollToSection`. */
+  resumeTracking: () => void;
 }
 
 export function useSectionScroll(sections: readonly SectionName[]): SectionScroll {
@@ -48,6 +50,10 @@ export function useSectionScroll(sections: readonly SectionName[]): SectionScrol
       );
   }
 
+  function resumeTracking(): void {
+    animationEndTimeRef.current = 0;
+  }
+
   function updateActiveSection({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (Date.now() < animationEndTimeRef.current) return;
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -66,5 +72,6 @@ export function useSectionScroll(sections: readonly SectionName[]): SectionScrol
     measureSections,
     updateActiveSection,
     scrollToSection,
+    resumeTracking,
   };
 }
