@@ -115,6 +115,6 @@ defineScenes({
     path: CHEN_PATH,
     prepareScene: (page, t) => page.getByRole('button', { name: t('detail:textOptions') }).click(),
   },
-  'detail-loading': createDetailRequestScene(() => {}),
+  'detail-loading': { ...createDetailRequestScene(() => {}), blockedRequestCount: 1 },
   'detail-unavailable': createDetailRequestScene((route) => route.abort()),
 });

@@ -37,6 +37,8 @@ const TRANSITION_DURATION_MS = 700;
 interface Scene extends OpenOptions {
   /** Brings the opened screen into the state to capture. `t` translates for the variant. */
   prepareScene?: (page: Page, t: I18n['t']) => Promise<unknown>;
+  /** The number of requests that the scene leaves unanswered, to show a loading state. */
+  blockedRequestCount?: number;
 }
 
 /** Returns a set that holds each request of `page` until it ends. */
@@ -57,7 +59,9 @@ async function listSeriousViolations(page: Page) {
 
 /** Writes `screenshots/<scene>.<variant>.png` for each variant, and audits `en` with axe. */
 export function defineScenes(scenes: Record<string, Scene>) {
-  for (const [sceneName, { prepareScene, ...options }] of Object.entries(scenes)) {
+  for (const [sceneName, { prepareScene, blockedRequestCount, ...options }] of Object.entries(
+    scenes,
+  )) {
     for (const [variantName, { viewport, settings }] of Object.entries(VARIANTS)) {
       test(`${sceneName}.${variantName}`, async ({ page }) => {
         const pageErrors: Error[] = [];
@@ -67,7 +71,7 @@ export function defineScenes(scenes: Record<string, Scene>) {
         await openApp(page, { ...options, settings: { ...settings, ...options.settings } });
         await prepareScene?.(page, createI18n(settings.uiLanguage).t);
         await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-        await expect.poll(() => pendingRequests.size).toBe(0);
+        await expect.poll(() => pendingRequests.size).toBe(blockedRequestCount ?? 0);
         await page.waitForTimeout(TRANSITION_DURATION_MS);
         await page.screenshot({ path: `screenshots/${sceneName}.${variantName}.png` });
 
