@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DeferredMount } from './DeferredMount';
 import { ScrollContent, type ScrollContentProps } from './ScrollContent';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 
@@ -18,13 +19,14 @@ export function SplitContent({
   ...scrollProps
 }: SplitContentProps): ReactElement {
   const { isWide } = useWindowLayout();
-  const canRenderSecondary = useDeferredValue(true, false);
   const columnClassName = clsx('gap-5', isWide && 'flex-1');
   return (
     <ScrollContent isWide={isWide} {...scrollProps}>
       <View className={clsx('gap-5', isWide && 'flex-row')}>
         <View className={columnClassName}>{primary}</View>
-        <View className={columnClassName}>{canRenderSecondary && secondary}</View>
+        <View className={columnClassName}>
+          <DeferredMount>{secondary}</DeferredMount>
+        </View>
       </View>
     </ScrollContent>
   );

@@ -7,6 +7,7 @@ import { AppText } from '@/design-system/components/AppText';
 import { Button } from '@/design-system/components/Button';
 import { Card } from '@/design-system/components/Card';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -58,35 +59,37 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   }
   return (
     <Screen header={header}>
-      <VirtualList
-        key={columnCount}
-        isWide={isWide}
-        numColumns={columnCount}
-        data={records}
-        keyExtractor={({ surnameId }) => String(surnameId)}
-        renderItem={({ item, index }) => (
-          <View className={clsx(isWide && (index % 2 === 0 ? 'pr-3' : 'pl-3'))}>
-            <ProgressRow progress={item} now={now} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <View className="gap-2 pb-2">
-            <Card className="gap-3 p-4">
-              <ProgressSummary />
-              <AppText variant="caption" color="foregroundSubtle">
-                {t('progress.masteredHint')}
-              </AppText>
-            </Card>
-            <ChipGroup
-              label={t('progress.filterLabel')}
-              options={FILTERS.map((value) => ({ value, label: t(`progress.filter.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </View>
-        }
-        ListEmptyComponent={emptyState}
-      />
+      <DeferredMount>
+        <VirtualList
+          key={columnCount}
+          isWide={isWide}
+          numColumns={columnCount}
+          data={records}
+          keyExtractor={({ surnameId }) => String(surnameId)}
+          renderItem={({ item, index }) => (
+            <View className={clsx(isWide && (index % 2 === 0 ? 'pr-3' : 'pl-3'))}>
+              <ProgressRow progress={item} now={now} />
+            </View>
+          )}
+          ListHeaderComponent={
+            <View className="gap-2 pb-2">
+              <Card className="gap-3 p-4">
+                <ProgressSummary />
+                <AppText variant="caption" color="foregroundSubtle">
+                  {t('progress.masteredHint')}
+                </AppText>
+              </Card>
+              <ChipGroup
+                label={t('progress.filterLabel')}
+                options={FILTERS.map((value) => ({ value, label: t(`progress.filter.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </View>
+          }
+          ListEmptyComponent={emptyState}
+        />
+      </DeferredMount>
     </Screen>
   );
 }

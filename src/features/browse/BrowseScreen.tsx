@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SearchButton } from '@/catalog/components/SearchButton';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { BROWSE_DIMENSIONS } from '@/routes/dimensions';
@@ -39,7 +40,9 @@ export function BrowseScreen(): ReactElement {
           {...dimensionControl}
         />
       </View>
-      <BucketList dimension={deferredDimension} />
+      <DeferredMount>
+        <BucketList dimension={deferredDimension} />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design-system/components/Button';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { IconButton } from '@/design-system/components/IconButton';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
@@ -19,7 +20,6 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const [isConfirming, setIsConfirming] = useState(false);
   // Opening a surname records a read, which must not delay the first frame of its page.
   const reads = useDeferredValue(useUserData((data) => data.reads));
-  const canRenderList = useDeferredValue(true, false);
   const days = groupReadsByDay(reads);
   const hasReads = reads.size > 0;
   const subtitle = [
@@ -46,7 +46,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       }
     >
       {hasReads ? (
-        canRenderList && <HistoryList days={days} />
+        <DeferredMount>
+          <HistoryList days={days} />
+        </DeferredMount>
       ) : (
         <ScrollContent>
           <StateMessage

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { LayoutButton } from '@/catalog/components/LayoutButton';
 import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { IconButton } from '@/design-system/components/IconButton';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
@@ -57,12 +58,14 @@ export function FavouritesScreen(): ReactElement {
           />
         </View>
       )}
-      {/* The key ends editing when the user chooses another list or layout. */}
-      <ListContent
-        key={`${deferredList.id}-${deferredLayout}`}
-        list={deferredList}
-        layout={deferredLayout}
-      />
+      <DeferredMount>
+        {/* The key ends editing when the user chooses another list or layout. */}
+        <ListContent
+          key={`${deferredList.id}-${deferredLayout}`}
+          list={deferredList}
+          layout={deferredLayout}
+        />
+      </DeferredMount>
       <ListNameSheet
         isOpen={isCreatingList}
         onClose={() => setIsCreatingList(false)}

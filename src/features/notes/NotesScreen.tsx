@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/design-system/components/Button';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -33,18 +34,20 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>): ReactElement 
       }
     >
       {notes.length > 0 ? (
-        <VirtualList
-          key={columnCount}
-          isWide
-          data={notes}
-          numColumns={columnCount}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item: note }) => (
-            <View className={clsx('grow pb-3', isWide && 'px-1.5')}>
-              <NoteListItem note={note} />
-            </View>
-          )}
-        />
+        <DeferredMount>
+          <VirtualList
+            key={columnCount}
+            isWide
+            data={notes}
+            numColumns={columnCount}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: note }) => (
+              <View className={clsx('grow pb-3', isWide && 'px-1.5')}>
+                <NoteListItem note={note} />
+              </View>
+            )}
+          />
+        </DeferredMount>
       ) : (
         <ScrollContent>
           <StateMessage character="札" title={t('emptyTitle')} message={t('emptyMessage')}>

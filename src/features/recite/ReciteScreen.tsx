@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import type { ScreenProps } from '@/routes/params';
@@ -19,7 +20,6 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
   const controller = useReciteController(route.params);
   const { mode } = useReadingPreferences();
   // The lines mount after the first commit, which starts the screen transition.
-  const canRenderList = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -43,7 +43,9 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
       }
       footer={<PlaybackBar controller={controller} />}
     >
-      {canRenderList && <LineList controller={controller} />}
+      <DeferredMount>
+        <LineList controller={controller} />
+      </DeferredMount>
     </Screen>
   );
 }

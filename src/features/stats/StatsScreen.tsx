@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/design-system/components/ChipGroup';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 
@@ -24,7 +25,9 @@ export function StatsScreen(): ReactElement {
           onChange={setChartName}
         />
       </View>
-      <ChartView name={deferredChartName} />
+      <DeferredMount>
+        <ChartView name={deferredChartName} />
+      </DeferredMount>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScreenHeader } from '@/design-system/components/ScreenHeader';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -30,7 +31,9 @@ export function StudyScreen(): ReactElement {
           <ReciteCard />
           <View className={clsx('gap-5', isLandscape && 'flex-1 justify-between')}>
             <AcademyCards columnCount={isWide && !isLandscape ? 2 : 1} />
-            <ToolCards />
+            <DeferredMount>
+              <ToolCards />
+            </DeferredMount>
           </View>
         </View>
       </ScrollContent>

@@ -1,10 +1,11 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getUniqueName } from '@/catalog/surnameText';
 import type { Surname } from '@/catalog/types';
 import { AppText } from '@/design-system/components/AppText';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Icon } from '@/design-system/components/Icon';
 import { Tag } from '@/design-system/components/Tag';
 import { useAnnouncement } from '@/design-system/hooks/useAnnouncement';
@@ -33,7 +34,6 @@ export function Flashcard({ surname, isFlipped, onFlip }: FlashcardProps): React
   const promptSize = usePromptSize();
   const state = useUserData((data) => getProgress(data.progress, surname.id).state);
   const formatAnswer = useFormatAnswer();
-  const canRenderBack = useDeferredValue(true, false);
   useAnnouncement(isFlipped ? formatAnswer('flashcard', surname) : null);
 
   const stateTag = (
@@ -64,7 +64,9 @@ export function Flashcard({ surname, isFlipped, onFlip }: FlashcardProps): React
       </FlashcardFace>
       <FlashcardFace side="back" isVisible={isFlipped} onPress={onFlip}>
         {stateTag}
-        {canRenderBack && <FlashcardBack surname={surname} />}
+        <DeferredMount>
+          <FlashcardBack surname={surname} />
+        </DeferredMount>
       </FlashcardFace>
     </View>
   );

@@ -1,8 +1,9 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/design-system/components/Button';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { Screen } from '@/design-system/components/Screen';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
 import { useWindowLayout } from '@/design-system/hooks/useWindowLayout';
@@ -18,7 +19,6 @@ import type { RoundController } from '../hooks/useRoundController';
 export function RoundResult({ controller }: { controller: RoundController }): ReactElement {
   const { t } = useTranslation('academy');
   const { isLandscape } = useWindowLayout();
-  const canRenderLists = useDeferredValue(true, false);
   const { round, retryMistakes, startNewRound } = controller;
   const mistakes = listMistakes(round);
   const correctSurnames = round.surnames.filter((surname) => !mistakes.includes(surname));
@@ -50,16 +50,14 @@ export function RoundResult({ controller }: { controller: RoundController }): Re
     <Screen header={<RoundHeader mode={round.mode} subtitle={t('result.title')} />}>
       <ScrollContent isWide={isLandscape}>
         <SplitView leading={summary}>
-          {canRenderLists && (
-            <>
-              <ResultList title={t('result.mistakes')} mode={round.mode} surnames={mistakes} />
-              <ResultList
-                title={t('result.correctAnswers')}
-                mode={round.mode}
-                surnames={correctSurnames}
-              />
-            </>
-          )}
+          <DeferredMount>
+            <ResultList title={t('result.mistakes')} mode={round.mode} surnames={mistakes} />
+            <ResultList
+              title={t('result.correctAnswers')}
+              mode={round.mode}
+              surnames={correctSurnames}
+            />
+          </DeferredMount>
         </SplitView>
       </ScrollContent>
     </Screen>
