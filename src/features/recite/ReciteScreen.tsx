@@ -19,7 +19,6 @@ export function ReciteScreen({ route }: ScreenProps<'Recite'>): ReactElement {
   const { t } = useTranslation('recite');
   const controller = useReciteController(route.params);
   const { mode } = useReadingPreferences();
-  // The lines mount after the first commit, which starts the screen transition.
 
   return (
     <Screen

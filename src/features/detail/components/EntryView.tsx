@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useDetail } from '@/catalog/queries';
 import type { Surname, SurnameDetail } from '@/catalog/types';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 import { LoadingIndicator } from '@/design-system/components/LoadingIndicator';
 import { QueryContent } from '@/design-system/components/QueryContent';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -44,7 +45,6 @@ export function EntryView({
   const { t } = useTranslation('detail');
   const detailQuery = useDetail(surname.id);
   // The first commit has only the summary, even when the detail is cached.
-  const isFirstCommit = useDeferredValue(false, true);
   const detail = useDeferredValue<SurnameDetail | null>(detailQuery.data ?? null, null);
   const { sections, isComplete } = useRenderedSections(detail);
   const {
@@ -66,7 +66,9 @@ export function EntryView({
   const overview = (
     <View className="gap-3">
       <SurnameSummary surname={surname} isInSidebar={hasSidebar} />
-      {!isFirstCommit && <KeyFacts surname={surname} />}
+      <DeferredMount>
+        <KeyFacts surname={surname} />
+      </DeferredMount>
       {detail && <SpellingList detail={detail} />}
       {(detail !== null || detailQuery.isError) && <NoteCard surnameId={surname.id} />}
     </View>
@@ -122,10 +124,12 @@ export function EntryView({
                     registerSection={registerSection}
                   />
                 ))}
-              {!detail && !isFirstCommit && (
-                <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
-                  {() => <LoadingIndicator />}
-                </QueryContent>
+              {!detail && (
+                <DeferredMount>
+                  <QueryContent query={detailQuery} errorTitle={t('unavailable')}>
+                    {() => <LoadingIndicator />}
+                  </QueryContent>
+                </DeferredMount>
               )}
               {(isComplete || detailQuery.isError) && (
                 <NeighbourLinks surname={surname} dimension={dimension} onSelect={onShowSurname} />

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 
+import { splitIntoChunks } from '@/catalog/splitIntoChunks';
 import { AppText } from '@/design-system/components/AppText';
 import { Card } from '@/design-system/components/Card';
 import { ScrollContent } from '@/design-system/components/ScrollContent';
@@ -38,10 +39,9 @@ export function ChartView({ name }: { name: ChartName }): ReactElement {
 
   const chart = buildChart(name, script);
   const items = useChartItems(chart);
-  const middleIndex = Math.ceil(items.length / 2);
   const columns =
     isWide && items.length > MAX_SINGLE_COLUMN_LENGTH
-      ? [items.slice(0, middleIndex), items.slice(middleIndex)]
+      ? splitIntoChunks(items, Math.ceil(items.length / 2))
       : [items];
   const missingKey = name === 'population' ? 'unranked' : 'missing';
 

@@ -1,8 +1,9 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StrokeGlyph } from '@/catalog/types';
+import { DeferredMount } from '@/design-system/components/DeferredMount';
 
 import { StrokeStep } from './StrokeStep';
 
@@ -20,27 +21,27 @@ export function StrokeOrderDiagram({
   strokeIndex,
   hideRemaining = false,
   onSelect,
-}: StrokeOrderDiagramProps): ReactElement | null {
+}: StrokeOrderDiagramProps): ReactElement {
   const { t } = useTranslation('tracer');
-  const canRenderSteps = useDeferredValue(true, false);
 
-  if (!canRenderSteps) return null;
   return (
-    <View
-      role={onSelect && 'radiogroup'}
-      aria-label={onSelect && t('strokeOrder')}
-      className="-m-0.5 flex-row flex-wrap"
-    >
-      {glyph.strokes.map((_, index) => (
-        <StrokeStep
-          key={index}
-          glyph={glyph}
-          strokeIndex={index}
-          isCurrent={index === strokeIndex}
-          isHidden={hideRemaining && index >= strokeIndex}
-          onSelect={onSelect}
-        />
-      ))}
-    </View>
+    <DeferredMount>
+      <View
+        role={onSelect && 'radiogroup'}
+        aria-label={onSelect && t('strokeOrder')}
+        className="-m-0.5 flex-row flex-wrap"
+      >
+        {glyph.strokes.map((_, index) => (
+          <StrokeStep
+            key={index}
+            glyph={glyph}
+            strokeIndex={index}
+            isCurrent={index === strokeIndex}
+            isHidden={hideRemaining && index >= strokeIndex}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </DeferredMount>
   );
 }
